@@ -1,0 +1,25 @@
+import { z } from 'zod/v3';
+import { createLineSchema, normalizeLine } from './text';
+import { encodeValidationError } from './validation';
+
+export const TAG_MAX_COUNT = 10;
+const TAG_MAX_LENGTH = 30;
+
+function normalizeTag(text: string): string {
+  return normalizeLine(text.replaceAll('#', ' ')).toLowerCase().replaceAll(' ', '-');
+}
+
+/** Splits typed text such as `#Analysis #klausur, Lineare Algebra` into normalized tags. */
+export function parseTags(text: string): string[] {
+  return text.split(/[,;#]/).map(normalizeTag).filter(Boolean);
+}
+
+export const tagsSchema = z
+  .array(
+    z
+      .string()
+      .transform(normalizeTag)
+      .pipe(createLineSchema({ min: 1, max: TAG_MAX_LENGTH })),
+  )
+  .transform((tags) => [...new Set(tags)])
+  .refine((tags) => tags.length <= TAG_MAX_COUNT, encodeValidationError('tooManyItems', TAG_MAX_COUNT));

@@ -1,0 +1,80 @@
+import type { LegalDocuments, Operator } from './types';
+
+export function getEnglishLegalDocuments({ name, address, email }: Operator): LegalDocuments {
+  return {
+    imprint: {
+      title: 'Legal notice',
+      sections: [
+        { heading: 'Provider under § 5 DDG', text: `${name}\n${address}` },
+        { heading: 'Contact', text: email },
+        {
+          heading: 'Point of contact under Art. 11 and 12 DSA',
+          text: `Authorities and members can reach us in German or English at ${email}.`,
+        },
+      ],
+    },
+    privacy: {
+      title: 'Privacy notice',
+      sections: [
+        { heading: 'Controller', text: `${name}\n${address}\n${email}` },
+        {
+          heading: 'No ads, no tracking',
+          text: 'Lichthof shows no advertising, contains no analytics services and never asks for your location.',
+        },
+        {
+          heading: 'Signing in',
+          text: 'We store your university address to check your membership and to sign you in (Art. 6(1)(b) GDPR). Other members never see it. The link and code in the e-mail last 30 minutes and are stored only as hashes. We delete unconfirmed accounts after a week.',
+        },
+        {
+          heading: 'Profile and content',
+          text: 'Signed-in members see your display name, study program, semester, photo and institution, and your posts, comments and attachments. We store them until you delete them (Art. 6(1)(b) GDPR). We remove metadata such as the location from photos; PDFs stay unchanged. We delete uploads that you do not publish within three days.',
+        },
+        {
+          heading: 'On your phone',
+          text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
+        },
+        {
+          heading: 'Security and crash reports',
+          text: 'To prevent abuse we count requests per account, and before sign-in per hash of the IP address, and delete the counters after a few days. Server logs contain IP addresses and are deleted after 30 days. A crash report holds only the error type, code location, app version and operating system, with no link to your account (Art. 6(1)(f) GDPR).',
+        },
+        {
+          heading: 'Recipients',
+          text: 'Our processors are Google (Firebase: database and server functions in Frankfurt, sign-in also in the USA under the EU-US Data Privacy Framework), a storage provider for files and an e-mail provider. The sign-in service receives a random identifier and your IP address, not your e-mail address.',
+        },
+        {
+          heading: 'Your rights',
+          text: `You can request access to your data, its correction, erasure, restriction or transfer, and object to its processing. Write to ${email}. You can also complain to a data protection authority.`,
+        },
+      ],
+    },
+    terms: {
+      title: 'Terms of use',
+      sections: [
+        {
+          heading: 'Who can join',
+          text: `Lichthof is a free service from ${name} for students at German universities aged 16 or over. You need your own university address and must not share your account.`,
+        },
+        {
+          heading: 'Your content',
+          text: 'Your content is yours. You allow us to store it and show it to other members until you delete it. Share only what you have the rights to.',
+        },
+        {
+          heading: 'What is not allowed',
+          text: 'Illegal content, insults, harassment, fraud, spam, commercial advertising, ghostwriting and automated data collection are prohibited.',
+        },
+        {
+          heading: 'Violations',
+          text: `If you break these rules, we may hide content or suspend your account. Send notices and objections to ${email}.`,
+        },
+        {
+          heading: 'Liability',
+          text: 'Members are responsible for the content they post. We are liable for intent, gross negligence and injury to life, body or health; otherwise only for foreseeable damage from a breach of essential obligations.',
+        },
+        {
+          heading: 'Ending and law',
+          text: 'You can stop using Lichthof at any time. German law applies; mandatory consumer rights are unaffected.',
+        },
+      ],
+    },
+  };
+}

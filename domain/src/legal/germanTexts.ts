@@ -1,0 +1,80 @@
+import type { LegalDocuments, Operator } from './types';
+
+export function getGermanLegalDocuments({ name, address, email }: Operator): LegalDocuments {
+  return {
+    imprint: {
+      title: 'Impressum',
+      sections: [
+        { heading: 'Anbieter nach § 5 DDG', text: `${name}\n${address}` },
+        { heading: 'Kontakt', text: email },
+        {
+          heading: 'Kontaktstelle nach Art. 11 und 12 DSA',
+          text: `Behörden und Mitglieder erreichen uns auf Deutsch oder Englisch unter ${email}.`,
+        },
+      ],
+    },
+    privacy: {
+      title: 'Datenschutzerklärung',
+      sections: [
+        { heading: 'Verantwortlich', text: `${name}\n${address}\n${email}` },
+        {
+          heading: 'Keine Werbung, kein Tracking',
+          text: 'Lichthof zeigt keine Werbung, enthält keine Analysedienste und fragt deinen Standort nicht ab.',
+        },
+        {
+          heading: 'Anmeldung',
+          text: 'Wir speichern deine Hochschul-Adresse, um deine Zugehörigkeit zu prüfen und dich anzumelden (Art. 6 Abs. 1 lit. b DSGVO). Andere Mitglieder sehen sie nie. Link und Code aus der E-Mail gelten 30 Minuten und werden nur als Hashwert gespeichert. Unbestätigte Konten löschen wir nach einer Woche.',
+        },
+        {
+          heading: 'Profil und Inhalte',
+          text: 'Angemeldete Mitglieder sehen deinen Anzeigenamen, Studiengang, dein Semester, Profilbild und deine Hochschule sowie deine Beiträge, Kommentare und Anhänge. Wir speichern sie, bis du sie löschst (Art. 6 Abs. 1 lit. b DSGVO). Aus Fotos entfernen wir Metadaten wie den Aufnahmeort; PDFs bleiben unverändert. Hochgeladene Dateien, die du nicht veröffentlichst, löschen wir innerhalb von drei Tagen.',
+        },
+        {
+          heading: 'Auf deinem Handy',
+          text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
+        },
+        {
+          heading: 'Sicherheit und Absturzberichte',
+          text: 'Gegen Missbrauch zählen wir Anfragen je Konto, vor der Anmeldung je Hashwert der IP-Adresse, und löschen die Zähler nach wenigen Tagen. Serverprotokolle enthalten IP-Adressen und werden nach 30 Tagen gelöscht. Ein Absturzbericht enthält nur Fehlertyp, Programmstelle, App-Version und Betriebssystem, ohne Bezug zu deinem Konto (Art. 6 Abs. 1 lit. f DSGVO).',
+        },
+        {
+          heading: 'Empfänger',
+          text: 'In unserem Auftrag arbeiten Google (Firebase: Datenbank und Serverfunktionen in Frankfurt, Anmeldung auch in den USA auf Grundlage des EU-US Data Privacy Framework), ein Speicheranbieter für Dateien und ein E-Mail-Anbieter. Der Anmeldedienst erhält eine zufällige Kennung und deine IP-Adresse, nicht deine E-Mail-Adresse.',
+        },
+        {
+          heading: 'Deine Rechte',
+          text: `Du kannst Auskunft, Berichtigung, Löschung, Einschränkung und Übertragung deiner Daten verlangen und der Verarbeitung widersprechen. Schreib dazu an ${email}. Du kannst dich außerdem bei einer Datenschutzaufsichtsbehörde beschweren.`,
+        },
+      ],
+    },
+    terms: {
+      title: 'Nutzungsbedingungen',
+      sections: [
+        {
+          heading: 'Wer mitmachen kann',
+          text: `Lichthof ist ein kostenloses Angebot von ${name} für Studierende an deutschen Hochschulen ab 16 Jahren. Du brauchst eine eigene Hochschul-Adresse und darfst dein Konto nicht weitergeben.`,
+        },
+        {
+          heading: 'Deine Inhalte',
+          text: 'Deine Inhalte gehören dir. Du erlaubst uns, sie zu speichern und anderen Mitgliedern zu zeigen, bis du sie löschst. Teile nur, woran du die nötigen Rechte hast.',
+        },
+        {
+          heading: 'Was nicht erlaubt ist',
+          text: 'Verboten sind rechtswidrige Inhalte, Beleidigung, Belästigung, Betrug, Spam, gewerbliche Werbung, Ghostwriting und das automatisierte Auslesen von Daten.',
+        },
+        {
+          heading: 'Verstöße',
+          text: `Bei Verstößen können wir Inhalte ausblenden oder dein Konto sperren. Hinweise und Widersprüche nehmen wir unter ${email} entgegen.`,
+        },
+        {
+          heading: 'Haftung',
+          text: 'Für Inhalte sind die Mitglieder verantwortlich, die sie einstellen. Wir haften bei Vorsatz, grober Fahrlässigkeit und bei Verletzung von Leben, Körper oder Gesundheit; sonst nur für den vorhersehbaren Schaden aus der Verletzung wesentlicher Pflichten.',
+        },
+        {
+          heading: 'Ende und Recht',
+          text: 'Du kannst die Nutzung jederzeit beenden. Es gilt deutsches Recht; zwingende Verbraucherrechte bleiben unberührt.',
+        },
+      ],
+    },
+  };
+}
