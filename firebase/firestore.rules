@@ -1,0 +1,58 @@
+rules_version = '2';
+
+// Shared content is written by functions only. A path without a match block is closed to every client.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function getFields(collection, documentId) {
+      return get(/databases/$(database)/documents/$(collection)/$(documentId)).data;
+    }
+
+    // Status and role come from the user document, because an ID token stays valid after either changes.
+    function getAccount() {
+      return getFields('users', request.auth.uid);
+    }
+
+    function isActive() {
+      return request.auth != null && getAccount().status == 'active';
+    }
+
+    function isModerator() {
+      return isActive() && getAccount().role == 'moderator';
+    }
+
+    function isVisible(content, ownerField) {
+      return content.hidden == false || isUser(content[ownerField]) || isModerator();
+    }
+
+    // Accounts
+
+    match /institutions/{institutionId} {
+      allow read: if true;
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /profiles/{userId} {
+      allow get: if isActive();
+    }
+
+    // Feed
+
+    match /posts/{postId} {
+      allow read: if isActive() && isVisible(resource.data, 'authorId');
+    }
+
+    match /comments/{commentId} {
+      allow read: if isActive()
+        && isVisible(resource.data, 'authorId')
+        && exists(/databases/$(database)/documents/posts/$(resource.data.postId))
+        && isVisible(getFields('posts', resource.data.postId), 'authorId');
+    }
+  }
+}

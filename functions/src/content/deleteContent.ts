@@ -1,0 +1,19 @@
+import { deleteContentRequestSchema, type ContentType } from '@lichthof/domain/content/content';
+import type { OkResult } from '@lichthof/domain/core/results';
+import { defineOperation } from '@lichthof/functions/core/operation';
+import { deleteComment } from '@lichthof/functions/feed/comments';
+import { deletePost } from '@lichthof/functions/feed/posts';
+import type { ContentDeleter } from './contentDefinition';
+
+const DELETERS: Record<ContentType, ContentDeleter> = {
+  post: deletePost,
+  comment: deleteComment,
+};
+
+export const deleteContent = defineOperation(
+  { schema: deleteContentRequestSchema },
+  async (services, user, { targetType, targetId }): Promise<OkResult> => {
+    await DELETERS[targetType](services, user, targetId);
+    return { status: 'ok' };
+  },
+);

@@ -1,0 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Profile } from '@lichthof/domain/accounts/users';
+import { createFieldQuery } from '@lichthof/domain/core/querySpec';
+import { getProfileRef } from '@lichthof/functions/accounts/references';
+import { forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
+import type { Services } from '@lichthof/functions/services/services';
+import type { EmbeddedProfile } from './contentDefinition';
+
+const EMBEDDED_PROFILES: EmbeddedProfile[] = [
+  { collection: 'posts', userIdField: 'authorId', profileField: 'author' },
+  { collection: 'comments', userIdField: 'authorId', profileField: 'author' },
+];
+
+async function writeCopies(firestore: Firestore, profile: Profile): Promise<void> {
+  for (const { collection, userIdField, profileField } of EMBEDDED_PROFILES) {
+    await forEachPage(firestore, createFieldQuery(collection, userIdField, '==', profile.id), (documents) => {
+      const outdated = documents.filter((document) => !isDeepStrictEqual(document.get(profileField), profile));
+      return Promise.all(outdated.map(({ ref }) => ref.update({ [profileField]: profile }).catch(ignoreStaleTarget)));
+    });
+  }
+}
+
+/** Copies the current profile of `userId` into the content that embeds it. */
+export async function refreshEmbeddedProfiles(services: Services, userId: string): Promise<void> {
+  const profileRef = getProfileRef(services.firestore, userId);
+  const profile = (await profileRef.get()).data();
+  if (!profile) return;
+  await writeCopies(services.firestore, profile);
+  // If the profile changed meanwhile, this run may have overwritten the copies of the newer run.
+  if (!isDeepStrictEqual((await profileRef.get()).data(), profile)) await refreshEmbeddedProfiles(services, userId);
+}

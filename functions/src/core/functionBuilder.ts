@@ -1,0 +1,94 @@
+import path from 'node:path';
+import {
+  onDocumentCreated,
+  onDocumentDeleted,
+  onDocumentUpdated,
+  type DocumentOptions,
+} from 'firebase-functions/firestore';
+import { HttpsError, onCall, onRequest, type Request } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { FUNCTIONS_REGION, type OperationResult } from '@lichthof/domain/core/results';
+import type { Services } from '@lichthof/functions/services/services';
+import type { DocumentTrigger, Feature, HttpHandler, RuntimeOptions, ScheduledJob } from './feature';
+import type { Operation } from './operation';
+
+type NamedFunction = [name: string, cloudFunction: unknown];
+
+type TriggerConstructor = (
+  options: DocumentOptions,
+  handler: (event: { document: string }) => Promise<void>,
+) => unknown;
+
+const TRIGGER_CONSTRUCTORS: Record<DocumentTrigger['event'], TriggerConstructor> = {
+  created: onDocumentCreated,
+  updated: onDocumentUpdated,
+  deleted: onDocumentDeleted,
+};
+const BACKGROUND_TIMEOUT_SECONDS = 540;
+
+/** Google's front end appends the peer address to `X-Forwarded-For`; the client controls the earlier entries. */
+function getIpAddress(request: Request): string {
+  return request.get('X-Forwarded-For')?.split(',').at(-1)?.trim() ?? request.ip ?? '';
+}
+
+/** Wraps the handlers of a feature in the Firebase SDK's function types. */
+export function createFunctionBuilder(
+  createServices: () => Services,
+  secrets: GlobalOptions['secrets'],
+): { buildFeature: (feature: Feature) => NamedFunction[] } {
+  // Each function is a Cloud Run service, and the sum of their maxInstances counts against the regional CPU quota.
+  const commonOptions = { region: FUNCTIONS_REGION, secrets, maxInstances: 10 };
+  const backgroundOptions = { ...commonOptions, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
+  let services: Services | undefined;
+  const getServices = (): Services => (services ??= createServices());
+
+  function buildCallable(operation: Operation<OperationResult>, options?: RuntimeOptions): unknown {
+    return onCall({ ...commonOptions, ...options }, ({ auth, rawRequest, data }) =>
+      operation(getServices(), { userId: auth?.uid, ipAddress: getIpAddress(rawRequest) }, data),
+    );
+  }
+
+  function buildHttpFunction(handler: HttpHandler, options?: RuntimeOptions): unknown {
+    return onRequest({ ...commonOptions, ...options }, async (request, response) => {
+      try {
+        await handler(getServices(), request, response);
+      } catch (error) {
+        if (!(error instanceof HttpsError)) throw error;
+        response.status(error.httpErrorCode.status).json({ error: error.message });
+      }
+    });
+  }
+
+  function buildTrigger(trigger: DocumentTrigger, options?: RuntimeOptions): unknown {
+    const document = `${trigger.collection}/{documentId}`;
+    return TRIGGER_CONSTRUCTORS[trigger.event]({ ...backgroundOptions, ...options, document, retry: true }, (event) =>
+      trigger.run(getServices(), path.basename(event.document)),
+    );
+  }
+
+  function buildScheduledFunction(job: ScheduledJob, options?: RuntimeOptions): unknown {
+    return onSchedule({ ...backgroundOptions, ...options, schedule: job.schedule }, () => job.run(getServices()));
+  }
+
+  function buildFeature(feature: Feature): NamedFunction[] {
+    function buildAll<Definition>(
+      definitions: Record<string, Definition> | undefined,
+      build: (definition: Definition, options?: RuntimeOptions) => unknown,
+    ): NamedFunction[] {
+      return Object.entries(definitions ?? {}).map(([name, definition]) => [
+        name,
+        build(definition, feature.runtimeOptions?.[name]),
+      ]);
+    }
+
+    return [
+      ...buildAll(feature.operations, buildCallable),
+      ...buildAll(feature.httpHandlers, buildHttpFunction),
+      ...buildAll(feature.triggers, buildTrigger),
+      ...buildAll(feature.scheduledJobs, buildScheduledFunction),
+    ];
+  }
+
+  return { buildFeature };
+}

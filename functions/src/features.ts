@@ -1,0 +1,16 @@
+import { accountsFeature } from './accounts/feature';
+import { contentFeature } from './content/feature';
+import type { Feature } from './core/feature';
+import { diagnosticsFeature } from './diagnostics/feature';
+import { feedFeature } from './feed/feature';
+import { mediaFeature } from './media/feature';
+import { siteFeature } from './site/feature';
+
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  contentFeature,
+  diagnosticsFeature,
+  feedFeature,
+  mediaFeature,
+  siteFeature,
+];

@@ -1,0 +1,63 @@
+import {
+  FILE_MAX_BYTE_COUNT,
+  IMAGE_MAX_PIXEL_COUNT,
+  PHOTO_MAX_SIDE_PX,
+  type Attachment,
+  type UploadKind,
+} from '@lichthof/domain/media/media';
+
+export interface ProcessedUpload extends Pick<Attachment, 'contentType' | 'aspectRatio'> {
+  status: 'ok';
+  original: Buffer;
+  thumbnail: Buffer | null;
+}
+
+export interface UploadRefusal {
+  status: 'tooLarge' | 'tooManyPixels' | 'empty' | 'unsupportedType' | 'damaged';
+}
+
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
+const THUMBNAIL_SIDE_PX = 520;
+const AVATAR_THUMBNAIL_SIDE_PX = 264;
+const PDF_TRAILER_BYTE_COUNT = 4096;
+
+async function processImage(bytes: Buffer, kind: UploadKind): Promise<ProcessedUpload | UploadRefusal> {
+  const { default: sharp } = await import('sharp');
+  const thumbnailSidePx = kind === 'avatar' ? AVATAR_THUMBNAIL_SIDE_PX : THUMBNAIL_SIDE_PX;
+  const resizeOptions = { fit: 'inside', withoutEnlargement: true } as const;
+  try {
+    const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+    if (width * height > IMAGE_MAX_PIXEL_COUNT) return { status: 'tooManyPixels' };
+
+    // sharp writes no metadata, so the EXIF orientation is applied to the pixels first.
+    const { data: original, info } = await sharp(bytes)
+      .autoOrient()
+      .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, resizeOptions)
+      .flatten({ background: '#FFFFFF' })
+      .jpeg({ quality: 82 })
+      .toBuffer({ resolveWithObject: true });
+    const thumbnail = await sharp(original)
+      .resize(thumbnailSidePx, thumbnailSidePx, resizeOptions)
+      .jpeg({ quality: 72, mozjpeg: true })
+      .toBuffer();
+    return { status: 'ok', contentType: 'image/jpeg', aspectRatio: info.width / info.height, original, thumbnail };
+  } catch {
+    return { status: 'damaged' };
+  }
+}
+
+function processPdf(bytes: Buffer): ProcessedUpload | UploadRefusal {
+  if (!bytes.subarray(-PDF_TRAILER_BYTE_COUNT).includes('%%EOF')) return { status: 'damaged' };
+  return { status: 'ok', contentType: 'application/pdf', aspectRatio: null, original: bytes, thumbnail: null };
+}
+
+/** Identifies a file by its content and returns the bytes to store. Only a post accepts a PDF. */
+export async function processUpload(bytes: Buffer, kind: UploadKind): Promise<ProcessedUpload | UploadRefusal> {
+  if (bytes.length === 0) return { status: 'empty' };
+  if (bytes.length > FILE_MAX_BYTE_COUNT) return { status: 'tooLarge' };
+  const { fileTypeFromBuffer } = await import('file-type');
+  const contentType = (await fileTypeFromBuffer(bytes))?.mime ?? '';
+  if (IMAGE_TYPES.includes(contentType)) return processImage(bytes, kind);
+  if (contentType === 'application/pdf' && kind === 'post') return processPdf(bytes);
+  return { status: 'unsupportedType' };
+}

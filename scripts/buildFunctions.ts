@@ -1,0 +1,24 @@
+import 'dotenv/config';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { declaredParams } from 'firebase-functions/params';
+import { productionSecrets } from '@lichthof/functions/services/productionServices';
+import { prepareFunctionsBundle, PRODUCTION_ENTRY } from './lib/functionsBundle';
+import { ROOT_DIRECTORY } from './lib/paths';
+import { runScript, ScriptError } from './lib/runScript';
+
+runScript(async () => {
+  const secretNames = productionSecrets.map((secret) => secret.name);
+  const settingNames = declaredParams.map((parameter) => parameter.name).filter((name) => !secretNames.includes(name));
+  const missingNames = settingNames.filter((name) => !process.env[name]?.trim());
+  if (missingNames.length > 0) {
+    throw new ScriptError(`A deployment needs these settings: ${missingNames.join(', ')}. See .env.example.`);
+  }
+
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'functions/dist');
+  await build(await prepareFunctionsBundle(PRODUCTION_ENTRY, outputDirectory));
+  const settings = settingNames.map((name) => `${name}=${JSON.stringify(process.env[name])}\n`);
+  await writeFile(path.join(outputDirectory, '.env'), settings.join(''));
+  console.log(`Built ${outputDirectory}.`);
+});
