@@ -1,0 +1,75 @@
+import type { ExpoConfig } from 'expo/config';
+import { withDangerousMod } from 'expo/config-plugins';
+
+const BUNDLE_ID = 'de.lichthof.app';
+const BRAND_COLOR = '#0A7548';
+
+const SETTING_NAMES = [
+  'LICHTHOF_PUBLIC_ORIGIN',
+  'LICHTHOF_OPERATOR_NAME',
+  'LICHTHOF_OPERATOR_ADDRESS',
+  'LICHTHOF_OPERATOR_EMAIL',
+  'LICHTHOF_FIREBASE_PROJECT_ID',
+  'LICHTHOF_FIREBASE_API_KEY',
+  'LICHTHOF_FIREBASE_APP_ID',
+];
+
+/** Fails `expo prebuild`, the first step of a store build, if a setting is missing. `expo export` runs no mods. */
+function withRequiredSettings(config: ExpoConfig): ExpoConfig {
+  function assertSettings<ModConfig>(modConfig: ModConfig): ModConfig {
+    const missingNames = SETTING_NAMES.filter((name) => !process.env[name]?.trim());
+    if (missingNames.length === 0) return modConfig;
+    throw new Error(`A store build needs these settings: ${missingNames.join(', ')}. See .env.example.`);
+  }
+  return withDangerousMod(withDangerousMod(config, ['android', assertSettings]), ['ios', assertSettings]);
+}
+
+const publicOrigin = process.env.LICHTHOF_PUBLIC_ORIGIN;
+const linkHosts = publicOrigin ? [new URL(publicOrigin).host] : [];
+
+export default withRequiredSettings({
+  name: 'Lichthof',
+  slug: 'lichthof',
+  scheme: 'lichthof',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { de: './assets/locales/de.json' },
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: BUNDLE_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/sign-in' }],
+    })),
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Lichthof needs your photos so that you can add them to your profile and to what you share.',
+        cameraPermission: 'Lichthof needs the camera so that you can take a photo of what you share.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name]])),
+});

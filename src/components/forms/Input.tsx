@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createStyles, useTheme } from '@/theme/theme';
+import { FONTS } from '@/theme/typography';
+
+/** A themed text input without a frame. */
+export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textTertiary}
+      selectionColor={colors.chartMuted}
+      cursorColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      {...props}
+      style={[useStyles().input, style]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The surrounding frame shows the focus.
+  input: {
+    minHeight: 22,
+    padding: 0,
+    fontFamily: FONTS.semiBold,
+    fontSize: 15,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,105 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useListProps } from '@/components/status/useListProps';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import type { ListState } from '@/queries/core/listState';
+import { createStyles, GUTTER, RADII } from '@/theme/theme';
+import { Screen } from './Screen';
+import { useTabBarClearance } from './TabBar';
+import { TabHeader } from './TabHeader';
+
+// createAnimatedComponent drops the item type parameter.
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
+const CREATE_BUTTON_SIZE = 56;
+
+interface TabListScreenProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'numColumns' | 'ItemSeparatorComponent' | 'getItemType'
+> {
+  title: string;
+  scopeControl: ReactNode;
+  list: ListState<Item>;
+  /** Filters and other content above the first row. */
+  listHeader?: ReactNode;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+  /** Hidden while the empty state, which has its own button, shows. */
+  createAction: { label: string; icon?: LucideIcon; onPress: () => void };
+  /** Shows a button that scrolls to the top and refreshes the list. */
+  newItemsLabel?: string;
+}
+
+/** The layout of every tab: collapsing header, list with all its states, and create button. */
+export function TabListScreen<Item extends { id: string }>(props: TabListScreenProps<Item>): ReactNode {
+  const { title, scopeControl, list, listHeader, skeleton, emptyState, createAction, newItemsLabel, ...rowProps } =
+    props;
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const listProps = useListProps(list, { skeleton, emptyState, refreshOffset: headerHeight });
+  const tabBarClearance = useTabBarClearance();
+  const isEmpty = list.status === 'ready' && list.items.length === 0;
+  useScrollToTop(listRef);
+
+  function showNewItems(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    void list.refresh?.();
+  }
+
+  return (
+    <Screen hasHeaderGradient>
+      <TabHeader
+        title={title}
+        scopeControl={scopeControl}
+        scrollOffset={scrollOffset}
+        onHeightChange={setHeaderHeight}
+        floatingAction={
+          newItemsLabel !== undefined && (
+            <Chip label={newItemsLabel} icon={ArrowUp} tone="accent" onPress={showNewItems} />
+          )
+        }
+      />
+      <AnimatedFlashList
+        ref={listRef}
+        {...listProps}
+        {...rowProps}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        // Rows change only on the member's request, and then the new first row must be visible.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={[styles.listHeader, { paddingTop: headerHeight + 12 }, !listHeader && styles.bareListHeader]}>
+            {listHeader}
+          </View>
+        }
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: tabBarClearance + CREATE_BUTTON_SIZE + 12 }}
+      />
+      {!isEmpty && (
+        <IconButton
+          icon={createAction.icon ?? Plus}
+          label={createAction.label}
+          tone="primary"
+          size={CREATE_BUTTON_SIZE}
+          haptic="impact"
+          onPress={createAction.onPress}
+          style={[styles.createButton, { bottom: tabBarClearance }]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ shadows }) => ({
+  listHeader: { paddingBottom: 12, gap: 12 },
+  bareListHeader: { paddingBottom: 0 },
+  createButton: { position: 'absolute', right: GUTTER, borderRadius: RADII.bubble, boxShadow: shadows.createButton },
+}));

@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RADII, useTheme, type ToneName } from '@/theme/theme';
+import { Text } from './Text';
+
+const MAX_SHOWN_COUNT = 99;
+
+interface BadgeProps {
+  label: string;
+  tone?: ToneName;
+  icon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone = 'tonal', icon: Glyph, style }: BadgeProps): ReactNode {
+  const { fill, foreground } = useTheme().tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }, style]}>
+      {Glyph && <Glyph size={13} color={foreground} />}
+      <Text variant="captionStrong" style={{ color: foreground }}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function Tag({ tone = 'neutral', ...props }: Omit<BadgeProps, 'style'>): ReactNode {
+  return <Badge {...props} tone={tone} style={styles.tag} />;
+}
+
+/** Shows a positive `count`, and nothing for 0. */
+export function CountBadge({
+  count,
+  tone = 'primary',
+  style,
+}: Pick<BadgeProps, 'tone' | 'style'> & { count: number }): ReactNode {
+  const { fill, foreground } = useTheme().tones[tone];
+  if (count <= 0) return null;
+  return (
+    <View style={[styles.count, { backgroundColor: fill }, style]}>
+      <Text variant="micro" maxFontSizeMultiplier={1.3} style={{ color: foreground }}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: 24,
+    maxWidth: '100%',
+    paddingHorizontal: 9,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: RADII.round,
+  },
+  tag: { minHeight: 28, paddingHorizontal: 10, borderRadius: RADII.tag },
+  count: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+  },
+});

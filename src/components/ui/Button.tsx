@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { RADII, useTheme, type ToneName } from '@/theme/theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  tone?: ToneName;
+  isSmall?: boolean;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, icon: Glyph, tone = 'primary', isSmall, isBusy = false, isDisabled = false, style } = props;
+  const { colors, tones } = useTheme();
+  const { fill, foreground } = isDisabled ? { fill: colors.skeleton, foreground: colors.textTertiary } : tones[tone];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      hitSlop={isSmall ? 2 : 0}
+      onPress={onPress}
+      style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
+    >
+      <Row style={[styles.content, isBusy && styles.hidden]}>
+        {Glyph && <Glyph size={isSmall ? 16 : 20} color={foreground} />}
+        <Text variant={isSmall ? 'label' : 'bodyStrong'} isCentered style={{ color: foreground }}>
+          {label}
+        </Text>
+      </Row>
+      {isBusy && (
+        <View style={styles.spinner}>
+          <ActivityIndicator size={20} color={foreground} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function TextButton({
+  label,
+  onPress,
+  isSmall,
+  style,
+}: Pick<ButtonProps, 'label' | 'onPress' | 'isSmall' | 'style'>): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={[styles.textButton, style]}>
+      <Text variant={isSmall ? 'captionStrong' : 'label'} color="primary" isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+    borderRadius: RADII.card,
+    justifyContent: 'center',
+  },
+  small: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADII.inset },
+  content: { justifyContent: 'center' },
+  hidden: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  textButton: { minHeight: 44, minWidth: 44, justifyContent: 'center' },
+});

@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Haptic } from '@/services/haptics';
+import { useTheme, type Theme, type ToneName } from '@/theme/theme';
+import { Touchable } from './Touchable';
+
+const MIN_TARGET_SIZE = 44;
+
+type IconButtonTone = ToneName | 'plain' | 'header' | 'photo';
+
+/** The default tone, which a screen sets so that its buttons stand out from its background. */
+export const IconButtonToneContext = createContext<IconButtonTone>('neutral');
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  tone?: IconButtonTone;
+  size?: number;
+  haptic?: Haptic;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+function getColors(
+  { colors, tones }: Theme,
+  tone: IconButtonTone,
+): { fill: string; foreground: string; outline?: string } {
+  switch (tone) {
+    case 'plain':
+      return { fill: 'transparent', foreground: colors.textTertiary };
+    case 'header':
+      return { fill: colors.headerControl, foreground: colors.onHeader, outline: colors.headerControlOutline };
+    case 'photo':
+      return { fill: colors.photoControl, foreground: colors.onPhoto };
+    default:
+      return tones[tone];
+  }
+}
+
+export function IconButton(props: IconButtonProps): ReactNode {
+  const { icon: Glyph, label, onPress, tone, size = 40, haptic, isDisabled, style, children } = props;
+  const { fill, foreground, outline } = getColors(useTheme(), tone ?? use(IconButtonToneContext));
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      haptic={haptic}
+      disabled={isDisabled}
+      hitSlop={Math.max(0, (MIN_TARGET_SIZE - size) / 2)}
+      style={[
+        { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
+        { backgroundColor: fill, borderColor: outline, borderWidth: outline ? 1 : 0, opacity: isDisabled ? 0.45 : 1 },
+        style,
+      ]}
+    >
+      <Glyph size={size < 32 ? 14 : 20} color={foreground} />
+      {children}
+    </Touchable>
+  );
+}

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { createStyles, RADII } from '@/theme/theme';
+import { CountBadge } from './Badge';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  segments: { value: Value; label: string; icon?: LucideIcon; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** The translucent scope control on the green header. */
+  isOnHeader?: boolean;
+}
+
+export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
+  const { segments, value, onChange, isOnHeader } = props;
+  const styles = useStyles();
+  const selectedStyle = isOnHeader ? styles.selectedHeaderSegment : styles.selectedSegment;
+
+  function getColor(isSelected: boolean): ColorName {
+    if (isOnHeader) return isSelected ? 'onHeader' : 'onHeaderMuted';
+    return isSelected ? 'textPrimary' : 'textSecondary';
+  }
+
+  return (
+    <View role="tablist" style={[styles.track, isOnHeader && styles.headerTrack]}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            haptic="selection"
+            hitSlop={{ top: 7, bottom: 7 }}
+            onPress={() => onChange(segment.value)}
+            style={[styles.segment, isOnHeader && styles.headerSegment, isSelected && selectedStyle]}
+          >
+            {segment.icon && <Icon icon={segment.icon} size={16} color={getColor(isSelected)} />}
+            <Text variant="label" color={getColor(isSelected)} isCentered>
+              {segment.label}
+            </Text>
+            <CountBadge count={segment.count ?? 0} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows, isDark }) => ({
+  track: {
+    padding: 3,
+    flexDirection: 'row',
+    borderRadius: RADII.field,
+    backgroundColor: isDark ? colors.surfaceMuted : colors.border,
+  },
+  headerTrack: { borderRadius: RADII.bubble, backgroundColor: colors.headerTrack },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 38,
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderRadius: 11,
+    borderColor: 'transparent',
+  },
+  headerSegment: { minHeight: 30, borderRadius: 15 },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selectedHeaderSegment: { borderColor: colors.headerControlOutline, backgroundColor: colors.headerControl },
+}));

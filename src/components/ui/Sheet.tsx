@@ -1,0 +1,101 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, GUTTER, RADII } from '@/theme/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { useBackHandler } from './useBackHandler';
+
+const OPEN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const CLOSE_TIMING = { ...OPEN_TIMING, duration: 200 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { backdrop } = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      style={[props.style, backdrop]}
+    />
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted.
+ * Its children render in the root portal, outside the screen's route, so they take screen data as props.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const closeSheet = (): void => sheetRef.current?.close(CLOSE_TIMING);
+  useBackHandler(closeSheet);
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" aria-modal style={StyleSheet.absoluteFill}>
+        <View style={styles.container}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            enablePanDownToClose
+            topInset={insets.top + 12}
+            animationConfigs={OPEN_TIMING}
+            backdropComponent={SheetBackdrop}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+            >
+              <Row style={styles.titleRow}>
+                <Text variant="title2" role="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('common.close')} tone="neutral" onPress={closeSheet} />
+              </Row>
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: RADII.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, height: 4, opacity: 0.5, backgroundColor: colors.borderStrong },
+  content: { paddingHorizontal: GUTTER, gap: 12 },
+  titleRow: { justifyContent: 'space-between' },
+}));

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Attachment } from '@lichthof/domain/media/media';
+import type { AccountParams } from './accountRoutes';
+import { FEED_ROUTES, type FeedParams } from './feedRoutes';
+import { MainTabs, type TabParams } from './MainTabs';
+import type { Routes } from './routeTypes';
+
+interface MemberParams extends FeedParams {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Settings: undefined;
+  PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AccountParams, MemberParams, TabParams {}
+  }
+}
+
+/** The screens of a member with a complete profile. The first is the initial route. */
+export const MEMBER_ROUTES: Routes<MemberParams> = {
+  Tabs: { getComponent: () => MainTabs },
+  Settings: { getComponent: () => require('@/screens/settings/SettingsScreen').SettingsScreen },
+  PhotoViewer: {
+    getComponent: () => require('@/screens/media/PhotoViewerScreen').PhotoViewerScreen,
+    options: { animation: 'fade' },
+  },
+  ...FEED_ROUTES,
+};

@@ -1,0 +1,80 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { StatusMessage } from '@/components/status/StatusMessage';
+import { Column } from '@/components/ui/Layout';
+import { ErrorText } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { getErrorMessage } from '@/i18n/errorMessages';
+import { useRequestSignup, useSignIn } from '@/queries/accounts/signIn';
+import { isTransientError } from '@/queries/core/retry';
+import type { ScreenProps } from '@/screens/screenProps';
+import { useSignInStore } from '@/stores/signIn';
+
+/** Opens for the link in the sign-in mail and redeems its token. */
+export function SignInLinkScreen({ route, navigation }: ScreenProps<'SignInLink'>): ReactNode {
+  const { t } = useTranslation();
+  const token = route.params?.token ?? '';
+  const email = useSignInStore((state) => state.email);
+  const { mutate: signIn, error } = useSignIn();
+  const signup = useRequestSignup();
+  useEffect(() => signIn({ token }), [signIn, token]);
+
+  function leaveScreen(): void {
+    const name = useSignInStore.getState().isAwaitingVerification ? 'Verify' : 'Welcome';
+    navigation.reset({ routes: [{ name }] });
+  }
+
+  function requestNewLink(): void {
+    if (email === '') leaveScreen();
+    else signup.mutate(email, { onSuccess: leaveScreen });
+  }
+
+  function renderStatus(): ReactNode {
+    const link = { label: t('common.back'), onPress: leaveScreen };
+    if (!error) {
+      return (
+        <Column fills gap={16} style={{ justifyContent: 'center' }}>
+          <ActivityIndicator size={32} />
+          <Text color="textSecondary" isCentered>
+            {t('accounts.link.signingIn')}
+          </Text>
+        </Column>
+      );
+    }
+    if (isTransientError(error)) {
+      const action = { label: t('common.tryAgain'), onPress: () => signIn({ token }) };
+      return (
+        <StatusMessage
+          icon={CloudOff}
+          title={t('accounts.link.failedTitle')}
+          message={getErrorMessage(error)}
+          action={action}
+          link={link}
+        />
+      );
+    }
+    const action = { label: t('accounts.link.resend'), isBusy: signup.isPending, onPress: requestNewLink };
+    return (
+      <StatusMessage
+        icon={Unlink}
+        title={t('accounts.link.refusedTitle')}
+        message={t('accounts.link.refusedMessage')}
+        action={action}
+        link={link}
+      />
+    );
+  }
+
+  return (
+    <Screen background="surface">
+      <ScreenScrollView>
+        {renderStatus()}
+        <ErrorText message={signup.error && getErrorMessage(signup.error)} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

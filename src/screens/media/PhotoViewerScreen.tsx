@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
+import type { Attachment } from '@lichthof/domain/media/media';
+import { Screen } from '@/components/layout/Screen';
+import { MediaImage } from '@/components/media/MediaImage';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { ScreenProps } from '@/screens/screenProps';
+import { createStyles, GUTTER, RADII } from '@/theme/theme';
+
+export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
+  const { photos, initialIndex } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const [index, setIndex] = useState(initialIndex);
+
+  const renderPhoto = ({ key, aspectRatio }: Pick<Attachment, 'key' | 'aspectRatio'>): ReactElement => (
+    <MediaImage
+      mediaKey={key}
+      size="original"
+      contentFit="contain"
+      style={[styles.photo, fitContainer(aspectRatio ?? 1, windowSize)]}
+    />
+  );
+
+  return (
+    <Screen hasHeaderGradient>
+      <View style={styles.backdrop}>
+        <Gallery
+          data={photos}
+          initialIndex={initialIndex}
+          keyExtractor={(photo) => photo.key}
+          renderItem={renderPhoto}
+          onIndexChange={setIndex}
+          onSwipe={(direction) => direction === 'down' && navigation.goBack()}
+        />
+      </View>
+      <Row style={[styles.controls, { top: insets.top + 4 }]}>
+        <IconButton icon={X} label={t('common.close')} tone="photo" onPress={() => navigation.goBack()} />
+        <View style={styles.position}>
+          <Text variant="label" color="onPhoto" aria-live="polite">
+            {t('media.photoPosition', { position: index + 1, total: photos.length })}
+          </Text>
+        </View>
+      </Row>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.photoBackdrop },
+  photo: { backgroundColor: colors.photoControl },
+  controls: {
+    position: 'absolute',
+    right: GUTTER,
+    left: GUTTER,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  position: {
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: RADII.round,
+    backgroundColor: colors.photoControl,
+  },
+}));

@@ -1,0 +1,80 @@
+import Constants from 'expo-constants';
+import FileText from 'lucide-react-native/icons/file-text';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
+import { useSignOutAction } from '@/components/accounts/useSignOutAction';
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { Avatar } from '@/components/members/Avatar';
+import { LanguageRow, ThemeRow } from '@/components/settings/PreferenceRows';
+import { Card, SectionHeader } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/queries/accounts/session';
+import type { ScreenProps } from '@/screens/screenProps';
+
+const LEGAL_ICONS = { imprint: Scale, privacy: ShieldCheck, terms: FileText };
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const signOut = useSignOutAction();
+  return (
+    <Screen>
+      <TopBar title={t('settings.title')} />
+      <ScreenScrollView>
+        <Card>
+          <Row gap={12}>
+            <Avatar profile={account} size={48} />
+            <Column fills>
+              <Text variant="bodyStrong">{account.displayName}</Text>
+              <Text variant="caption" color="textTertiary">
+                {account.email}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
+        <SectionHeader title={t('settings.appSection')} />
+        <ListGroup>
+          <ThemeRow />
+          <LanguageRow />
+        </ListGroup>
+        <SectionHeader title={t('settings.legalSection')} />
+        <ListGroup>
+          {LEGAL_DOCUMENT_IDS.map((documentId) => (
+            <ListRow
+              key={documentId}
+              icon={LEGAL_ICONS[documentId]}
+              label={t(`settings.legal.${documentId}`)}
+              onPress={() => navigation.navigate('Legal', { documentId })}
+            />
+          ))}
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            icon={LogOut}
+            label={signOut.label}
+            trailing={signOut.isBusy ? <ActivityIndicator size={18} /> : null}
+            onPress={signOut.onPress}
+          />
+        </ListGroup>
+        <Row gap={6} style={styles.footer}>
+          <Logo size={12} color="textTertiary" />
+          <Text variant="caption" color="textTertiary">
+            {t('settings.footer', { version: Constants.expoConfig?.version })}
+          </Text>
+        </Row>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: 4, justifyContent: 'center' } });

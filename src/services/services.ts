@@ -1,0 +1,22 @@
+import { createContext, use } from 'react';
+import type { Operator } from '@lichthof/domain/legal/types';
+import type { Backend } from './backend';
+import type { DeviceFiles } from './deviceFiles';
+import type { MediaStore } from './mediaStore';
+
+/** Everything that differs between a store build, development and tests. An entry point creates it once. */
+export interface AppServices {
+  backend: Backend;
+  deviceFiles: DeviceFiles;
+  mediaStore: MediaStore;
+  publicOrigin: string;
+  operator: Operator;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext.');
+  return services;
+}

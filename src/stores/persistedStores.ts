@@ -1,0 +1,40 @@
+import { useBlocksStore } from './blocks';
+import { hasPostDrafts, usePostDraftsStore } from './postDrafts';
+import { usePreferencesStore } from './preferences';
+import { useSessionStore } from './session';
+import { useSignInStore } from './signIn';
+import { hasTextDrafts, useTextDraftsStore } from './textDrafts';
+
+interface ManagedStore {
+  getInitialState(): object;
+  setState(state: object): unknown;
+  persist: { rehydrate(): Promise<void> | void; clearStorage(): void };
+}
+
+const DEVICE_STORES: ManagedStore[] = [usePreferencesStore];
+
+const ACCOUNT_STORES: ManagedStore[] = [
+  useSessionStore,
+  useSignInStore,
+  useBlocksStore,
+  usePostDraftsStore,
+  useTextDraftsStore,
+];
+
+const UNSENT_CONTENT_CHECKS = [hasPostDrafts, hasTextDrafts];
+
+export async function loadStores(): Promise<void> {
+  await Promise.all([...DEVICE_STORES, ...ACCOUNT_STORES].map(async (store) => store.persist.rehydrate()));
+}
+
+export function eraseAccountStores(): void {
+  for (const store of ACCOUNT_STORES) {
+    store.setState(store.getInitialState());
+    store.persist.clearStorage();
+  }
+}
+
+/** Returns whether erasing the account stores would lose something that the member wrote. */
+export function hasUnsentContent(): boolean {
+  return UNSENT_CONTENT_CHECKS.some((check) => check());
+}
