@@ -1,0 +1,5 @@
+import type { Scene } from './scene';
+import { ACCOUNT_SCENES } from './scenes/accountScenes';
+import { FEED_SCENES } from './scenes/feedScenes';
+
+export const ALL_SCENES: Scene[] = [...ACCOUNT_SCENES, ...FEED_SCENES];

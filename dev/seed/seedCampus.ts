@@ -1,0 +1,25 @@
+import institutionTable from '@data/institutions.json';
+import { TEST_LOGINS } from '@lichthof/dev/testLogins';
+import { importInstitutions } from '@lichthof/functions/accounts/importInstitutions';
+import type { Services } from '@lichthof/functions/services/services';
+import { createMember } from './actors';
+import { backdateServices, type SeedContext } from './seedContext';
+import { seedFeed } from './seedFeed';
+
+const MEMBERSHIP_AGE_MINUTES = 30 * 24 * 60;
+
+export async function isSeeded({ firestore }: Services): Promise<boolean> {
+  return !(await firestore.collection('users').limit(1).get()).empty;
+}
+
+/** Fills an empty backend through the real handlers. */
+export async function seedCampus(services: Services): Promise<SeedContext> {
+  await importInstitutions(services.firestore, institutionTable);
+  const memberEntries = [];
+  for (const [name, login] of Object.entries(TEST_LOGINS)) {
+    memberEntries.push([name, await createMember(backdateServices(services, MEMBERSHIP_AGE_MINUTES), login)]);
+  }
+  const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
+  await seedFeed(context);
+  return context;
+}

@@ -1,0 +1,49 @@
+import type { User } from '@lichthof/domain/accounts/users';
+
+export interface TestLogin {
+  email: string;
+  displayName: string;
+  program: string;
+  semester?: number;
+  role?: User['role'];
+}
+
+export const TEST_LOGINS = {
+  lena: {
+    email: 'lena.hoffmann@campus.tu-berlin.de',
+    displayName: 'Lena Hoffmann',
+    program: 'Maschinenbau',
+    semester: 4,
+  },
+  jonas: {
+    email: 'jonas.weber@campus.tu-berlin.de',
+    displayName: 'Jonas Weber',
+    program: 'Elektrotechnik',
+    semester: 5,
+  },
+  mira: {
+    email: 'mira.schneider@campus.tu-berlin.de',
+    displayName: 'Mira Schneider',
+    program: 'Architektur',
+    semester: 6,
+  },
+  elif: { email: 'elif.yilmaz@campus.tu-berlin.de', displayName: 'Elif Yılmaz', program: 'Mechatronik', semester: 7 },
+  paul: { email: 'paul.richter@campus.tu-berlin.de', displayName: 'Paul Richter', program: 'Physik', semester: 3 },
+  tarek: { email: 'tarek.haddad@campus.tu-berlin.de', displayName: 'Tarek Haddad', program: 'Informatik', semester: 5 },
+  sophie: {
+    email: 'sophie.brandt@student.hu-berlin.de',
+    displayName: 'Sophie Brandt',
+    program: 'Mathematik',
+    semester: 3,
+  },
+  hannah: {
+    email: 'hannah.vogel@studserv.uni-leipzig.de',
+    displayName: 'Hannah Vogel',
+    program: 'Journalismus',
+    semester: 2,
+  },
+  noah: { email: 'noah.klein@tum.de', displayName: 'Noah Klein', program: 'Industrial Design', semester: 6 },
+  moderator: { email: 'moderation@tu-berlin.de', displayName: 'Kim Berger', program: 'Moderation', role: 'moderator' },
+} satisfies Record<string, TestLogin>;
+
+export type TestLoginName = keyof typeof TEST_LOGINS;
