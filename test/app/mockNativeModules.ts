@@ -1,0 +1,80 @@
+import 'react-native-gesture-handler/jestSetup';
+import { nativeState as mockState } from './nativeState';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 100 }),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener(listener: (state: object) => void) {
+    mockState.networkListeners.add(listener);
+    listener({ isConnected: mockState.isOnline });
+    return () => mockState.networkListeners.delete(listener);
+  },
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockState.secureStore.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => void mockState.secureStore.set(key, value),
+  deleteItemAsync: async (key: string) => void mockState.secureStore.delete(key),
+}));
+
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm: string, text: string) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
+}));
+
+jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: mockState.languageCode }] }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'lichthof://',
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(),
+}));
+
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props: object) => require('react').createElement('ExpoImage', props), {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+  }),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: mockState.pickedFiles }) }));
+
+jest.mock('expo-image-picker', () => {
+  const requestPermission = async () => ({ granted: mockState.isPhotoAccessGranted });
+  const launchPicker = async () => ({
+    assets: mockState.pickedFiles.map(({ uri, name }) => ({ uri, fileName: name })),
+  });
+  return {
+    requestMediaLibraryPermissionsAsync: requestPermission,
+    requestCameraPermissionsAsync: requestPermission,
+    launchImageLibraryAsync: launchPicker,
+    launchCameraAsync: launchPicker,
+  };
+});
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: (uri: string) => ({
+      renderAsync: async () => ({ width: 4, height: 3, saveAsync: async () => ({ uri }) }),
+    }),
+  },
+}));

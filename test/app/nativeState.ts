@@ -1,0 +1,24 @@
+import type { NetInfoState } from '@react-native-community/netinfo';
+
+/** The state behind the mocked native modules. It outlasts a restart of the app, like the phone itself. */
+export const nativeState = {
+  secureStore: new Map<string, string>(),
+  isOnline: true,
+  networkListeners: new Set<(state: Partial<NetInfoState>) => void>(),
+  languageCode: 'en',
+  isPhotoAccessGranted: true,
+  /** What the next photo or document picker returns. */
+  pickedFiles: [] as { uri: string; name: string }[],
+  sharedFileNames: [] as string[],
+};
+
+export function resetNativeState() {
+  nativeState.secureStore.clear();
+  Object.assign(nativeState, {
+    isOnline: true,
+    languageCode: 'en',
+    isPhotoAccessGranted: true,
+    pickedFiles: [],
+    sharedFileNames: [],
+  });
+}

@@ -1,0 +1,10 @@
+// The automatic cleanup would unmount the app before `stopApp` can release its connections.
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Firestore listeners and FlashList's animation frames set state outside act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
