@@ -20,7 +20,14 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'bench', include: ['bench/**/*.bench.ts'], fileParallelism: false, testTimeout: 600_000 },
+        test: {
+          name: 'bench',
+          include: ['bench/**/*.bench.ts'],
+          fileParallelism: false,
+          // Makes callable functions accept unsigned ID tokens, as the Functions emulator does.
+          env: { FIREBASE_DEBUG_MODE: 'true', FIREBASE_DEBUG_FEATURES: '{"skipTokenVerification":true}' },
+          testTimeout: 600_000,
+        },
       },
       { extends: true, test: { name: 's3', include: ['functions/**/s3FileStore.test.ts'] } },
     ],

@@ -34,6 +34,10 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /directories/institutions {
+      allow get: if isActive();
+    }
+
     match /users/{userId} {
       allow get: if isUser(userId);
     }

@@ -3,11 +3,20 @@ import { collection, doc, getDocs, updateDoc } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { ACTIVE_CLIENTS, ALL_CLIENTS, setUpRules } from '@test/backend/rulesEnvironment';
 
-const rules = setUpRules({ 'institutions/tum': { name: 'TUM' }, 'profiles/owner': { displayName: 'Lena' } });
+const rules = setUpRules({
+  'institutions/tum': { name: 'TUM' },
+  'directories/institutions': {},
+  'profiles/owner': { displayName: 'Lena' },
+});
 
 describe('institutions', () => {
   rules.testReaders('institutions/tum', ALL_CLIENTS);
   rules.testServerOnlyWrites('institutions/tum');
+});
+
+describe('directories', () => {
+  rules.testReaders('directories/institutions', ACTIVE_CLIENTS);
+  rules.testServerOnlyWrites('directories/institutions');
 });
 
 describe('users', () => {

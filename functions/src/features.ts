@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { clockFeature } from './clock/feature';
 import { contentFeature } from './content/feature';
 import type { Feature } from './core/feature';
 import { diagnosticsFeature } from './diagnostics/feature';
@@ -8,6 +9,7 @@ import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
+  clockFeature,
   contentFeature,
   diagnosticsFeature,
   feedFeature,

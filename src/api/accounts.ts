@@ -1,16 +1,26 @@
 import { onIdTokenChanged, signInWithCustomToken, signOut as signOutOfAuth } from 'firebase/auth';
-import { findInstitution, type InstitutionSummary } from '@lichthof/domain/accounts/institutions';
+import {
+  findInstitution,
+  INSTITUTION_DIRECTORY_PATH,
+  type InstitutionDirectory,
+  type InstitutionSummary,
+} from '@lichthof/domain/accounts/institutions';
 import { getInstitutionsByDomainQuery } from '@lichthof/domain/accounts/queries';
 import type { SignupRequest, VerificationRequest, VerificationResult } from '@lichthof/domain/accounts/signIn';
 import type { ProfileRequest } from '@lichthof/domain/accounts/users';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';
-import { fetchItems, type Unsubscribe } from './firestore';
+import { fetchDocument, fetchItems, type Unsubscribe } from './firestore';
 
 export function fetchInstitution(backend: Backend, emailDomain: string): Promise<InstitutionSummary | null> {
   return findInstitution(emailDomain, (domain) =>
     fetchItems(backend, getInstitutionsByDomainQuery(domain), { maxCount: 1 }),
   );
+}
+
+export async function fetchInstitutionDirectory(backend: Backend): Promise<InstitutionSummary[]> {
+  const directory = await fetchDocument<InstitutionDirectory>(backend, INSTITUTION_DIRECTORY_PATH);
+  return directory?.institutions ?? [];
 }
 
 export async function requestSignup(backend: Backend, request: SignupRequest): Promise<void> {

@@ -3,6 +3,7 @@ import {
   doc,
   documentId,
   endAt,
+  getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -61,6 +62,11 @@ function getItems<Item>(snapshot: QuerySnapshot): Item[] {
 export async function fetchItems<Item>(backend: Backend, spec: QuerySpec, range: QueryRange): Promise<Item[]> {
   // Offline, getDocs resolves with an empty snapshot. getDocsFromServer rejects instead.
   return getItems(await getDocsFromServer(buildQuery(backend, spec, range)));
+}
+
+export async function fetchDocument<Item>({ firestore }: Backend, path: string): Promise<Item | null> {
+  const snapshot = await getDocFromServer(doc(firestore, path));
+  return snapshot.exists() ? fromStoredFields<Item>(snapshot.id, snapshot.data()) : null;
 }
 
 export async function fetchPage<Item extends { id: string }>(

@@ -3,15 +3,15 @@ import { intlFormat } from 'date-fns/intlFormat';
 import { isSameYear } from 'date-fns/isSameYear';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
+import { LANGUAGE_TAGS } from '@lichthof/domain/core/locale';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lichthof/domain/core/time';
 import { getLocale, i18n } from './i18n';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
-/** The BCP 47 tag for `Intl`. British English has the 24-hour clock and day-month order used in Germany. */
 export function getLanguageTag(): string {
-  return getLocale() === 'de' ? 'de-DE' : 'en-GB';
+  return LANGUAGE_TAGS[getLocale()];
 }
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
@@ -37,6 +37,29 @@ export function formatAge(timeMs: number, nowMs = Date.now()): string {
   if (ageMs < 7 * DAY_MS) return i18n.t('common.age.days', { count: Math.floor(ageMs / DAY_MS) });
   const year = isSameYear(timeMs, nowMs) ? undefined : 'numeric';
   return intlFormat(timeMs, { day: 'numeric', month: 'short', year }, { locale: getLanguageTag() });
+}
+
+/** Formats a time in the phone's time zone: "Mi., 13. Jan., 18:00". */
+export function formatDateTime(timeMs: number): string {
+  const year = isSameYear(timeMs, Date.now()) ? undefined : 'numeric';
+  return intlFormat(
+    timeMs,
+    { weekday: 'short', day: 'numeric', month: 'short', year, hour: '2-digit', minute: '2-digit' },
+    { locale: getLanguageTag() },
+  );
+}
+
+/** Formats the time until a deadline in its two largest units: "2 Std. 14 Min." */
+export function formatRemainingTime(remainingMs: number): string {
+  const days = Math.floor(remainingMs / DAY_MS);
+  const hours = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
+  const minutes = Math.floor((remainingMs % HOUR_MS) / MINUTE_MS);
+  const parts = [
+    days > 0 && i18n.t('common.duration.days', { count: days }),
+    hours > 0 && i18n.t('common.duration.hours', { count: hours }),
+    days === 0 && minutes > 0 && i18n.t('common.duration.minutes', { count: minutes }),
+  ];
+  return parts.filter(Boolean).join(' ') || i18n.t('common.duration.underOneMinute');
 }
 
 /** Joins the parts of a meta line, skipping absent ones: "Physik · vor 1 Std." */

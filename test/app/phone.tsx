@@ -49,6 +49,8 @@ export async function startApp({ overrideServices }: AppOptions = {}) {
   const realServices = createEmulatorServices(backendSettings, { persistence: createSecurePersistence(), deviceFiles });
   const services = { ...realServices, ...overrideServices?.(realServices) };
   const queryClient = createQueryClient();
+  // A pending garbage collection timer would keep Jest running.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
   if (!nativeState.isOnline) await disableNetwork(services.backend.firestore);
   const App = createApp(services, queryClient);
   runningApp = { services, queryClient };

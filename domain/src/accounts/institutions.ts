@@ -12,6 +12,17 @@ export const institutionSchema = z.object({
 export type Institution = z.infer<typeof institutionSchema>;
 export type InstitutionSummary = Pick<Institution, 'id' | 'name' | 'shortName' | 'city'>;
 
+/** The document that lists every institution, so that a picker costs one read. */
+export const INSTITUTION_DIRECTORY_PATH = 'directories/institutions';
+
+export interface InstitutionDirectory {
+  institutions: InstitutionSummary[];
+}
+
+export function getInstitutionSummary({ id, name, shortName, city }: Institution): InstitutionSummary {
+  return { id, name, shortName, city };
+}
+
 const ALUMNI_LABEL_PATTERN = /(^|-)alumn(i|us)(-|$)/;
 // Bounds the number of lookups for one address. No institution's domain has more labels.
 const MAX_LABEL_COUNT = 6;
@@ -31,5 +42,5 @@ export async function findInstitution(
 ): Promise<InstitutionSummary | null> {
   const matches = await Promise.all(getCandidateDomains(emailDomain).map(fetchByDomain));
   const [match] = matches.flat();
-  return match ? { id: match.id, name: match.name, shortName: match.shortName, city: match.city } : null;
+  return match ? getInstitutionSummary(match) : null;
 }

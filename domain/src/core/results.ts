@@ -21,4 +21,8 @@ export interface RateLimitedResult {
   retryAfterMs: number;
 }
 
+export interface ServerTimeResult extends OkResult {
+  nowMs: number;
+}
+
 export const emptyRequestSchema = z.object({}).strict();

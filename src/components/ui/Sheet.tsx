@@ -23,6 +23,8 @@ const CLOSE_TIMING = { ...OPEN_TIMING, duration: 200 };
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Leaves vertical drags on the content to the content, such as to a picker wheel. */
+  hasFixedContent?: boolean;
   children: ReactNode;
 }
 
@@ -44,7 +46,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
  * A bottom sheet that is open while it is mounted.
  * Its children render in the root portal, outside the screen's route, so they take screen data as props.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, hasFixedContent, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,6 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             ref={sheetRef}
             accessible={false}
             enablePanDownToClose
+            enableContentPanningGesture={!hasFixedContent}
             topInset={insets.top + 12}
             animationConfigs={OPEN_TIMING}
             backdropComponent={SheetBackdrop}
