@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { clockFeature } from './clock/feature';
+import { chatFeature } from './chat/feature';
 import { contentFeature } from './content/feature';
 import type { Feature } from './core/feature';
 import { diagnosticsFeature } from './diagnostics/feature';
@@ -10,6 +11,7 @@ import { siteFeature } from './site/feature';
 export const FEATURES: Feature[] = [
   accountsFeature,
   clockFeature,
+  chatFeature,
   contentFeature,
   diagnosticsFeature,
   feedFeature,

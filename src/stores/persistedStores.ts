@@ -1,4 +1,5 @@
 import { useBlocksStore } from './blocks';
+import { hasOutboxMessages, useOutboxStore } from './outbox';
 import { hasPostDrafts, usePostDraftsStore } from './postDrafts';
 import { usePreferencesStore } from './preferences';
 import { useSessionStore } from './session';
@@ -17,11 +18,12 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useSessionStore,
   useSignInStore,
   useBlocksStore,
+  useOutboxStore,
   usePostDraftsStore,
   useTextDraftsStore,
 ];
 
-const UNSENT_CONTENT_CHECKS = [hasPostDrafts, hasTextDrafts];
+const UNSENT_CONTENT_CHECKS = [hasOutboxMessages, hasPostDrafts, hasTextDrafts];
 
 export async function loadStores(): Promise<void> {
   await Promise.all([...DEVICE_STORES, ...ACCOUNT_STORES].map(async (store) => store.persist.rehydrate()));

@@ -1,5 +1,6 @@
 import { deleteContentRequestSchema, type ContentType } from '@lichthof/domain/content/content';
 import type { OkResult } from '@lichthof/domain/core/results';
+import { deleteMessage } from '@lichthof/functions/chat/messages';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteComment } from '@lichthof/functions/feed/comments';
 import { deletePost } from '@lichthof/functions/feed/posts';
@@ -8,6 +9,7 @@ import type { ContentDeleter } from './contentDefinition';
 const DELETERS: Record<ContentType, ContentDeleter> = {
   post: deletePost,
   comment: deleteComment,
+  message: deleteMessage,
 };
 
 export const deleteContent = defineOperation(

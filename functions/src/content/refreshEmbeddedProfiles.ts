@@ -9,6 +9,9 @@ import type { EmbeddedProfile } from './contentDefinition';
 
 const EMBEDDED_PROFILES: EmbeddedProfile[] = [
   { collection: 'posts', userIdField: 'authorId', profileField: 'author' },
+  { collection: 'conversations', userIdField: 'profiles.first.id', profileField: 'profiles.first' },
+  { collection: 'conversations', userIdField: 'profiles.second.id', profileField: 'profiles.second' },
+  { collection: 'messages', userIdField: 'senderId', profileField: 'sender' },
   { collection: 'comments', userIdField: 'authorId', profileField: 'author' },
 ];
 
