@@ -1,13 +1,13 @@
-import { emptyRequestSchema, type OkResult } from '@lichthof/domain/core/results';
-import { toStoredFields } from '@lichthof/domain/core/storedFields';
+import type { OkResult } from '@lichthof/domain/core/results';
+import { signOutRequestSchema } from '@lichthof/domain/notifications/push';
 import { defineOperation } from '@lichthof/functions/core/operation';
-import { getUserRef } from './references';
+import { removePushToken } from '@lichthof/functions/notifications/pushTokens';
 
-/** Records a sign-out. It revokes no refresh token, because that would also sign out the member's other phones. */
+/** Ends the pushes to one device. It revokes no refresh token, because that would sign out the member's other phones. */
 export const signOut = defineOperation(
-  { schema: emptyRequestSchema, access: 'account' },
-  async ({ firestore, clock }, user): Promise<OkResult> => {
-    await getUserRef(firestore, user.id).update(toStoredFields({ signedOutAtMs: clock.getTimeMs() }));
+  { schema: signOutRequestSchema, access: 'account' },
+  async ({ firestore }, user, { pushToken }): Promise<OkResult> => {
+    if (pushToken) await removePushToken(firestore, user.id, pushToken);
     return { status: 'ok' };
   },
 );

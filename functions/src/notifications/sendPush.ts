@@ -1,0 +1,83 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import type { Locale } from '@lichthof/domain/core/locale';
+import { truncateText } from '@lichthof/domain/core/text';
+import { DAY_MS } from '@lichthof/domain/core/time';
+import type { NotificationTarget } from '@lichthof/domain/notifications/notifications';
+import { getPushTokensQuery } from '@lichthof/domain/notifications/queries';
+import { resolveSettings, type PushCategory } from '@lichthof/domain/notifications/settings';
+import type { NotificationText } from '@lichthof/domain/notifications/texts';
+import { getUserRef } from '@lichthof/functions/accounts/references';
+import { hasBlocked } from '@lichthof/functions/blocking/blocks';
+import { fetchItems, hasErrorCode } from '@lichthof/functions/core/firestore';
+import type { Push } from '@lichthof/functions/services/pushSender';
+import type { Services } from '@lichthof/functions/services/services';
+import { getPushReceiptRef, getPushTokenRef, getSettingsRef, type PushToken } from './references';
+
+const DEVICE_MAX_COUNT = 10;
+// Both transports limit a payload to 4 KB, and a code point takes up to 4 bytes.
+const TEXT_MAX_LENGTH = 240;
+// Longer than Cloud Functions retries a trigger.
+const RECEIPT_LIFETIME_MS = 8 * DAY_MS;
+
+export interface PushEvent {
+  /** Unique per event, such as `message_{id}`. An event is pushed at most once. */
+  eventId: string;
+  /** Neither the actor nor a member who has blocked the actor receives the push. */
+  actorId: string | null;
+  category: PushCategory;
+  target: NotificationTarget;
+  notificationId?: string;
+  getText: (locale: Locale) => NotificationText;
+}
+
+async function preparePushes({ firestore }: Services, userId: string, event: PushEvent): Promise<Push[]> {
+  const { actorId, category, target, notificationId, getText } = event;
+  if (userId === actorId) return [];
+  const devices = await fetchItems<PushToken>(firestore, getPushTokensQuery(userId), DEVICE_MAX_COUNT);
+  if (devices.length === 0) return [];
+
+  const [user, settings, isActorBlocked] = await Promise.all([
+    getUserRef(firestore, userId).get(),
+    getSettingsRef(firestore, userId).get(),
+    actorId !== null && hasBlocked(firestore, userId, actorId),
+  ]);
+  const { locale, disabledPushCategories } = resolveSettings(settings.data());
+  if (user.data()?.status !== 'active' || isActorBlocked || disabledPushCategories.includes(category)) return [];
+
+  const { title, body } = getText(locale);
+  return devices.map(({ platform, token }) => ({
+    platform,
+    token,
+    title: truncateText(title, TEXT_MAX_LENGTH),
+    body: truncateText(body, TEXT_MAX_LENGTH),
+    data: { userId, targetType: target.type, targetId: target.id, ...(notificationId && { notificationId }) },
+  }));
+}
+
+/** Returns false if an earlier run has claimed `eventId`. */
+async function claimEvent({ firestore, clock }: Services, eventId: string): Promise<boolean> {
+  try {
+    await getPushReceiptRef(firestore, eventId).create({ expiresAtMs: clock.getTimeMs() + RECEIPT_LIFETIME_MS });
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    throw error;
+  }
+}
+
+async function sendToDevice({ firestore, pushSender }: Services, push: Push): Promise<void> {
+  try {
+    if ((await pushSender.send(push)) === 'tokenRejected') await getPushTokenRef(firestore, push.token).delete();
+  } catch (error) {
+    // The event is claimed, so a retry of the trigger would send nothing.
+    warn(`A push for platform "${push.platform}" failed.`, error);
+  }
+}
+
+/** Pushes `event` to every device of `userIds`, in each recipient's language and according to their toggles. */
+export async function sendPush(services: Services, userIds: string[], event: PushEvent): Promise<void> {
+  const pushes = (await Promise.all(userIds.map((userId) => preparePushes(services, userId, event)))).flat();
+  if (pushes.length === 0 || !(await claimEvent(services, event.eventId))) return;
+  await Promise.all(pushes.map((push) => sendToDevice(services, push)));
+}

@@ -1,0 +1,33 @@
+import { arrayRemove, arrayUnion, doc, setDoc, updateDoc } from 'firebase/firestore';
+import type { Locale } from '@lichthof/domain/core/locale';
+import type { DeviceToken } from '@lichthof/domain/notifications/push';
+import type { PushCategory } from '@lichthof/domain/notifications/settings';
+import type { Backend } from '@/services/backend';
+import { callFunction } from './callFunction';
+
+export interface PushToggle {
+  category: PushCategory;
+  isEnabled: boolean;
+}
+
+export async function registerPushToken(backend: Backend, device: DeviceToken): Promise<void> {
+  await callFunction(backend, 'registerPushToken', device);
+}
+
+export function saveLocale({ firestore }: Backend, userId: string, locale: Locale): Promise<void> {
+  return setDoc(doc(firestore, 'settings', userId), { locale }, { merge: true });
+}
+
+export function savePushToggle(
+  { firestore }: Backend,
+  userId: string,
+  { category, isEnabled }: PushToggle,
+): Promise<void> {
+  const disabledPushCategories = isEnabled ? arrayRemove(category) : arrayUnion(category);
+  return setDoc(doc(firestore, 'settings', userId), { disabledPushCategories }, { merge: true });
+}
+
+export function markNotificationRead({ firestore }: Backend, notificationId: string): Promise<void> {
+  // A pending server timestamp reads as null, which would show the entry as unread until the server answers.
+  return updateDoc(doc(firestore, 'notifications', notificationId), { readAt: new Date() });
+}

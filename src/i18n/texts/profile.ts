@@ -1,0 +1,35 @@
+const de = {
+  own: 'Dein Profil',
+  open: 'Profil von {{name}}',
+  edit: 'Profil bearbeiten',
+  saved: 'Dein Profil ist gespeichert.',
+  message: 'Nachricht',
+  blocked: {
+    title: 'Du hast {{name}} blockiert',
+    message: 'Ihr könnt euch nicht schreiben, und du siehst keine Inhalte dieser Person.',
+  },
+  posts: { tab: 'Beiträge', emptyTitle: 'Noch keine Beiträge' },
+  listings: { tab: 'Inserate', emptyTitle: 'Noch keine Inserate' },
+  projects: { tab: 'Projekte', emptyTitle: 'Noch keine Projekte' },
+  ownEmptyMessage: 'Was du veröffentlichst, erscheint hier.',
+  emptyMessage: 'Was {{name}} veröffentlicht, erscheint hier.',
+};
+
+const en: typeof de = {
+  own: 'Your profile',
+  open: 'Profile of {{name}}',
+  edit: 'Edit profile',
+  saved: 'Your profile is saved.',
+  message: 'Message',
+  blocked: {
+    title: 'You blocked {{name}}',
+    message: 'You cannot message each other, and you do not see their content.',
+  },
+  posts: { tab: 'Posts', emptyTitle: 'No posts yet' },
+  listings: { tab: 'Listings', emptyTitle: 'No listings yet' },
+  projects: { tab: 'Projects', emptyTitle: 'No projects yet' },
+  ownEmptyMessage: 'What you publish shows up here.',
+  emptyMessage: 'What {{name}} publishes shows up here.',
+};
+
+export const profile = { de, en };
