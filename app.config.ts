@@ -17,7 +17,9 @@ const SETTING_NAMES = [
 /** Fails `expo prebuild`, the first step of a store build, if a setting is missing. `expo export` runs no mods. */
 function withRequiredSettings(config: ExpoConfig): ExpoConfig {
   function assertSettings<ModConfig>(modConfig: ModConfig): ModConfig {
-    const missingNames = SETTING_NAMES.filter((name) => !process.env[name]?.trim());
+    const missingNames = [...SETTING_NAMES, 'LICHTHOF_GOOGLE_SERVICES_FILE'].filter(
+      (name) => !process.env[name]?.trim(),
+    );
     if (missingNames.length === 0) return modConfig;
     throw new Error(`A store build needs these settings: ${missingNames.join(', ')}. See .env.example.`);
   }
@@ -44,6 +46,7 @@ export default withRequiredSettings({
   },
   android: {
     package: BUNDLE_ID,
+    googleServicesFile: process.env.LICHTHOF_GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -60,6 +63,7 @@ export default withRequiredSettings({
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [

@@ -80,6 +80,40 @@ service cloud.firestore {
         && isConversationMember(getFields('conversations', request.resource.data.conversationId));
     }
 
+    // Notifications and blocking
+
+    match /settings/{userId} {
+      allow get: if isUser(userId);
+      allow create, update: if isActive()
+        && isUser(userId)
+        && request.resource.data.keys().hasOnly(['locale', 'disabledPushCategories'])
+        && request.resource.data.get('locale', 'de') in ['de', 'en']
+        && request.resource.data.get('disabledPushCategories', []) is list
+        && request.resource.data.get('disabledPushCategories', []).size() <= 4
+        && request.resource.data.get('disabledPushCategories', [])
+          .hasOnly(['messages', 'auctions', 'comments', 'projectsAndPolls']);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isActive() && isUser(resource.data.userId);
+      allow update: if isActive()
+        && isUser(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['readAt'])
+        && request.resource.data.readAt is timestamp;
+    }
+
+    // A missing block and another member's block are refused alike, so the blocked member learns nothing.
+    match /blocks/{blockId} {
+      allow read: if isActive() && isUser(resource.data.userId);
+      allow create, update: if isActive()
+        && request.resource.data.keys().hasOnly(['userId', 'blockedId'])
+        && isUser(request.resource.data.userId)
+        && request.resource.data.blockedId is string
+        && request.resource.data.blockedId != request.auth.uid
+        && blockId == request.auth.uid + '_' + request.resource.data.blockedId;
+      allow delete: if isActive() && isUser(blockId.split('_')[0]);
+    }
+
     // Feed
 
     match /posts/{postId} {

@@ -8,6 +8,7 @@ import { DEV_OPERATOR, getPublicOrigin, PROJECT_ID, type BackendSettings } from 
 import { createSmtpMailer } from '@lichthof/functions/services/mailer';
 import { systemClock, type Services } from '@lichthof/functions/services/services';
 import { createDirectoryFileStore } from './directoryFileStore';
+import { createRecordingPushSender } from './recordingPushSender';
 
 /** Triggers fire only for `PROJECT_ID`. Another `demo-` project id gives an empty database without triggers. */
 export function createDevServices(settings: BackendSettings, projectId = PROJECT_ID): Services {
@@ -21,6 +22,7 @@ export function createDevServices(settings: BackendSettings, projectId = PROJECT
       `smtp://127.0.0.1:${settings.ports.smtp}?ignoreTLS=true`,
       `Lichthof <${DEV_OPERATOR.email}>`,
     ),
+    pushSender: createRecordingPushSender(getFirestore(app)),
     rateLimits: RATE_LIMITS,
     site: { publicOrigin: getPublicOrigin(settings), appLinkPrefix: settings.appLinkPrefix, operator: DEV_OPERATOR },
   };

@@ -6,6 +6,7 @@ import type { Feature } from './core/feature';
 import { diagnosticsFeature } from './diagnostics/feature';
 import { feedFeature } from './feed/feature';
 import { mediaFeature } from './media/feature';
+import { notificationsFeature } from './notifications/feature';
 import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
@@ -16,5 +17,6 @@ export const FEATURES: Feature[] = [
   diagnosticsFeature,
   feedFeature,
   mediaFeature,
+  notificationsFeature,
   siteFeature,
 ];

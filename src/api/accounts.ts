@@ -8,6 +8,7 @@ import {
 import { getInstitutionsByDomainQuery } from '@lichthof/domain/accounts/queries';
 import type { SignupRequest, VerificationRequest, VerificationResult } from '@lichthof/domain/accounts/signIn';
 import type { ProfileRequest } from '@lichthof/domain/accounts/users';
+import type { SignOutRequest } from '@lichthof/domain/notifications/push';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';
 import { fetchDocument, fetchItems, type Unsubscribe } from './firestore';
@@ -40,8 +41,8 @@ export function clearCredentials({ auth }: Backend): Promise<void> {
   return signOutOfAuth(auth);
 }
 
-export async function signOut(backend: Backend): Promise<void> {
-  await callFunction(backend, 'signOut', {});
+export async function signOut(backend: Backend, request: SignOutRequest): Promise<void> {
+  await callFunction(backend, 'signOut', request);
   await clearCredentials(backend);
 }
 

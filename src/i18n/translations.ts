@@ -1,13 +1,26 @@
 import type { Locale } from '@lichthof/domain/core/locale';
 import { accounts } from './texts/accounts';
 import { chat } from './texts/chat';
+import { blocking } from './texts/blocking';
 import { common } from './texts/common';
 import { feed } from './texts/feed';
 import { media } from './texts/media';
+import { notifications } from './texts/notifications';
+import { profile } from './texts/profile';
 import { settings } from './texts/settings';
 
 /** Each section is the first segment of its keys. A section may define `refusals` and `validation` codes. */
-export const SECTIONS = { accounts, chat, common, feed, media, settings };
+export const SECTIONS = {
+  accounts,
+  blocking,
+  chat,
+  common,
+  feed,
+  media,
+  notifications,
+  profile,
+  settings,
+};
 
 export type Translations = { [Name in keyof typeof SECTIONS]: (typeof SECTIONS)[Name]['de'] };
 

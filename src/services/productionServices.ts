@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
 import { createBackend } from './backend';
+import { expoPushGateway } from './expoPushGateway';
 import { createHttpMediaStore } from './httpMediaStore';
 import { phoneFiles } from './phoneFiles';
 import { createSecurePersistence } from './securePersistence';
@@ -26,6 +27,7 @@ export function createProductionServices(): AppServices {
       phoneFiles,
       `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
     ),
+    pushGateway: expoPushGateway,
     publicOrigin: getSetting('LICHTHOF_PUBLIC_ORIGIN'),
     operator: {
       name: getSetting('LICHTHOF_OPERATOR_NAME'),

@@ -3,12 +3,14 @@ import type { Operator } from '@lichthof/domain/legal/types';
 import type { Backend } from './backend';
 import type { DeviceFiles } from './deviceFiles';
 import type { MediaStore } from './mediaStore';
+import type { PushGateway } from './pushGateway';
 
 /** Everything that differs between a store build, development and tests. An entry point creates it once. */
 export interface AppServices {
   backend: Backend;
   deviceFiles: DeviceFiles;
   mediaStore: MediaStore;
+  pushGateway: PushGateway;
   publicOrigin: string;
   operator: Operator;
 }

@@ -2,6 +2,7 @@ import { useBlocksStore } from './blocks';
 import { hasOutboxMessages, useOutboxStore } from './outbox';
 import { hasPostDrafts, usePostDraftsStore } from './postDrafts';
 import { usePreferencesStore } from './preferences';
+import { usePushStore } from './push';
 import { useSessionStore } from './session';
 import { useSignInStore } from './signIn';
 import { hasTextDrafts, useTextDraftsStore } from './textDrafts';
@@ -19,6 +20,7 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useSignInStore,
   useBlocksStore,
   useOutboxStore,
+  usePushStore,
   usePostDraftsStore,
   useTextDraftsStore,
 ];

@@ -4,6 +4,7 @@ import { deleteMessage } from '@lichthof/functions/chat/messages';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteComment } from '@lichthof/functions/feed/comments';
 import { deletePost } from '@lichthof/functions/feed/posts';
+import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import type { ContentDeleter } from './contentDefinition';
 
 const DELETERS: Record<ContentType, ContentDeleter> = {
@@ -16,6 +17,7 @@ export const deleteContent = defineOperation(
   { schema: deleteContentRequestSchema },
   async (services, user, { targetType, targetId }): Promise<OkResult> => {
     await DELETERS[targetType](services, user, targetId);
+    await redactNotifications(services.firestore, { type: targetType, id: targetId });
     return { status: 'ok' };
   },
 );

@@ -1,11 +1,16 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 import { RATE_LIMITS } from '@lichthof/domain/core/rateLimits';
+import { createApnsPushSender } from './apnsPushSender';
+import { createFcmPushSender } from './fcmPushSender';
 import { createSmtpMailer } from './mailer';
+import { combinePushSenders } from './pushSender';
 import { createS3FileStore } from './s3FileStore';
 import { systemClock, type Services } from './services';
+
+const IOS_BUNDLE_ID = 'de.lichthof.app';
 
 const publicOrigin = defineString('LICHTHOF_PUBLIC_ORIGIN');
 const operatorName = defineString('LICHTHOF_OPERATOR_NAME');
@@ -15,10 +20,14 @@ const mailFrom = defineString('LICHTHOF_MAIL_FROM');
 const s3BucketUrl = defineString('LICHTHOF_S3_BUCKET_URL');
 const s3Region = defineString('LICHTHOF_S3_REGION');
 const s3AccessKeyId = defineString('LICHTHOF_S3_ACCESS_KEY_ID');
+const appleTeamId = defineString('LICHTHOF_APPLE_TEAM_ID');
+const apnsKeyId = defineString('LICHTHOF_APNS_KEY_ID');
+const usesApnsSandbox = defineBoolean('LICHTHOF_APNS_SANDBOX');
+const apnsKey = defineSecret('LICHTHOF_APNS_KEY');
 const s3SecretAccessKey = defineSecret('LICHTHOF_S3_SECRET_ACCESS_KEY');
 const smtpUrl = defineSecret('LICHTHOF_SMTP_URL');
 
-export const productionSecrets = [s3SecretAccessKey, smtpUrl];
+export const productionSecrets = [apnsKey, s3SecretAccessKey, smtpUrl];
 
 /** Reads parameter values, which exist only while a function runs. */
 export function createProductionServices(): Services {
@@ -34,6 +43,13 @@ export function createProductionServices(): Services {
       secretAccessKey: s3SecretAccessKey.value(),
     }),
     mailer: createSmtpMailer(smtpUrl.value(), mailFrom.value()),
+    pushSender: combinePushSenders({
+      android: createFcmPushSender(app),
+      ios: createApnsPushSender(IOS_BUNDLE_ID, {
+        token: { key: apnsKey.value(), keyId: apnsKeyId.value(), teamId: appleTeamId.value() },
+        production: !usesApnsSandbox.value(),
+      }),
+    }),
     rateLimits: RATE_LIMITS,
     site: {
       publicOrigin: publicOrigin.value(),

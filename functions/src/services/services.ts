@@ -4,6 +4,7 @@ import type { RateLimit, RateLimitName } from '@lichthof/domain/core/rateLimits'
 import type { Operator } from '@lichthof/domain/legal/types';
 import type { FileStore } from './fileStore';
 import type { Mailer } from './mailer';
+import type { PushSender } from './pushSender';
 
 export interface Clock {
   getTimeMs(): number;
@@ -24,6 +25,7 @@ export interface Services {
   clock: Clock;
   fileStore: FileStore;
   mailer: Mailer;
+  pushSender: PushSender;
   rateLimits: Record<RateLimitName, RateLimit>;
   site: SiteSettings;
 }

@@ -8,6 +8,7 @@ import { cachePersister } from '@/queries/core/cachePersister';
 import { useListener } from '@/queries/core/useListener';
 import { useServices, type AppServices } from '@/services/services';
 import { eraseAccountStores } from '@/stores/persistedStores';
+import { usePushStore } from '@/stores/push';
 import { useIdTokenStore, useSessionStore } from '@/stores/session';
 
 export const AccountContext = createContext<User | null>(null);
@@ -59,7 +60,10 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => signOut(services.backend),
-    onSuccess: () => eraseAccountData(services, queryClient),
+    mutationFn: () => signOut(services.backend, { pushToken: usePushStore.getState().token }),
+    onSuccess() {
+      eraseAccountData(services, queryClient);
+      void services.pushGateway.dismissAll();
+    },
   });
 }
