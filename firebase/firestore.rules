@@ -80,6 +80,19 @@ service cloud.firestore {
         && isConversationMember(getFields('conversations', request.resource.data.conversationId));
     }
 
+    // Projects
+
+    match /projects/{projectId} {
+      allow read: if isActive() && isVisible(resource.data, 'ownerId');
+    }
+
+    match /applications/{applicationId} {
+      // Decided by the id, so that a member can listen to their application before it exists.
+      allow get: if isActive() && isUser(applicationId.split('_')[1]);
+      allow read: if isActive()
+        && (isUser(resource.data.applicantId) || (isUser(resource.data.ownerId) && resource.data.hidden == false));
+    }
+
     // Notifications and blocking
 
     match /settings/{userId} {

@@ -7,6 +7,7 @@ import { diagnosticsFeature } from './diagnostics/feature';
 import { feedFeature } from './feed/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { projectsFeature } from './projects/feature';
 import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
@@ -18,5 +19,6 @@ export const FEATURES: Feature[] = [
   feedFeature,
   mediaFeature,
   notificationsFeature,
+  projectsFeature,
   siteFeature,
 ];

@@ -30,6 +30,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Signed-in members see your display name, study program, semester, photo and institution, and your posts, comments and attachments. We store them until you delete them (Art. 6(1)(b) GDPR). We remove metadata such as the location from photos; PDFs stay unchanged. We delete uploads that you do not publish within three days.',
         },
         {
+          heading: 'Projects',
+          text: 'Signed-in members see your projects and how many applications they have. Only the owner of a project sees your application with your profile; once you are accepted, the members of the team chat see you too. We store applications, withdrawn ones included, until the project is deleted (Art. 6(1)(b) GDPR).',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },

@@ -30,6 +30,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Angemeldete Mitglieder sehen deinen Anzeigenamen, Studiengang, dein Semester, Profilbild und deine Hochschule sowie deine Beiträge, Kommentare und Anhänge. Wir speichern sie, bis du sie löschst (Art. 6 Abs. 1 lit. b DSGVO). Aus Fotos entfernen wir Metadaten wie den Aufnahmeort; PDFs bleiben unverändert. Hochgeladene Dateien, die du nicht veröffentlichst, löschen wir innerhalb von drei Tagen.',
         },
         {
+          heading: 'Projekte',
+          text: 'Angemeldete Mitglieder sehen deine Projekte und die Zahl ihrer Bewerbungen. Deine Bewerbung samt Profil sieht nur, wer das Projekt leitet; nach einer Zusage sehen dich auch die Mitglieder des Team-Chats. Wir speichern Bewerbungen, auch zurückgezogene, bis das Projekt gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO).',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },

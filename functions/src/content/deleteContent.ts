@@ -5,10 +5,12 @@ import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteComment } from '@lichthof/functions/feed/comments';
 import { deletePost } from '@lichthof/functions/feed/posts';
 import { redactNotifications } from '@lichthof/functions/notifications/inbox';
+import { deleteProject } from '@lichthof/functions/projects/projects';
 import type { ContentDeleter } from './contentDefinition';
 
 const DELETERS: Record<ContentType, ContentDeleter> = {
   post: deletePost,
+  project: deleteProject,
   comment: deleteComment,
   message: deleteMessage,
 };

@@ -8,6 +8,8 @@ import type { Services } from '@lichthof/functions/services/services';
 import type { EmbeddedProfile } from './contentDefinition';
 
 const EMBEDDED_PROFILES: EmbeddedProfile[] = [
+  { collection: 'projects', userIdField: 'ownerId', profileField: 'owner' },
+  { collection: 'applications', userIdField: 'applicantId', profileField: 'applicant' },
   { collection: 'posts', userIdField: 'authorId', profileField: 'author' },
   { collection: 'conversations', userIdField: 'profiles.first.id', profileField: 'profiles.first' },
   { collection: 'conversations', userIdField: 'profiles.second.id', profileField: 'profiles.second' },
