@@ -1,7 +1,9 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+import { APP_LINK_PATH_PREFIXES, BUNDLE_ID } from '@lichthof/domain/core/appIdentity';
 import type { ExpoConfig } from 'expo/config';
 import { withDangerousMod } from 'expo/config-plugins';
 
-const BUNDLE_ID = 'de.lichthof.app';
 const BRAND_COLOR = '#0A7548';
 
 const SETTING_NAMES = [
@@ -26,6 +28,32 @@ function withRequiredSettings(config: ExpoConfig): ExpoConfig {
   return withDangerousMod(withDangerousMod(config, ['android', assertSettings]), ['ios', assertSettings]);
 }
 
+const LINKED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'DeviceID',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+];
+// Apple's reason codes for the restricted APIs that React Native, AsyncStorage and expo-file-system call.
+const REQUIRED_API_REASONS = {
+  UserDefaults: 'CA92.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+  DiskSpace: 'E174.1',
+};
+
+function describeCollectedData(type: string, isLinkedToMember: boolean) {
+  return {
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: isLinkedToMember,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  };
+}
+
 const publicOrigin = process.env.LICHTHOF_PUBLIC_ORIGIN;
 const linkHosts = publicOrigin ? [new URL(publicOrigin).host] : [];
 
@@ -42,6 +70,17 @@ export default withRequiredSettings({
   ios: {
     bundleIdentifier: BUNDLE_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [
+        ...LINKED_DATA_TYPES.map((type) => describeCollectedData(type, true)),
+        describeCollectedData('CrashData', false),
+      ],
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -58,7 +97,7 @@ export default withRequiredSettings({
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],
-      data: [{ scheme: 'https', host, pathPrefix: '/sign-in' }],
+      data: APP_LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
   },
   plugins: [

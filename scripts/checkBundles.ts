@@ -7,11 +7,12 @@ import { ROOT_DIRECTORY } from './lib/paths';
 import { runScript, ScriptError } from './lib/runScript';
 
 const PLATFORMS = ['android', 'ios'];
-const DEV_SOURCE_PATTERN = /^\/?(dev|test|bench)\//;
+const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|bench)\/|@firebase\/analytics/;
 
-function assertNoDevSources(bundleName: string, sources: string[]): void {
-  const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
-  if (devSources.length > 0) throw new ScriptError(`The ${bundleName} bundle contains ${devSources.join(', ')}.`);
+function assertAllowedSources(bundleName: string, sources: string[]): void {
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  if (forbiddenSources.length > 0)
+    throw new ScriptError(`The ${bundleName} bundle contains ${forbiddenSources.join(', ')}.`);
   console.log(`${bundleName}: ${sources.length} sources, none from dev/.`);
 }
 
@@ -28,9 +29,9 @@ async function readAppSources(exportDirectory: string, platform: string): Promis
 runScript(async () => {
   const functionsDirectory = path.join(ROOT_DIRECTORY, 'dist/functions');
   const { metafile } = await build(await prepareFunctionsBundle(PRODUCTION_ENTRY, functionsDirectory));
-  assertNoDevSources('functions', Object.keys(metafile.inputs));
+  assertAllowedSources('functions', Object.keys(metafile.inputs));
 
   const appDirectory = path.join(ROOT_DIRECTORY, 'dist/app');
   await exportApp(appDirectory, ['--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])]);
-  for (const platform of PLATFORMS) assertNoDevSources(platform, await readAppSources(appDirectory, platform));
+  for (const platform of PLATFORMS) assertAllowedSources(platform, await readAppSources(appDirectory, platform));
 });

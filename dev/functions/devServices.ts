@@ -24,6 +24,12 @@ export function createDevServices(settings: BackendSettings, projectId = PROJECT
     ),
     pushSender: createRecordingPushSender(getFirestore(app)),
     rateLimits: RATE_LIMITS,
-    site: { publicOrigin: getPublicOrigin(settings), appLinkPrefix: settings.appLinkPrefix, operator: DEV_OPERATOR },
+    site: {
+      publicOrigin: getPublicOrigin(settings),
+      appLinkPrefix: settings.appLinkPrefix,
+      appleTeamId: 'DEVTEAM',
+      androidCertificateFingerprint: '00:00',
+      operator: DEV_OPERATOR,
+    },
   };
 }

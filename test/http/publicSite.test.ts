@@ -30,3 +30,14 @@ it('does not render markup from the token', async () => {
 it('names the configured operator in the Impressum', async () => {
   expect(await fetchPage('/legal/imprint?lang=de')).toContain(DEV_OPERATOR.address);
 });
+
+it('serves the Universal Links file', async () => {
+  const { applinks } = JSON.parse(await fetchPage('/.well-known/apple-app-site-association'));
+  expect(applinks.details[0].appIDs).toEqual(['DEVTEAM.de.lichthof.app']);
+});
+
+it('serves the App Links file', async () => {
+  expect(JSON.parse(await fetchPage('/.well-known/assetlinks.json'))).toMatchObject([
+    { target: { package_name: 'de.lichthof.app' } },
+  ]);
+});

@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
+import { BUNDLE_ID } from '@lichthof/domain/core/appIdentity';
 import { RATE_LIMITS } from '@lichthof/domain/core/rateLimits';
 import { createApnsPushSender } from './apnsPushSender';
 import { createFcmPushSender } from './fcmPushSender';
@@ -9,8 +10,6 @@ import { createSmtpMailer } from './mailer';
 import { combinePushSenders } from './pushSender';
 import { createS3FileStore } from './s3FileStore';
 import { systemClock, type Services } from './services';
-
-const IOS_BUNDLE_ID = 'de.lichthof.app';
 
 const publicOrigin = defineString('LICHTHOF_PUBLIC_ORIGIN');
 const operatorName = defineString('LICHTHOF_OPERATOR_NAME');
@@ -21,6 +20,7 @@ const s3BucketUrl = defineString('LICHTHOF_S3_BUCKET_URL');
 const s3Region = defineString('LICHTHOF_S3_REGION');
 const s3AccessKeyId = defineString('LICHTHOF_S3_ACCESS_KEY_ID');
 const appleTeamId = defineString('LICHTHOF_APPLE_TEAM_ID');
+const androidCertificateFingerprint = defineString('LICHTHOF_ANDROID_CERTIFICATE_SHA256');
 const apnsKeyId = defineString('LICHTHOF_APNS_KEY_ID');
 const usesApnsSandbox = defineBoolean('LICHTHOF_APNS_SANDBOX');
 const apnsKey = defineSecret('LICHTHOF_APNS_KEY');
@@ -45,7 +45,7 @@ export function createProductionServices(): Services {
     mailer: createSmtpMailer(smtpUrl.value(), mailFrom.value()),
     pushSender: combinePushSenders({
       android: createFcmPushSender(app),
-      ios: createApnsPushSender(IOS_BUNDLE_ID, {
+      ios: createApnsPushSender(BUNDLE_ID, {
         token: { key: apnsKey.value(), keyId: apnsKeyId.value(), teamId: appleTeamId.value() },
         production: !usesApnsSandbox.value(),
       }),
@@ -53,6 +53,8 @@ export function createProductionServices(): Services {
     rateLimits: RATE_LIMITS,
     site: {
       publicOrigin: publicOrigin.value(),
+      appleTeamId: appleTeamId.value(),
+      androidCertificateFingerprint: androidCertificateFingerprint.value(),
       appLinkPrefix: 'lichthof://',
       operator: { name: operatorName.value(), address: operatorAddress.value(), email: operatorEmail.value() },
     },

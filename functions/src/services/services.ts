@@ -15,6 +15,9 @@ export interface SiteSettings {
   publicOrigin: string;
   /** The prefix of a link that opens the app, such as `lichthof://`. */
   appLinkPrefix: string;
+  appleTeamId: string;
+  /** The SHA-256 fingerprint of the certificate that signs the Android app. */
+  androidCertificateFingerprint: string;
   operator: Operator;
 }
 

@@ -6,6 +6,7 @@ import { html } from '@lichthof/functions/core/html';
 import { createLegalPageRenderer } from './legalPage';
 import { renderDocument, type PageRenderer } from './page';
 import { renderSignInPage } from './signInPage';
+import { WELL_KNOWN_FILES } from './wellKnownFiles';
 
 const PAGE_RENDERERS: Record<string, PageRenderer> = {
   [`/${SIGN_IN_PATH}`]: renderSignInPage,
@@ -33,6 +34,11 @@ export const publicSite: HttpHandler = async (services, request, response) => {
   // The app's connectivity probe.
   if (request.path === '/health') {
     response.sendStatus(204);
+    return;
+  }
+  const createFile = WELL_KNOWN_FILES[request.path];
+  if (createFile) {
+    response.json(createFile(services.site));
     return;
   }
   const locale = resolveLocale(request.query.lang ?? request.acceptsLanguages('en', 'de'));
