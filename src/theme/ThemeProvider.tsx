@@ -1,18 +1,19 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and importing one bundles all of Paper.
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { usePreferencesStore } from '@/stores/preferences';
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from './theme';
 import { FONTS } from './typography';
 
 function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onSurface: colors.textPrimary,
       onSurfaceVariant: colors.textSecondary,

@@ -36,7 +36,7 @@ it('withholds an unattached upload from other members', async () => {
 
 it('serves an attached file to other members', async () => {
   await attachFile();
-  expect(await downloadFile(other)).toMatchObject({ contentType: 'image/jpeg' });
+  expect(await downloadFile(other)).toMatchObject({ contentType: 'image/webp' });
 });
 
 it('withholds a hidden file from other members', async () => {

@@ -7,6 +7,7 @@ import { authenticateRequest, authorizeUser } from '@lichthof/functions/core/acc
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { parseRequest } from '@lichthof/functions/core/operation';
 import type { Services } from '@lichthof/functions/services/services';
+import { THUMBNAIL_CONTENT_TYPE } from './processUpload';
 import { getFilePath, getMediaRef } from './references';
 
 const downloadSchema = z.object({ key: idSchema, size: z.enum(['original', 'thumbnail']).default('original') });
@@ -35,9 +36,10 @@ export async function readMedia(
   const canRead = media.ownerId === userId || (!media.hidden && (await isInAudience(services, userId, media)));
   if (!canRead) throw new HttpsError('permission-denied', `User ${userId} may not read media ${key}.`);
 
-  const bytes = await services.fileStore.get(getFilePath(key, isImage(media) ? size : 'original'));
+  const isThumbnail = size === 'thumbnail' && isImage(media);
+  const bytes = await services.fileStore.get(getFilePath(key, isThumbnail ? 'thumbnail' : 'original'));
   if (!bytes) throw new HttpsError('not-found', `Media ${key} has no stored file.`);
-  return { contentType: media.contentType, bytes };
+  return { contentType: isThumbnail ? THUMBNAIL_CONTENT_TYPE : media.contentType, bytes };
 }
 
 export const getMedia: HttpHandler = async (services, request, response) => {

@@ -16,6 +16,7 @@ export interface UploadRefusal {
   status: 'tooLarge' | 'tooManyPixels' | 'empty' | 'unsupportedType' | 'damaged';
 }
 
+export const THUMBNAIL_CONTENT_TYPE = 'image/webp';
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
 const THUMBNAIL_SIDE_PX = 520;
 const AVATAR_THUMBNAIL_SIDE_PX = 264;
@@ -38,7 +39,7 @@ async function processImage(bytes: Buffer, kind: UploadKind): Promise<ProcessedU
       .toBuffer({ resolveWithObject: true });
     const thumbnail = await sharp(original)
       .resize(thumbnailSidePx, thumbnailSidePx, resizeOptions)
-      .jpeg({ quality: 72, mozjpeg: true })
+      .webp({ quality: 70 })
       .toBuffer();
     return { status: 'ok', contentType: 'image/jpeg', aspectRatio: info.width / info.height, original, thumbnail };
   } catch {

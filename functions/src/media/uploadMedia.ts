@@ -6,7 +6,7 @@ import { FILE_NAME_HEADER, uploadKindSchema } from '@lichthof/domain/media/media
 import { assertAccess, authenticateRequest } from '@lichthof/functions/core/access';
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { defineOperation } from '@lichthof/functions/core/operation';
-import { processUpload, type UploadRefusal } from './processUpload';
+import { processUpload, THUMBNAIL_CONTENT_TYPE, type UploadRefusal } from './processUpload';
 import { getFilePath, getMediaRef } from './references';
 
 const FILE_NAME_MAX_LENGTH = 120;
@@ -53,7 +53,7 @@ export const storeUpload = defineOperation(
     });
     await Promise.all([
       fileStore.put(getFilePath(key, 'original'), original, contentType),
-      thumbnail && fileStore.put(getFilePath(key, 'thumbnail'), thumbnail, contentType),
+      thumbnail && fileStore.put(getFilePath(key, 'thumbnail'), thumbnail, THUMBNAIL_CONTENT_TYPE),
     ]);
     return { status: 'ok', key };
   },
