@@ -2,10 +2,12 @@ import type { Feature } from '@lichthof/functions/core/feature';
 import { openDirectConversation } from './directConversations';
 import { createGroup, leaveGroup, updateGroup } from './groups';
 import { deleteConversationData, sendMessage } from './messages';
+import { pushMessage } from './pushMessage';
 
 export const chatFeature: Feature = {
   operations: { openDirectConversation, createGroup, updateGroup, leaveGroup, sendMessage },
   triggers: {
+    onMessageCreated: { collection: 'messages', event: 'created', run: pushMessage },
     onConversationDeleted: { collection: 'conversations', event: 'deleted', run: deleteConversationData },
   },
 };

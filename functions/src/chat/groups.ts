@@ -1,4 +1,6 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import type { User } from '@lichthof/domain/accounts/users';
 import { getInitialFields, type GroupConversation } from '@lichthof/domain/chat/conversations';
 import {
   appendMembers,
@@ -14,6 +16,7 @@ import type { OkResult } from '@lichthof/domain/core/results';
 import { assertOwner } from '@lichthof/functions/core/access';
 import { deleteWithTombstone, isRepeatedRequest } from '@lichthof/functions/core/idempotency';
 import { defineOperation } from '@lichthof/functions/core/operation';
+import { addNotification } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
 import { filterAddableUsers } from './membership';
 import { getConversationRef } from './references';
@@ -32,6 +35,27 @@ function buildGroup({ id, name, adminId, memberIds, contextRef }: GroupFields, n
     contextRef,
     lastMessageAtMs: nowMs,
   };
+}
+
+function notifyAddedMembers(
+  { firestore, clock }: Services,
+  transaction: Transaction,
+  admin: User,
+  group: Pick<GroupFields, 'id' | 'name'>,
+  userIds: string[],
+): void {
+  for (const userId of userIds) {
+    addNotification(firestore, transaction, {
+      id: `addedToGroup_${group.id}_${userId}`,
+      type: 'addedToGroup',
+      userId,
+      actorId: admin.id,
+      actorName: admin.displayName,
+      target: { type: 'conversation', id: group.id },
+      title: group.name,
+      createdAtMs: clock.getTimeMs(),
+    });
+  }
 }
 
 /**
@@ -65,6 +89,7 @@ export const createGroup = defineOperation(
         groupRef,
         buildGroup({ id, name, adminId: user.id, memberIds: addableIds, contextRef: null }, clock.getTimeMs()),
       );
+      notifyAddedMembers(services, transaction, user, { id, name }, addableIds);
     });
     return { status: 'ok', omittedCount: memberIds.length - addableIds.length };
   },
@@ -89,7 +114,10 @@ export const updateGroup = defineOperation(
       assertOwner(user, group.adminId);
       const memberIds = appendMembers(group.memberIds, addableIds).filter((memberId) => memberId !== removedMemberId);
       if (memberIds.length > GROUP_MAX_MEMBER_COUNT) return { status: 'groupFull', limit: GROUP_MAX_MEMBER_COUNT };
-      transaction.update(groupRef, { name: name ?? group.name, memberIds });
+      const changes = { name: name ?? group.name, memberIds };
+      const newMemberIds = memberIds.filter((memberId) => !group.memberIds.includes(memberId));
+      transaction.update(groupRef, changes);
+      notifyAddedMembers(services, transaction, user, { ...group, ...changes }, newMemberIds);
       return { status: 'ok', omittedCount: addedMemberIds.length - addableIds.length };
     });
   },

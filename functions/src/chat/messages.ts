@@ -16,6 +16,7 @@ import { deleteAll, forEachPage, hasErrorCode } from '@lichthof/functions/core/f
 import { isRepeatedRequest } from '@lichthof/functions/core/idempotency';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteAttachments, replaceAttachments } from '@lichthof/functions/media/attachments';
+import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
 import { assertConversationMember, hasBlockBetween } from './membership';
 import { getConversationRef, getMessageRef } from './references';
@@ -130,4 +131,5 @@ export async function deleteConversationData({ firestore }: Services, conversati
     }),
   );
   await deleteAll(firestore, getConversationReadPositionsQuery(conversationId));
+  await redactNotifications(firestore, { type: 'conversation', id: conversationId });
 }

@@ -32,6 +32,7 @@ const de = {
     unmute: 'Stummschaltung aufheben',
     viewProfile: 'Profil ansehen',
     addPhoto: 'Foto senden',
+    removeCard: 'Verknüpfung entfernen',
     caption: 'Bildunterschrift',
   },
   message: {
@@ -114,6 +115,7 @@ const en: typeof de = {
     unmute: 'Unmute',
     viewProfile: 'View profile',
     addPhoto: 'Send a photo',
+    removeCard: 'Remove the linked item',
     caption: 'Caption',
   },
   message: {

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
+import { createStyles, RADII } from '@/theme/theme';
+
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function getRowPosition(index: number, rowCount: number): RowPosition {
+  return { isFirst: index === 0, isLast: index === rowCount - 1 };
+}
+
+/** One row of a virtualized list whose rows together look like a single card. */
+export function CardRow({ isFirst, isLast, children }: RowPosition & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {children}
+      {!isLast && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+export function CardRowsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card style={useStyles().skeleton}>
+        {Array.from({ length: 6 }, (_, index) => (
+          <Row key={index} gap={12}>
+            <SkeletonBar width={48} height={48} />
+            <Column fills gap={10}>
+              <SkeletonBar width="45%" />
+              <SkeletonBar width="75%" height={10} />
+            </Column>
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { paddingHorizontal: 16, backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  divider: { position: 'absolute', right: 16, bottom: 0, left: 76, height: 1, backgroundColor: colors.border },
+  skeleton: { gap: 26 },
+}));

@@ -1,0 +1,130 @@
+import { setStringAsync } from 'expo-clipboard';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type ImageStyle } from 'react-native';
+import type { ContextRef } from '@lichthof/domain/chat/conversations';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { playHaptic } from '@/services/haptics';
+import { showActionMenu, type MenuAction } from '@/stores/overlays';
+import { showToast } from '@/stores/toast';
+import { createStyles, RADII } from '@/theme/theme';
+import { ContextCard } from './contextCards';
+
+const BUBBLE_MAX_WIDTH = 280;
+const PHOTO_BUBBLE_WIDTH = 232;
+const SENDER_CORNER_RADIUS = 6;
+
+const BUBBLE_COLORS = {
+  received: { text: 'textPrimary', link: 'primary' },
+  sent: { text: 'onBubbleOwn', link: 'onBubbleOwn' },
+  unsent: { text: 'onPrimaryContainer', link: 'onPrimaryContainer' },
+} as const;
+
+/** Crops extreme panoramas and strips, which the photo viewer shows in full. */
+export function getPhotoStyle(aspectRatio: number | null): ImageStyle {
+  return { width: '100%', aspectRatio: Math.min(Math.max(aspectRatio ?? 1, 0.7), 2), borderRadius: RADII.field };
+}
+
+interface MessageBubbleProps {
+  variant: keyof typeof BUBBLE_COLORS;
+  text?: string | null;
+  photo?: ReactNode;
+  contextRef?: ContextRef | null;
+  /** Follow the copy action in the menu that a long press opens. */
+  actions: MenuAction[];
+  onPhotoPress?: () => void;
+}
+
+export function MessageBubble({
+  variant,
+  text,
+  photo,
+  contextRef,
+  actions,
+  onPhotoPress,
+}: MessageBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = BUBBLE_COLORS[variant];
+
+  async function copyText(value: string): Promise<void> {
+    await setStringAsync(value);
+    showToast(t('chat.message.copied'));
+  }
+
+  function openMenu(): void {
+    const copyActions = text ? [{ label: t('chat.message.copy'), icon: Copy, onPress: () => void copyText(text) }] : [];
+    if (copyActions.length + actions.length === 0) return;
+    playHaptic('selection');
+    showActionMenu({ title: t('chat.message.title'), actions: [...copyActions, ...actions] });
+  }
+
+  const menuProps = {
+    onLongPress: openMenu,
+    accessibilityActions: [{ name: 'longpress', label: t('common.options') }],
+    onAccessibilityAction: openMenu,
+  };
+
+  return (
+    <>
+      {contextRef && (
+        <View style={styles.card}>
+          <ContextCard contextRef={contextRef} />
+        </View>
+      )}
+      <View
+        style={[
+          styles.bubble,
+          variant === 'received' ? styles.receivedCorner : styles.ownCorner,
+          styles[variant],
+          Boolean(photo) && styles.photoBubble,
+        ]}
+      >
+        {photo && (
+          <Touchable {...menuProps} aria-label={t('chat.message.photo')} onPress={onPhotoPress} style={styles.photo}>
+            {photo}
+          </Touchable>
+        )}
+        {text ? (
+          <Pressable {...menuProps} style={[styles.text, Boolean(photo) && styles.caption]}>
+            <LinkedText text={text} color={colors.text} linkColor={colors.link} />
+          </Pressable>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+export function DeletedBubble({ isOwn }: { isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap={6} style={[styles.bubble, isOwn ? styles.ownCorner : styles.receivedCorner, styles.deleted]}>
+      <Icon icon={Ban} size={16} color="textTertiary" />
+      <Text variant="bodySmall" color="textTertiary">
+        {t('chat.message.deleted')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { width: BUBBLE_MAX_WIDTH, maxWidth: '100%' },
+  bubble: { maxWidth: BUBBLE_MAX_WIDTH, borderRadius: RADII.bubble },
+  photoBubble: { width: PHOTO_BUBBLE_WIDTH },
+  receivedCorner: { borderBottomLeftRadius: SENDER_CORNER_RADIUS },
+  ownCorner: { borderBottomRightRadius: SENDER_CORNER_RADIUS },
+  received: { backgroundColor: colors.surface },
+  sent: { backgroundColor: colors.bubbleOwn },
+  unsent: { backgroundColor: colors.primaryContainer },
+  deleted: { paddingHorizontal: 13, paddingVertical: 8, borderWidth: 1, borderColor: colors.borderStrong },
+  photo: { margin: 4, borderRadius: RADII.field, overflow: 'hidden' },
+  text: { paddingHorizontal: 14, paddingVertical: 9 },
+  caption: { paddingTop: 2 },
+}));

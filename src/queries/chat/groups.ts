@@ -1,0 +1,86 @@
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type { Profile } from '@lichthof/domain/accounts/users';
+import { getPartner, type GroupConversation } from '@lichthof/domain/chat/conversations';
+import type { CreateGroupRequest, GroupSavedResult, UpdateGroupRequest } from '@lichthof/domain/chat/groups';
+import { HOUR_MS } from '@lichthof/domain/core/time';
+import { createGroup, leaveGroup, updateGroup } from '@/api/chat';
+import { fetchDocument } from '@/api/firestore';
+import { i18n } from '@/i18n/i18n';
+import { useAccount } from '@/queries/accounts/session';
+import type { ListState } from '@/queries/core/listState';
+import { useServices } from '@/services/services';
+import { saveTextDraft } from '@/stores/textDrafts';
+import { showToast } from '@/stores/toast';
+import { useConversation, useConversations } from './conversations';
+import { chatKeys } from './keys';
+import { getMessageDraftKey, useOutboxMessages } from './messages';
+import { useDiscardMessages } from './outboxSender';
+
+function reportOmittedMembers({ omittedCount }: GroupSavedResult): void {
+  if (omittedCount > 0) showToast(i18n.t('chat.group.omitted', { count: omittedCount }));
+}
+
+export function useGroup(conversationId: string): GroupConversation | null | undefined {
+  const conversation = useConversation(conversationId);
+  return conversation?.kind === 'direct' ? null : conversation;
+}
+
+export function useCreateGroup(): UseMutationResult<GroupSavedResult, Error, CreateGroupRequest> {
+  const { backend } = useServices();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: (request) => createGroup(backend, request),
+    onSuccess: reportOmittedMembers,
+  });
+}
+
+export function useUpdateGroup({ hasInlineError = false } = {}): UseMutationResult<
+  GroupSavedResult,
+  Error,
+  UpdateGroupRequest
+> {
+  const { backend } = useServices();
+  return useMutation({
+    meta: { hasInlineError },
+    mutationFn: (request) => updateGroup(backend, request),
+    onSuccess: reportOmittedMembers,
+  });
+}
+
+/**
+ * Leaving also discards the draft and the unsent messages of the group.
+ * `onLeft` runs even if the caller has unmounted, which the lost access can cause before the response arrives.
+ */
+export function useLeaveGroup(conversationId: string, onLeft: () => void): UseMutationResult<void, Error, void> {
+  const { backend } = useServices();
+  const unsentMessages = useOutboxMessages(conversationId);
+  const discardMessages = useDiscardMessages();
+  return useMutation({
+    mutationFn: () => leaveGroup(backend, conversationId),
+    onSuccess() {
+      discardMessages(unsentMessages);
+      saveTextDraft(getMessageDraftKey(conversationId), '');
+      onLeft();
+    },
+  });
+}
+
+/** Lists the other members of the direct chats, except `excludedIds`. */
+export function useChatPartners(excludedIds: string[]): ListState<Profile> {
+  const userId = useAccount().id;
+  const list = useConversations('direct');
+  const partners = list.items.flatMap((conversation) =>
+    conversation.kind === 'direct' ? getPartner(conversation, userId) : [],
+  );
+  return { ...list, items: partners.filter(({ id }) => !excludedIds.includes(id)) };
+}
+
+/** Fetches one profile per visible row, so a group of 200 costs no more reads than the screen shows. */
+export function useGroupMember(userId: string): Profile | null | undefined {
+  const { backend } = useServices();
+  return useQuery({
+    queryKey: chatKeys.getMemberKey(userId),
+    queryFn: () => fetchDocument<Profile>(backend, `profiles/${userId}`),
+    staleTime: HOUR_MS,
+  }).data;
+}

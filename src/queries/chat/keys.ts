@@ -1,0 +1,12 @@
+import type { ConversationKind } from '@lichthof/domain/chat/conversations';
+
+export const chatKeys = {
+  getRecentKey: () => ['chat', 'recent'] as const,
+  getListsKey: () => ['chat', 'list'] as const,
+  getListKey: (kind: ConversationKind | undefined) => ['chat', 'list', kind ?? 'all'] as const,
+  getConversationKey: (conversationId: string) => ['chat', 'conversation', conversationId] as const,
+  getMessagesKey: (conversationId: string) => ['chat', 'messages', conversationId] as const,
+  getReadPositionsKey: () => ['chat', 'readPositions'] as const,
+  getReadPositionKey: (conversationId: string) => ['chat', 'readPosition', conversationId] as const,
+  getMemberKey: (userId: string) => ['chat', 'member', userId] as const,
+};

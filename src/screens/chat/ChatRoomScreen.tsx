@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChatRoom } from '@/components/chat/ChatRoom';
+import { KeyboardLayout, Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { DocumentStatus } from '@/components/status/LoadStatus';
+import { useConversation } from '@/queries/chat/conversations';
+import type { ScreenProps } from '@/screens/screenProps';
+
+export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>): ReactNode {
+  const { conversationId, contextRef } = route.params;
+  const { t } = useTranslation();
+  const conversation = useConversation(conversationId);
+  return (
+    <Screen background={conversation ? 'surface' : 'background'}>
+      <KeyboardLayout>
+        {conversation ? (
+          // A push can replace the params of this route with another conversation.
+          <ChatRoom
+            key={conversationId}
+            conversation={conversation}
+            attachedContextRef={contextRef}
+            onContextClear={() => navigation.setParams({ contextRef: undefined })}
+          />
+        ) : (
+          <>
+            <TopBar title={t('chat.room.title')} />
+            <DocumentStatus document={conversation} />
+          </>
+        )}
+      </KeyboardLayout>
+    </Screen>
+  );
+}

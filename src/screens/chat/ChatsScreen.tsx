@@ -1,0 +1,67 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ConversationKind } from '@lichthof/domain/chat/conversations';
+import { CardRowsSkeleton, getRowPosition } from '@/components/chat/CardRow';
+import { ConversationRow } from '@/components/chat/ConversationRow';
+import { TabListScreen } from '@/components/layout/TabListScreen';
+import { StatusMessage } from '@/components/status/StatusMessage';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useConversations } from '@/queries/chat/conversations';
+import type { ScreenProps } from '@/screens/screenProps';
+
+export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<ConversationKind | 'all'>('all');
+  const conversations = useConversations(filter === 'all' ? undefined : filter);
+  const createAction = { label: t('chat.group.new'), icon: SquarePen, onPress: () => navigation.navigate('NewGroup') };
+
+  function renderEmptyState(): ReactElement {
+    if (filter === 'group') {
+      return (
+        <StatusMessage
+          icon={Users}
+          title={t('chat.empty.groupTitle')}
+          message={t('chat.empty.groupMessage')}
+          action={createAction}
+        />
+      );
+    }
+    return (
+      <StatusMessage
+        icon={MessageCircle}
+        title={t('chat.empty.title')}
+        message={t('chat.empty.message')}
+        action={{ label: t('chat.empty.openFeed'), onPress: () => navigation.navigate('Feed') }}
+      />
+    );
+  }
+
+  return (
+    <TabListScreen
+      title={t('chat.tab')}
+      scopeControl={
+        <SegmentedControl
+          isOnHeader
+          value={filter}
+          onChange={setFilter}
+          segments={[
+            { value: 'all', label: t('common.all') },
+            { value: 'direct', label: t('chat.filters.direct') },
+            { value: 'group', label: t('chat.filters.group') },
+          ]}
+        />
+      }
+      list={conversations}
+      renderItem={({ item, index }) => (
+        <ConversationRow conversation={item} {...getRowPosition(index, conversations.items.length)} />
+      )}
+      ItemSeparatorComponent={null}
+      skeleton={<CardRowsSkeleton />}
+      emptyState={renderEmptyState()}
+      createAction={createAction}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardRow, getRowPosition } from '@/components/chat/CardRow';
+import { GroupMemberRow } from '@/components/chat/GroupMemberRow';
+import { GroupOverview } from '@/components/chat/GroupOverview';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { DocumentStatus } from '@/components/status/LoadStatus';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { useGroup } from '@/queries/chat/groups';
+import type { ScreenProps } from '@/screens/screenProps';
+import { GUTTER } from '@/theme/theme';
+
+export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const group = useGroup(route.params.conversationId);
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  return (
+    <Screen>
+      <TopBar title={t('chat.group.details')} />
+      <OfflineBanner />
+      {group ? (
+        <FlashList
+          data={group.memberIds}
+          keyExtractor={(userId) => userId}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+          ListHeaderComponent={<GroupOverview group={group} />}
+          renderItem={({ item: userId, index }) => (
+            <CardRow {...getRowPosition(index, group.memberIds.length)}>
+              <GroupMemberRow group={group} userId={userId} />
+            </CardRow>
+          )}
+        />
+      ) : (
+        <DocumentStatus document={group} />
+      )}
+    </Screen>
+  );
+}
