@@ -2,18 +2,22 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/layout/TabBar';
+import { useTotalUnreadCount } from '@/queries/chat/readPositions';
+import { CHATS_TAB } from './chatRoutes';
 import { FEED_TAB } from './feedRoutes';
 
 export type TabParams = {
+  Chats: undefined;
   Feed: { tag?: string } | undefined;
 };
 
-const TABS = [FEED_TAB];
+const TABS = [FEED_TAB, CHATS_TAB];
 const { Navigator, Screen } = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
+  const unreadCount = useTotalUnreadCount();
   return (
     <Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, titleKey, icon: Glyph, getComponent }) => (
@@ -21,7 +25,11 @@ export function MainTabs(): ReactNode {
           key={name}
           name={name}
           getComponent={getComponent}
-          options={{ title: t(titleKey), tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> }}
+          options={{
+            title: t(titleKey),
+            tabBarBadge: name === CHATS_TAB.name ? unreadCount : undefined,
+            tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+          }}
         />
       ))}
     </Navigator>

@@ -1,11 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Attachment } from '@lichthof/domain/media/media';
 import type { AccountParams } from './accountRoutes';
+import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
 import type { Routes } from './routeTypes';
 
-interface MemberParams extends FeedParams {
+interface MemberParams extends ChatParams, FeedParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -25,5 +26,6 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
     getComponent: () => require('@/screens/media/PhotoViewerScreen').PhotoViewerScreen,
     options: { animation: 'fade' },
   },
+  ...CHAT_ROUTES,
   ...FEED_ROUTES,
 };

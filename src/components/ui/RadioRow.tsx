@@ -26,10 +26,17 @@ export function RadioRow({ label, isSelected, onPress, role = 'radio' }: RadioRo
       <Text variant="bodyStrong" color={isSelected ? 'onPrimaryContainer' : 'textPrimary'}>
         {label}
       </Text>
-      <View style={[styles.mark, role === 'checkbox' && styles.squareMark, isSelected && styles.selectedMark]}>
-        {isSelected && <Icon icon={Check} size={14} color="onPrimary" />}
-      </View>
+      <SelectionMark role={role} isSelected={isSelected} />
     </Touchable>
+  );
+}
+
+export function SelectionMark({ role, isSelected }: Pick<RadioRowProps, 'role' | 'isSelected'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, role === 'checkbox' && styles.squareMark, isSelected && styles.selectedMark]}>
+      {isSelected && <Icon icon={Check} size={14} color="onPrimary" />}
+    </View>
   );
 }
 

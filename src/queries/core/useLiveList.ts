@@ -16,7 +16,7 @@ interface LiveListOptions<Item> {
 const NO_ITEMS: never[] = [];
 
 /** Keeps the identity of each unchanged item by id. The default compares by index, which an insertion shifts. */
-function shareItemsById(previous: unknown, next: unknown): unknown {
+export function shareItemsById(previous: unknown, next: unknown): unknown {
   type Pages = LivePages<{ id: string }>;
   const previousItems = new Map((previous as Pages | undefined)?.items.map((item) => [item.id, item]));
   const items = (next as Pages).items.map((item) => replaceEqualDeep(previousItems.get(item.id), item));
