@@ -1,0 +1,43 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Poll } from '@lichthof/domain/polls/polls';
+import { AuthorRow } from '@/components/members/AuthorRow';
+import { Badge } from '@/components/ui/Badge';
+import { IconTile } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/i18n/format';
+import { useIsAcceptingVotes } from '@/queries/polls/votes';
+
+export function PollCreatorRow({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const { creator, institution, editedAtMs } = poll;
+  const stateBadge = useIsAcceptingVotes(poll) ? (
+    <Badge icon={Radio} label={t('polls.live')} />
+  ) : (
+    <Badge icon={Lock} tone="neutral" label={t('polls.closed')} />
+  );
+
+  if (creator) {
+    const details = joinDetails(creator.program, institution.shortName, editedAtMs !== null && t('common.edited'));
+    return (
+      <AuthorRow profile={creator} details={details}>
+        {stateBadge}
+      </AuthorRow>
+    );
+  }
+  return (
+    <Row>
+      <Row fills gap={12}>
+        <IconTile icon={UserRound} size={36} tone="neutral" isRound />
+        <Text variant="label" color="textTertiary">
+          {t('polls.formerMember')}
+        </Text>
+      </Row>
+      {stateBadge}
+    </Row>
+  );
+}

@@ -1,0 +1,77 @@
+import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type { CreatePollRequest, Poll, PollFields } from '@lichthof/domain/polls/polls';
+import { getOwnPollsQuery, getVisiblePollsQuery } from '@lichthof/domain/polls/queries';
+import { deleteContent } from '@/api/content';
+import type { LivePages } from '@/api/pageListener';
+import { createPoll, updatePoll } from '@/api/polls';
+import { useAccount } from '@/queries/accounts/session';
+import type { ListState } from '@/queries/core/listState';
+import { useLiveList } from '@/queries/core/useLiveList';
+import { useLiveDocument } from '@/queries/core/useLiveQuery';
+import { useServices } from '@/services/services';
+import { useBlockedUserIds } from '@/stores/blocks';
+
+export type PollScope = Poll['state'] | 'mine';
+
+export const pollKeys = {
+  getListsKey: () => ['polls', 'list'] as const,
+  getListKey: (scope: PollScope) => ['polls', 'list', scope] as const,
+  getDetailKey: (pollId: string) => ['polls', 'detail', pollId] as const,
+  getTallyKey: (pollId: string, version: number | undefined) => ['polls', 'tally', pollId, version] as const,
+  getOwnVoteKey: (pollId: string) => ['polls', 'ownVote', pollId] as const,
+  getOptionVotesKey: (pollId: string, optionId: string) => ['polls', 'votes', pollId, optionId] as const,
+};
+
+const getCreatorId = (poll: Poll): string | null => poll.creatorId;
+
+/** The list is live, so that a poll appears for a whole lecture hall at once. Votes do not change its documents. */
+export function usePolls(scope: PollScope): ListState<Poll> {
+  const { id, institutionId } = useAccount();
+  const spec = scope === 'mine' ? getOwnPollsQuery(id) : getVisiblePollsQuery(institutionId, scope);
+  return useLiveList({ queryKey: pollKeys.getListKey(scope), spec, getOwnerId: getCreatorId });
+}
+
+function findListedPoll(queryClient: QueryClient, pollId: string): Poll | undefined {
+  return queryClient
+    .getQueriesData<LivePages<Poll>>({ queryKey: pollKeys.getListsKey() })
+    .flatMap(([, pages]) => pages?.items ?? [])
+    .find((poll) => poll.id === pollId);
+}
+
+export function usePoll(pollId: string): Poll | null | undefined {
+  const queryClient = useQueryClient();
+  const blockedUserIds = useBlockedUserIds();
+  const poll = useLiveDocument<Poll>(`polls/${pollId}`, {
+    queryKey: pollKeys.getDetailKey(pollId),
+    getPlaceholder: () => findListedPoll(queryClient, pollId),
+  });
+  return poll?.creatorId && blockedUserIds.includes(poll.creatorId) ? null : poll;
+}
+
+export function useCreatePoll(): UseMutationResult<void, Error, CreatePollRequest> {
+  const { backend } = useServices();
+  return useMutation({ meta: { hasInlineError: true }, mutationFn: (request) => createPoll(backend, request) });
+}
+
+export function useUpdatePoll(pollId: string): UseMutationResult<void, Error, PollFields> {
+  const { backend } = useServices();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: ({ question, options, closesAtMs }) => updatePoll(backend, { pollId, question, options, closesAtMs }),
+  });
+}
+
+export function useDeletePoll(pollId: string): UseMutationResult<void, Error, void> {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteContent(backend, { targetType: 'poll', targetId: pollId }),
+    onSuccess() {
+      queryClient.setQueryData(pollKeys.getDetailKey(pollId), null);
+      queryClient.setQueriesData<LivePages<Poll>>(
+        { queryKey: pollKeys.getListsKey() },
+        (pages) => pages && { ...pages, items: pages.items.filter((poll) => poll.id !== pollId) },
+      );
+    },
+  });
+}
