@@ -5,6 +5,7 @@ import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
+import { seedPolls } from './seedPolls';
 import { seedProjects } from './seedProjects';
 
 const MEMBERSHIP_AGE_MINUTES = 30 * 24 * 60;
@@ -22,6 +23,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   }
   const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
   await seedFeed(context);
+  await seedPolls(context);
   await seedProjects(context);
   return context;
 }

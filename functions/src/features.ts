@@ -8,6 +8,7 @@ import { feedFeature } from './feed/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
 import { projectsFeature } from './projects/feature';
+import { pollsFeature } from './polls/feature';
 import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
@@ -20,5 +21,6 @@ export const FEATURES: Feature[] = [
   mediaFeature,
   notificationsFeature,
   projectsFeature,
+  pollsFeature,
   siteFeature,
 ];

@@ -6,6 +6,7 @@ import { common } from './texts/common';
 import { feed } from './texts/feed';
 import { media } from './texts/media';
 import { notifications } from './texts/notifications';
+import { polls } from './texts/polls';
 import { profile } from './texts/profile';
 import { settings } from './texts/settings';
 
@@ -18,6 +19,7 @@ export const SECTIONS = {
   feed,
   media,
   notifications,
+  polls,
   profile,
   settings,
 };

@@ -5,13 +5,15 @@ import { TabBar } from '@/components/layout/TabBar';
 import { useTotalUnreadCount } from '@/queries/chat/readPositions';
 import { CHATS_TAB } from './chatRoutes';
 import { FEED_TAB } from './feedRoutes';
+import { POLLS_TAB } from './pollRoutes';
 
 export type TabParams = {
   Chats: undefined;
   Feed: { tag?: string } | undefined;
+  Polls: undefined;
 };
 
-const TABS = [FEED_TAB, CHATS_TAB];
+const TABS = [FEED_TAB, POLLS_TAB, CHATS_TAB];
 const { Navigator, Screen } = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 

@@ -4,9 +4,10 @@ import type { AccountParams } from './accountRoutes';
 import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
+import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import type { Routes } from './routeTypes';
 
-interface MemberParams extends ChatParams, FeedParams {
+interface MemberParams extends ChatParams, FeedParams, PollParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -28,4 +29,5 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   },
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
+  ...POLL_ROUTES,
 };

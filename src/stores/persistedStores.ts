@@ -1,5 +1,6 @@
 import { useBlocksStore } from './blocks';
 import { hasOutboxMessages, useOutboxStore } from './outbox';
+import { useOwnVotesStore } from './ownVotes';
 import { hasPostDrafts, usePostDraftsStore } from './postDrafts';
 import { usePreferencesStore } from './preferences';
 import { usePushStore } from './push';
@@ -20,6 +21,7 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useSignInStore,
   useBlocksStore,
   useOutboxStore,
+  useOwnVotesStore,
   usePushStore,
   usePostDraftsStore,
   useTextDraftsStore,

@@ -27,6 +27,12 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key: string) => mockState.secureStore.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => void mockState.secureStore.set(key, value),

@@ -67,7 +67,7 @@ export async function cloneStoredDocument(path: string, count: number, getOverri
 }
 
 /** Returns the ids of the documents in `collection` whose `field` equals `value`. */
-export async function findStoredIds(collection: string, field: string, value: string): Promise<string[]> {
+export async function findStoredIds(collection: string, field: string, value: string | Date): Promise<string[]> {
   const where = { fieldFilter: { field: { fieldPath: field }, op: 'EQUAL', value: encodeValue(value) } };
   const structuredQuery = { from: [{ collectionId: collection }], where };
   const rows: { document?: { name: string } }[] = await sendJson(

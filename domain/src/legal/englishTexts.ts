@@ -34,6 +34,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Signed-in members see your projects and how many applications they have. Only the owner of a project sees your application with your profile; once you are accepted, the members of the team chat see you too. We store applications, withdrawn ones included, until the project is deleted (Art. 6(1)(b) GDPR).',
         },
         {
+          heading: 'Polls',
+          text: 'In a named poll, everyone who can see the poll sees your profile beside your choice. In an anonymous poll we store only that and when you voted, and show that to nobody else; your choice is added to the counts and otherwise stays on your phone. Votes are deleted with their poll (Art. 6(1)(b) GDPR). The result PDF and the public page that confirms its hash name no member.',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },

@@ -34,6 +34,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Angemeldete Mitglieder sehen deine Projekte und die Zahl ihrer Bewerbungen. Deine Bewerbung samt Profil sieht nur, wer das Projekt leitet; nach einer Zusage sehen dich auch die Mitglieder des Team-Chats. Wir speichern Bewerbungen, auch zurückgezogene, bis das Projekt gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO).',
         },
         {
+          heading: 'Umfragen',
+          text: 'In einer namentlichen Umfrage sehen alle, die die Umfrage sehen können, dein Profil bei deiner Wahl. In einer anonymen Umfrage speichern wir nur, dass und wann du abgestimmt hast, und zeigen das niemandem sonst; deine Wahl fließt in die Zählung ein und bleibt ansonsten auf deinem Gerät. Stimmen werden mit ihrer Umfrage gelöscht (Art. 6 Abs. 1 lit. b DSGVO). Das Ergebnis-PDF und die öffentliche Seite, die seine Prüfsumme bestätigt, nennen kein Mitglied.',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },

@@ -30,7 +30,7 @@ export type MediaAudience = { type: 'owner' } | { type: 'members' } | { type: 'c
 export interface Media extends Omit<Attachment, 'key'> {
   id: string;
   ownerId: string;
-  kind: UploadKind;
+  kind: UploadKind | 'pollResult';
   /** The path of the one document that uses the file; null until then. */
   attachedTo: string | null;
   audience: MediaAudience;

@@ -6,12 +6,14 @@ import { deleteComment } from '@lichthof/functions/feed/comments';
 import { deletePost } from '@lichthof/functions/feed/posts';
 import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import { deleteProject } from '@lichthof/functions/projects/projects';
+import { deletePoll } from '@lichthof/functions/polls/polls';
 import type { ContentDeleter } from './contentDefinition';
 
 const DELETERS: Record<ContentType, ContentDeleter> = {
   post: deletePost,
   project: deleteProject,
   comment: deleteComment,
+  poll: deletePoll,
   message: deleteMessage,
 };
 

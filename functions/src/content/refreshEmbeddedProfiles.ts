@@ -14,6 +14,9 @@ const EMBEDDED_PROFILES: EmbeddedProfile[] = [
   { collection: 'conversations', userIdField: 'profiles.first.id', profileField: 'profiles.first' },
   { collection: 'conversations', userIdField: 'profiles.second.id', profileField: 'profiles.second' },
   { collection: 'messages', userIdField: 'senderId', profileField: 'sender' },
+  { collection: 'polls', userIdField: 'creatorId', profileField: 'creator' },
+  // Only a vote in a named poll has a `voter`.
+  { collection: 'votes', userIdField: 'voter.id', profileField: 'voter' },
   { collection: 'comments', userIdField: 'authorId', profileField: 'author' },
 ];
 

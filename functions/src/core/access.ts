@@ -36,6 +36,6 @@ export async function authenticateRequest({ auth }: Services, request: Request):
   return uid;
 }
 
-export function assertOwner(user: User, ownerId: string): void {
+export function assertOwner(user: User, ownerId: string | null): void {
   if (user.id !== ownerId) throw new HttpsError('permission-denied', `User ${user.id} does not own the target.`);
 }

@@ -1,5 +1,6 @@
 import type { Request } from 'firebase-functions/https';
 import type { Locale } from '@lichthof/domain/core/locale';
+import { LOGO_WINGS_PATH } from '@lichthof/domain/core/logo';
 import { getLegalDocument } from '@lichthof/domain/legal/legalDocuments';
 import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { html, type Html } from '@lichthof/functions/core/html';
@@ -44,10 +45,7 @@ export function renderDocument(site: SiteSettings, locale: Locale, { title, cont
       <body>
         <header>
           <svg width="24" height="24" viewBox="22 22 56 56" aria-hidden="true">
-            <path
-              fill="#FFFFFF"
-              d="M22 26a4 4 0 0 1 4-4h10a4 4 0 0 1 4 4v12a22 22 0 0 0 22 22h12a4 4 0 0 1 4 4v10a4 4 0 0 1-4 4H26a4 4 0 0 1-4-4z"
-            />
+            <path fill="#FFFFFF" d="${LOGO_WINGS_PATH}" />
             <circle fill="#FFD25E" cx="62" cy="38" r="16" />
           </svg>
           Lichthof

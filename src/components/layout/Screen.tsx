@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,9 +30,13 @@ export function Screen({ background = 'background', hasHeaderGradient, children 
 }
 
 /** Scrollable content that ends above the home indicator. */
-export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
+export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
-  return <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>{children}</ScrollView>;
+  return (
+    <ScrollView ref={ref} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Shrinks a list and the `ActionBar` below it to the space above the keyboard. */
