@@ -1,0 +1,88 @@
+import { fillField, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+
+type Step = (context: SceneContext) => Promise<void>;
+
+async function openTab(
+  { page, texts }: SceneContext,
+  scope: 'discover' | 'mine' | 'applied' = 'discover',
+): Promise<void> {
+  await pressControl(page, texts.projects.tab, 'tab');
+  await pressControl(page, texts.projects.scopes[scope], 'tab');
+}
+
+function openProject(title: RegExp, scope: Parameters<typeof openTab>[1], nextStep?: Step): Step {
+  return async (context) => {
+    await openTab(context, scope);
+    await pressControl(context.page, title);
+    await nextStep?.(context);
+  };
+}
+
+export const PROJECT_SCENES: Scene[] = [
+  { name: 'projects', login: 'lena', open: openTab },
+  { name: 'projects-mine', login: 'lena', open: (context) => openTab(context, 'mine') },
+  { name: 'projects-applied', login: 'lena', open: (context) => openTab(context, 'applied') },
+  { name: 'projects-empty', login: 'sophie', open: (context) => openTab(context, 'mine') },
+  {
+    name: 'projects-skill-filter',
+    login: 'lena',
+    async open(context) {
+      await openTab(context);
+      await context.page.getByText('Mensa-Radar').waitFor();
+      await pressControl(context.page, context.texts.projects.filter.skill);
+    },
+  },
+  { name: 'project', login: 'lena', open: openProject(/Mensa-Radar/, 'discover') },
+  {
+    name: 'project-offline',
+    login: 'lena',
+    open: openProject(/Mensa-Radar/, 'discover', ({ page }) => goOffline(page)),
+  },
+  {
+    name: 'project-apply',
+    login: 'lena',
+    open: openProject(/Mensa-Radar/, 'discover', async ({ page, texts }) => {
+      await pressControl(page, texts.projects.apply.action);
+      await fillField(
+        page,
+        texts.projects.apply.pitch,
+        'Ich stehe jeden Tag in dieser Schlange und baue euch gern die Prognose.',
+      );
+    }),
+  },
+  { name: 'project-pending', login: 'lena', open: openProject(/Erste Generation/, 'applied') },
+  { name: 'project-accepted', login: 'lena', open: openProject(/Lernpavillon/, 'applied') },
+  {
+    name: 'project-team-chat',
+    login: 'lena',
+    open: openProject(/Lernpavillon/, 'applied', ({ page, texts }) => pressControl(page, texts.projects.teamChat)),
+  },
+  { name: 'project-applications', login: 'lena', open: openProject(/Solar-Lastenrad/, 'mine') },
+  {
+    name: 'project-last-role',
+    login: 'lena',
+    open: openProject(/Solar-Lastenrad/, 'mine', ({ page, texts }) => pressControl(page, texts.projects.review.accept)),
+  },
+  {
+    name: 'project-reopen',
+    login: 'paul',
+    open: openProject(/Wetterballon/, 'mine', async ({ page, texts }) => {
+      await pressControl(page, texts.common.options);
+      await pressControl(page, texts.projects.reopen.action);
+    }),
+  },
+  {
+    name: 'project-edit',
+    login: 'lena',
+    open: openProject(/Solar-Lastenrad/, 'mine', ({ page, texts }) => pressControl(page, texts.common.edit)),
+  },
+  {
+    name: 'project-create-invalid',
+    login: 'lena',
+    async open(context) {
+      await openTab(context);
+      await pressControl(context.page, context.texts.projects.create);
+      await pressControl(context.page, context.texts.projects.form.publish);
+    },
+  },
+];

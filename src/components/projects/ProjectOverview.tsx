@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Project } from '@lichthof/domain/projects/projects';
+import { AuthorRow } from '@/components/members/AuthorRow';
+import { Tag } from '@/components/ui/Badge';
+import { Card, SectionHeader } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatAge, joinDetails } from '@/i18n/format';
+
+/** Each skill opens the project list filtered by it. */
+function SkillLinks({ skills }: { skills: string[] }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row wraps>
+      {skills.map((skill) => (
+        <Touchable
+          key={skill}
+          hitSlop={{ top: 8, bottom: 8 }}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Projects', params: { scope: 'discover', skill } }, { pop: true })
+          }
+        >
+          <Tag label={skill} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+export function ProjectOverview({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const { owner, description, skills, acceptedCount, createdAtMs, editedAtMs } = project;
+  return (
+    <>
+      <Card>
+        <AuthorRow profile={owner} details={joinDetails(owner.program, editedAtMs !== null && t('common.edited'))} />
+        <Column gap={4}>
+          <SectionHeader title={t('projects.detail.about')} />
+          <LinkedText text={description} color="textSecondary" selectable />
+        </Column>
+        {skills.length > 0 && (
+          <Column gap={8}>
+            <SectionHeader title={t('projects.detail.skills')} />
+            <SkillLinks skills={skills} />
+          </Column>
+        )}
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon={Users}
+          label={t('projects.detail.team')}
+          value={t('projects.form.personCount', { count: acceptedCount + 1 })}
+        />
+        <ListRow icon={Landmark} label={t('common.institution')} value={owner.institution.shortName} />
+        <ListRow icon={Calendar} label={t('projects.detail.started')} value={formatAge(createdAtMs)} />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type {
+  CreateProjectRequest,
+  Project,
+  SetProjectStatusRequest,
+  UpdateProjectRequest,
+} from '@lichthof/domain/projects/projects';
+import {
+  getOpenProjectsQuery,
+  getOwnProjectsQuery,
+  getVisibleOwnerProjectsQuery,
+  type ProjectFilter,
+} from '@lichthof/domain/projects/queries';
+import { deleteContent } from '@/api/content';
+import { createProject, setProjectStatus, updateProject } from '@/api/projects';
+import { useAccount } from '@/queries/accounts/session';
+import type { ListState } from '@/queries/core/listState';
+import { useLiveList } from '@/queries/core/useLiveList';
+import { useLiveDocument } from '@/queries/core/useLiveQuery';
+import { findPagedItem, refreshPagedLists, replacePagedItem, usePagedList } from '@/queries/core/usePagedList';
+import { useServices } from '@/services/services';
+import { useBlockedUserIds } from '@/stores/blocks';
+
+const projectKeys = {
+  getListsKey: () => ['projects', 'list'] as const,
+  getOpenListKey: (filter: ProjectFilter) => ['projects', 'list', 'open', filter] as const,
+  getOwnerListKey: (ownerId: string) => ['projects', 'list', 'owner', ownerId] as const,
+  getOwnLiveListKey: () => ['projects', 'own'] as const,
+  getDetailKey: (projectId: string) => ['projects', 'detail', projectId] as const,
+};
+
+const getOwnerId = (project: Project): string => project.ownerId;
+
+export function useOpenProjects(filter: ProjectFilter): ListState<Project> {
+  return usePagedList({ queryKey: projectKeys.getOpenListKey(filter), spec: getOpenProjectsQuery(filter), getOwnerId });
+}
+
+/** Returns the open and closed projects on the profile of `userId`. */
+export function useOwnerProjects(userId: string): ListState<Project> {
+  return usePagedList({
+    queryKey: projectKeys.getOwnerListKey(userId),
+    spec: getVisibleOwnerProjectsQuery(userId),
+    getOwnerId,
+  });
+}
+
+/** Listens to the member's own projects, so that their application counts stay current. */
+export function useOwnProjects(isEnabled: boolean): ListState<Project> {
+  const spec = getOwnProjectsQuery(useAccount().id);
+  return useLiveList({ queryKey: projectKeys.getOwnLiveListKey(), spec, isEnabled });
+}
+
+/** Listens to a project and copies each change into the lists that show it. */
+export function useProject(projectId: string): Project | null | undefined {
+  const queryClient = useQueryClient();
+  const blockedUserIds = useBlockedUserIds();
+  const listsKey = projectKeys.getListsKey();
+  const project = useLiveDocument<Project>(`projects/${projectId}`, {
+    queryKey: projectKeys.getDetailKey(projectId),
+    getPlaceholder: () => findPagedItem<Project>(queryClient, listsKey, projectId),
+    onValue: (value) => replacePagedItem(queryClient, listsKey, projectId, value),
+  });
+  return project && blockedUserIds.includes(project.ownerId) ? null : project;
+}
+
+/** Returns a function for after a change that can move a project into or out of a list. */
+function useRefreshProjectLists(): () => void {
+  const queryClient = useQueryClient();
+  return () => void refreshPagedLists(queryClient, projectKeys.getListsKey());
+}
+
+export function useCreateProject(): UseMutationResult<void, Error, CreateProjectRequest> {
+  const { backend } = useServices();
+  const onSuccess = useRefreshProjectLists();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: (request) => createProject(backend, request),
+    onSuccess,
+  });
+}
+
+export function useUpdateProject(): UseMutationResult<void, Error, UpdateProjectRequest> {
+  const { backend } = useServices();
+  return useMutation({ meta: { hasInlineError: true }, mutationFn: (request) => updateProject(backend, request) });
+}
+
+export function useSetProjectStatus(): UseMutationResult<void, Error, SetProjectStatusRequest> {
+  const { backend } = useServices();
+  const onSuccess = useRefreshProjectLists();
+  return useMutation({ mutationFn: (request) => setProjectStatus(backend, request), onSuccess });
+}
+
+export function useDeleteProject(projectId: string): UseMutationResult<void, Error, void> {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteContent(backend, { targetType: 'project', targetId: projectId }),
+    onSuccess() {
+      replacePagedItem(queryClient, projectKeys.getListsKey(), projectId, null);
+      queryClient.setQueryData(projectKeys.getDetailKey(projectId), null);
+    },
+  });
+}

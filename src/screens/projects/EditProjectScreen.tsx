@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProjectFields } from '@lichthof/domain/projects/projects';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { ProjectForm } from '@/components/projects/ProjectForm';
+import { useUpdateProject } from '@/queries/projects/projects';
+import type { ScreenProps } from '@/screens/screenProps';
+
+export function EditProjectScreen({ route }: ScreenProps<'EditProject'>): ReactNode {
+  const { id: projectId, title, description, skills, openRoles, status } = route.params.project;
+  const { t } = useTranslation();
+  const { mutate: updateProject, isPending, error } = useUpdateProject();
+  // A filled project has 0 open roles, which the form's schema refuses although the field is not shown.
+  const initialFields = { title, description, skills, openRoles: Math.max(1, openRoles) };
+
+  function saveProject({ openRoles: chosenRoles, ...texts }: ProjectFields, leaveForm: () => void): void {
+    const changes = chosenRoles === initialFields.openRoles ? texts : { ...texts, openRoles: chosenRoles };
+    updateProject({ ...changes, projectId }, { onSuccess: leaveForm });
+  }
+
+  return (
+    <Screen background="surface">
+      <TopBar isModal title={t('projects.form.editTitle')} />
+      <ProjectForm
+        initialFields={initialFields}
+        hasRolesField={status === 'open'}
+        submitLabel={t('common.save')}
+        isSubmitting={isPending}
+        submitError={error}
+        onSubmit={saveProject}
+      />
+    </Screen>
+  );
+}
