@@ -8,6 +8,7 @@ import { media } from './texts/media';
 import { notifications } from './texts/notifications';
 import { polls } from './texts/polls';
 import { profile } from './texts/profile';
+import { projects } from './texts/projects';
 import { settings } from './texts/settings';
 
 /** Each section is the first segment of its keys. A section may define `refusals` and `validation` codes. */
@@ -21,6 +22,7 @@ export const SECTIONS = {
   notifications,
   polls,
   profile,
+  projects,
   settings,
 };
 

@@ -6,6 +6,7 @@ import { useTotalUnreadCount } from '@/queries/chat/readPositions';
 import { CHATS_TAB } from './chatRoutes';
 import { FEED_TAB } from './feedRoutes';
 import { POLLS_TAB } from './pollRoutes';
+import { PROJECTS_TAB } from './projectRoutes';
 
 export type TabParams = {
   Chats: undefined;
@@ -13,7 +14,11 @@ export type TabParams = {
   Polls: undefined;
 };
 
-const TABS = [FEED_TAB, POLLS_TAB, CHATS_TAB];
+const TABS = [FEED_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
+  Projects: { scope?: 'discover' | 'mine' | 'applied'; skill?: string } | undefined;
+};
+
+const TABS = [FEED_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
 const { Navigator, Screen } = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 

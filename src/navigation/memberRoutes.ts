@@ -7,7 +7,11 @@ import { MainTabs, type TabParams } from './MainTabs';
 import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import type { Routes } from './routeTypes';
 
-interface MemberParams extends ChatParams, FeedParams, PollParams {
+interface MemberParams extends ChatParams, FeedParams, PollParams, ProjectParams {
+import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
+import type { Routes } from './routeTypes';
+
+interface MemberParams extends ChatParams, FeedParams, PollParams, ProjectParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -30,4 +34,5 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
   ...POLL_ROUTES,
+  ...PROJECT_ROUTES,
 };

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { ContextRef } from '@lichthof/domain/chat/conversations';
+import { ProjectContextCard } from '@/components/projects/ProjectContextCard';
 
 interface ThumbnailProps {
   size: number;
@@ -17,7 +18,9 @@ interface ContextViews {
 }
 
 /** Each feature that a chat can link to registers its views here. */
-const CONTEXT_VIEWS: Partial<Record<ContextRef['type'], ContextViews>> = {};
+const CONTEXT_VIEWS: Partial<Record<ContextRef['type'], ContextViews>> = {
+  project: { Card: ProjectContextCard },
+};
 
 export function ContextCard({ contextRef }: { contextRef: ContextRef }): ReactNode {
   const Card = CONTEXT_VIEWS[contextRef.type]?.Card;

@@ -14,20 +14,23 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** The translucent scope control on the green header. */
   isOnHeader?: boolean;
+  /** The card that overlaps the edge of the green header. */
+  isRaised?: boolean;
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactNode {
-  const { segments, value, onChange, isOnHeader } = props;
+  const { segments, value, onChange, isOnHeader, isRaised } = props;
   const styles = useStyles();
   const selectedStyle = isOnHeader ? styles.selectedHeaderSegment : styles.selectedSegment;
 
   function getColor(isSelected: boolean): ColorName {
     if (isOnHeader) return isSelected ? 'onHeader' : 'onHeaderMuted';
+    if (isRaised && isSelected) return 'onPrimaryContainer';
     return isSelected ? 'textPrimary' : 'textSecondary';
   }
 
   return (
-    <View role="tablist" style={[styles.track, isOnHeader && styles.headerTrack]}>
+    <View role="tablist" style={[styles.track, isOnHeader && styles.headerTrack, isRaised && styles.raisedTrack]}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -38,7 +41,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             haptic="selection"
             hitSlop={{ top: 7, bottom: 7 }}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isOnHeader && styles.headerSegment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isOnHeader && styles.headerSegment,
+              isSelected && (isRaised ? styles.selectedRaisedSegment : selectedStyle),
+            ]}
           >
             {segment.icon && <Icon icon={segment.icon} size={16} color={getColor(isSelected)} />}
             <Text variant="label" color={getColor(isSelected)} isCentered>
@@ -60,6 +67,7 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceMuted : colors.border,
   },
   headerTrack: { borderRadius: RADII.bubble, backgroundColor: colors.headerTrack },
+  raisedTrack: { padding: 5, backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -75,5 +83,6 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   },
   headerSegment: { minHeight: 30, borderRadius: 15 },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selectedRaisedSegment: { backgroundColor: colors.primaryContainer },
   selectedHeaderSegment: { borderColor: colors.headerControlOutline, backgroundColor: colors.headerControl },
 }));

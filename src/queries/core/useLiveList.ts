@@ -11,6 +11,7 @@ interface LiveListOptions<Item> {
   queryKey: QueryKey;
   spec: QuerySpec;
   getOwnerId?: OwnerIdGetter<Item>;
+  isEnabled?: boolean;
 }
 
 const NO_ITEMS: never[] = [];
@@ -25,7 +26,7 @@ export function shareItemsById(previous: unknown, next: unknown): unknown {
 
 /** Listens to a list by cursor while the screen is focused. Every loaded page stays current. */
 export function useLiveList<Item extends { id: string }>(options: LiveListOptions<Item>): ListState<Item> {
-  const { queryKey, spec, getOwnerId } = options;
+  const { queryKey, spec, getOwnerId, isEnabled = true } = options;
   const { backend } = useServices();
   const queryClient = useQueryClient();
   const keyHash = hashKey(queryKey);
@@ -36,7 +37,7 @@ export function useLiveList<Item extends { id: string }>(options: LiveListOption
 
   useListener<LivePages<Item>>({
     key: [queryKey, boundaries],
-    isEnabled: useIsFocused(),
+    isEnabled: useIsFocused() && isEnabled,
     listen: (observer) => listenToPages(backend, spec, boundaries, observer),
     onValue(pages) {
       if (pages.hasOverflowed) setPaging(null);
