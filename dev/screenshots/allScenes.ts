@@ -2,8 +2,6 @@ import type { Scene } from './scene';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
-
-export const ALL_SCENES: Scene[] = [...ACCOUNT_SCENES, ...FEED_SCENES, ...PROJECT_SCENES, ...POLL_SCENES];
 import { PROJECT_SCENES } from './scenes/projectScenes';
 
 export const ALL_SCENES: Scene[] = [...ACCOUNT_SCENES, ...FEED_SCENES, ...PROJECT_SCENES, ...POLL_SCENES];

@@ -12,9 +12,6 @@ export type TabParams = {
   Chats: undefined;
   Feed: { tag?: string } | undefined;
   Polls: undefined;
-};
-
-const TABS = [FEED_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
   Projects: { scope?: 'discover' | 'mine' | 'applied'; skill?: string } | undefined;
 };
 

@@ -5,9 +5,6 @@ import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
 import { POLL_ROUTES, type PollParams } from './pollRoutes';
-import type { Routes } from './routeTypes';
-
-interface MemberParams extends ChatParams, FeedParams, PollParams, ProjectParams {
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
 
