@@ -1,9 +1,13 @@
 import { arrayRemove, arrayUnion, doc, setDoc, updateDoc } from 'firebase/firestore';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { DeviceToken } from '@lichthof/domain/notifications/push';
+import { getUnreadNotificationsQuery } from '@lichthof/domain/notifications/queries';
 import type { PushCategory } from '@lichthof/domain/notifications/settings';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';
+import { fetchItems } from './firestore';
+
+const MARK_READ_PAGE_SIZE = 200;
 
 export interface PushToggle {
   category: PushCategory;
@@ -30,4 +34,11 @@ export function savePushToggle(
 export function markNotificationRead({ firestore }: Backend, notificationId: string): Promise<void> {
   // A pending server timestamp reads as null, which would show the entry as unread until the server answers.
   return updateDoc(doc(firestore, 'notifications', notificationId), { readAt: new Date() });
+}
+
+export async function markAllNotificationsRead(backend: Backend, userId: string): Promise<void> {
+  const spec = getUnreadNotificationsQuery(userId);
+  const entries = await fetchItems<{ id: string }>(backend, spec, { maxCount: MARK_READ_PAGE_SIZE });
+  await Promise.all(entries.map(({ id }) => markNotificationRead(backend, id)));
+  if (entries.length === MARK_READ_PAGE_SIZE) await markAllNotificationsRead(backend, userId);
 }

@@ -56,6 +56,15 @@ export type NewNotification = NotificationFields & NotificationEvent;
 /** The document `notifications/{id}`. The server writes it, and the recipient sets `readAtMs`. */
 export type InboxEntry = NewNotification & { readAtMs: number | null; expiresAtMs: number };
 
+export function isUnread(entry: InboxEntry): boolean {
+  return entry.readAtMs === null;
+}
+
+/** Sorts unread entries before read ones, and newer before older ones. */
+export function compareInboxEntries(a: InboxEntry, b: InboxEntry): number {
+  return Number(isUnread(b)) - Number(isUnread(a)) || b.createdAtMs - a.createdAtMs;
+}
+
 /** The toggle in Settings that controls the push of each type. The inbox receives every type. */
 export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory> = {
   commentAdded: 'comments',

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAccount } from '@/queries/accounts/session';
 import { Avatar } from './Avatar';
 
 interface AuthorRowProps {
@@ -11,21 +15,33 @@ interface AuthorRowProps {
   children?: ReactNode;
 }
 
+/** Names a member and opens their profile. */
 export function AuthorRow({ profile, details, children }: AuthorRowProps): ReactNode {
+  const navigation = useNavigation();
+  const account = useAccount();
+  // A loaded list keeps its embedded copy until a refresh, but an edit of the own profile must show at once.
+  const member = profile.id === account.id ? account : profile;
   return (
     <Row>
-      <Row fills gap={12}>
-        <Avatar profile={profile} />
+      <Touchable
+        role="link"
+        hitSlop={4}
+        onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
+        style={styles.member}
+      >
+        <Avatar profile={member} />
         <Column fills>
           <Text variant="label" numberOfLines={1}>
-            {profile.displayName}
+            {member.displayName}
           </Text>
           <Text variant="caption" color="textTertiary" numberOfLines={2}>
             {details}
           </Text>
         </Column>
-      </Row>
+      </Touchable>
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 } });

@@ -1,6 +1,5 @@
 const de = {
   own: 'Dein Profil',
-  open: 'Profil von {{name}}',
   edit: 'Profil bearbeiten',
   saved: 'Dein Profil ist gespeichert.',
   message: 'Nachricht',
@@ -17,7 +16,6 @@ const de = {
 
 const en: typeof de = {
   own: 'Your profile',
-  open: 'Profile of {{name}}',
   edit: 'Edit profile',
   saved: 'Your profile is saved.',
   message: 'Message',

@@ -1,9 +1,10 @@
-import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { BLOCK_MAX_COUNT, type Block } from '@lichthof/domain/blocking/blocks';
 import { getBlocksQuery } from '@lichthof/domain/blocking/queries';
 import { createBlock, deleteBlock } from '@/api/blocking';
 import { listenToItems } from '@/api/firestore';
 import { useAccount } from '@/queries/accounts/session';
+import { assertOnline } from '@/queries/core/assertOnline';
 import { useListener } from '@/queries/core/useListener';
 import { RefusalError } from '@/services/refusalError';
 import { useServices } from '@/services/services';
@@ -26,8 +27,7 @@ export function useSetBlocked(): UseMutationResult<void, Error, { memberId: stri
   const userId = useAccount().id;
   return useMutation({
     async mutationFn({ memberId, isBlocked }) {
-      // Firestore would queue the write in memory only, so a restart would silently drop it.
-      if (!onlineManager.isOnline()) throw new Error(`The block of ${memberId} cannot be changed offline.`);
+      assertOnline();
       if (!isBlocked) return deleteBlock(backend, userId, memberId);
       if (useBlocksStore.getState().blockedUserIds.length >= BLOCK_MAX_COUNT) {
         throw new RefusalError({ status: 'tooManyBlocks', limit: BLOCK_MAX_COUNT });

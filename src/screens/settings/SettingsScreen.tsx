@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Scale from 'lucide-react-native/icons/scale';
@@ -11,41 +12,42 @@ import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { useSignOutAction } from '@/components/accounts/useSignOutAction';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { Avatar } from '@/components/members/Avatar';
+import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
+import { PushToggles } from '@/components/notifications/PushToggles';
+import { AccountCard } from '@/components/settings/AccountCard';
 import { LanguageRow, ThemeRow } from '@/components/settings/PreferenceRows';
-import { Card, SectionHeader } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { SectionHeader } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/queries/accounts/session';
 import type { ScreenProps } from '@/screens/screenProps';
+import { useBlockedUserIds } from '@/stores/blocks';
 
 const LEGAL_ICONS = { imprint: Scale, privacy: ShieldCheck, terms: FileText };
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
+  const blockedCount = useBlockedUserIds().length;
   const signOut = useSignOutAction();
   return (
     <Screen>
       <TopBar title={t('settings.title')} />
       <ScreenScrollView>
-        <Card>
-          <Row gap={12}>
-            <Avatar profile={account} size={48} />
-            <Column fills>
-              <Text variant="bodyStrong">{account.displayName}</Text>
-              <Text variant="caption" color="textTertiary">
-                {account.email}
-              </Text>
-            </Column>
-          </Row>
-        </Card>
+        <AccountCard />
+        <SectionHeader title={t('notifications.title')} />
+        <PushPermissionCard />
+        <PushToggles />
         <SectionHeader title={t('settings.appSection')} />
         <ListGroup>
           <ThemeRow />
           <LanguageRow />
+          <ListRow
+            icon={Ban}
+            label={t('blocking.title')}
+            value={blockedCount > 0 ? String(blockedCount) : undefined}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
         </ListGroup>
         <SectionHeader title={t('settings.legalSection')} />
         <ListGroup>

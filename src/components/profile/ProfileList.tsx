@@ -1,0 +1,61 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
+import { CardListSkeleton } from '@/components/status/Skeleton';
+import { StatusMessage } from '@/components/status/StatusMessage';
+import { useListProps } from '@/components/status/useListProps';
+import { useAccount } from '@/queries/accounts/session';
+import type { ListState } from '@/queries/core/listState';
+import { GUTTER } from '@/theme/theme';
+
+export interface ProfileTabProps {
+  profile: Profile;
+  /** The profile card and the tab control, which scroll with the list. */
+  header: ReactElement;
+}
+
+interface ProfileListProps<Item> extends ProfileTabProps {
+  list: ListState<Item>;
+  renderItem: ListRenderItem<Item>;
+  emptyIcon: LucideIcon;
+  emptyTitle: string;
+  columnCount?: number;
+  skeleton?: ReactElement;
+}
+
+/** The content of one profile tab, in every state. */
+export function ProfileList<Item extends { id: string }>(props: ProfileListProps<Item>): ReactNode {
+  const {
+    profile,
+    header,
+    list,
+    renderItem,
+    emptyIcon,
+    emptyTitle,
+    columnCount,
+    skeleton = <CardListSkeleton count={2} />,
+  } = props;
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const isOwn = profile.id === useAccount().id;
+  const emptyMessage = isOwn
+    ? t('profile.ownEmptyMessage')
+    : t('profile.emptyMessage', { name: getFirstName(profile.displayName) });
+  const listProps = useListProps(list, {
+    skeleton,
+    emptyState: <StatusMessage icon={emptyIcon} title={emptyTitle} message={emptyMessage} />,
+  });
+  return (
+    <FlashList
+      {...listProps}
+      numColumns={columnCount}
+      ListHeaderComponent={header}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BlockedMemberRow } from '@/components/blocking/BlockedMemberRow';
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { StatusMessage } from '@/components/status/StatusMessage';
+import { Text } from '@/components/ui/Text';
+import { useBlockedUserIds } from '@/stores/blocks';
+import { GUTTER } from '@/theme/theme';
+
+const renderMember: ListRenderItem<string> = ({ item }) => <BlockedMemberRow memberId={item} />;
+
+export function BlockedMembersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const blockedUserIds = useBlockedUserIds();
+  return (
+    <Screen>
+      <TopBar title={t('blocking.title')} />
+      <OfflineBanner />
+      {blockedUserIds.length === 0 ? (
+        <ScreenScrollView>
+          <StatusMessage icon={Ban} title={t('blocking.empty.title')} message={t('blocking.empty.message')} />
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          data={blockedUserIds}
+          keyExtractor={(memberId) => memberId}
+          renderItem={renderMember}
+          ListHeaderComponent={
+            <Text variant="bodySmall" color="textSecondary">
+              {t('blocking.explanation')}
+            </Text>
+          }
+          contentContainerStyle={{ paddingTop: 4, paddingHorizontal: GUTTER, paddingBottom }}
+        />
+      )}
+    </Screen>
+  );
+}
