@@ -1,13 +1,18 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Rocket from 'lucide-react-native/icons/rocket';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@lichthof/domain/feed/posts';
+import type { Project } from '@lichthof/domain/projects/projects';
 import { PostCard } from '@/components/feed/PostCard';
+import { ProjectCard } from '@/components/projects/ProjectCard';
 import { useFeedPosts } from '@/queries/feed/posts';
+import { useOwnerProjects } from '@/queries/projects/projects';
 import { ProfileList, type ProfileTabProps } from './ProfileList';
 
 const renderPost: ListRenderItem<Post> = ({ item }) => <PostCard post={item} />;
+const renderProject: ListRenderItem<Project> = ({ item }) => <ProjectCard project={item} />;
 
 function PostsTab(props: ProfileTabProps): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +28,24 @@ function PostsTab(props: ProfileTabProps): ReactNode {
   );
 }
 
+function ProjectsTab(props: ProfileTabProps): ReactNode {
+  const { t } = useTranslation();
+  const projects = useOwnerProjects(props.profile.id);
+  return (
+    <ProfileList
+      {...props}
+      list={projects}
+      renderItem={renderProject}
+      emptyIcon={Rocket}
+      emptyTitle={t('profile.projects.emptyTitle')}
+    />
+  );
+}
+
 /** The tabs in their order. Only the selected one is mounted, so only its list is fetched. */
-export const PROFILE_TABS = { posts: PostsTab } satisfies Record<string, ComponentType<ProfileTabProps>>;
+export const PROFILE_TABS = { posts: PostsTab, projects: ProjectsTab } satisfies Record<
+  string,
+  ComponentType<ProfileTabProps>
+>;
 
 export type ProfileTabName = keyof typeof PROFILE_TABS;
