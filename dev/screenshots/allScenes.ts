@@ -2,6 +2,13 @@ import type { Scene } from './scene';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
+import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
 
-export const ALL_SCENES: Scene[] = [...ACCOUNT_SCENES, ...FEED_SCENES, ...PROJECT_SCENES, ...POLL_SCENES];
+export const ALL_SCENES: Scene[] = [
+  ...ACCOUNT_SCENES,
+  ...FEED_SCENES,
+  ...POLL_SCENES,
+  ...PROFILE_SCENES,
+  ...PROJECT_SCENES,
+];

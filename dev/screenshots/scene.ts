@@ -53,3 +53,8 @@ export async function chooseFile(
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, actionLabel)]);
   await chooser.setFiles(file);
 }
+
+export async function openSettings({ page, texts }: SceneContext): Promise<void> {
+  await pressControl(page, texts.profile.own);
+  await pressControl(page, texts.settings.title);
+}

@@ -6,6 +6,7 @@ import { createMember } from './actors';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
 import { seedPolls } from './seedPolls';
+import { seedNotifications } from './seedNotifications';
 import { seedProjects } from './seedProjects';
 
 const MEMBERSHIP_AGE_MINUTES = 30 * 24 * 60;
@@ -25,5 +26,6 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   await seedFeed(context);
   await seedPolls(context);
   await seedProjects(context);
+  await seedNotifications(context);
   return context;
 }

@@ -1,7 +1,16 @@
 import { describe } from 'vitest';
 import { setUpRules } from '@test/backend/rulesEnvironment';
 
-const COLLECTIONS = ['crashReports', 'emailAddresses', 'media', 'rateCounters', 'signInChallenges', 'tombstones'];
+const COLLECTIONS = [
+  'crashReports',
+  'emailAddresses',
+  'media',
+  'pushReceipts',
+  'pushTokens',
+  'rateCounters',
+  'signInChallenges',
+  'tombstones',
+];
 const rules = setUpRules(
   Object.fromEntries(COLLECTIONS.map((name) => [`${name}/owner`, { ownerId: 'owner', userId: 'owner' }])),
 );

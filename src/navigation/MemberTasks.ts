@@ -3,7 +3,10 @@ import { useRecentConversationsSync } from '@/queries/chat/conversations';
 import { useOutboxSender } from '@/queries/chat/outboxSender';
 import { useReadPositionsSync } from '@/queries/chat/readPositions';
 import { usePostPublisher } from '@/queries/feed/postPublisher';
+import { useUnreadNotificationsSync } from '@/queries/notifications/inbox';
 import { usePushRegistration } from '@/queries/notifications/push';
+import { useLocaleUpload } from '@/queries/notifications/settings';
+import { usePushNavigation } from './usePushNavigation';
 
 /** Runs the work of a signed-in member that belongs to no screen. */
 export function MemberTasks(): null {
@@ -11,7 +14,10 @@ export function MemberTasks(): null {
   useRecentConversationsSync();
   useReadPositionsSync();
   useOutboxSender();
+  useUnreadNotificationsSync();
+  useLocaleUpload();
   usePushRegistration();
+  usePushNavigation();
   usePostPublisher();
   return null;
 }

@@ -5,10 +5,11 @@ import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
 import { POLL_ROUTES, type PollParams } from './pollRoutes';
+import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
 
-interface MemberParams extends ChatParams, FeedParams, PollParams, ProjectParams {
+interface MemberParams extends ChatParams, FeedParams, PollParams, ProfileParams, ProjectParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -31,5 +32,6 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
   ...POLL_ROUTES,
+  ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,
 };

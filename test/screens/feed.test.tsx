@@ -4,6 +4,7 @@ import { pressControl } from '@test/app/actions';
 import { createPost, startPost } from '@test/app/feedActions';
 import { nativeState } from '@test/app/nativeState';
 import { readPhoneStorage, restartApp, setOnline, startSignedInApp, waitUntilStored } from '@test/app/phone';
+import { openSettingsScreen } from '@test/app/profileActions';
 import { createInstitution, createMember, type TestMember } from '@test/http/httpClient';
 
 let member: TestMember;
@@ -81,7 +82,7 @@ it('erases session, cache, drafts and images at sign-out, after a warning', asyn
   await pressControl('Close');
   jest.mocked(Image).clearDiskCache.mockClear();
 
-  await pressControl('Settings');
+  await openSettingsScreen();
   await pressControl('Sign out');
   await screen.findByText(/You have unsent content/);
   await pressControl('Sign out');

@@ -1,4 +1,4 @@
-import { fillField, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
 import { fetchMailTexts, getSignInCode } from '@lichthof/dev/seed/signInMail';
 
 function getEmail({ uniqueId }: SceneContext): string {
@@ -10,10 +10,6 @@ async function requestMail(context: SceneContext): Promise<void> {
   await fillField(page, texts.accounts.welcome.email, getEmail(context));
   await pressControl(page, texts.accounts.welcome.submit);
   await page.getByText(texts.accounts.verify.title).waitFor();
-}
-
-async function openSettings({ page, texts }: SceneContext): Promise<void> {
-  await pressControl(page, texts.settings.title);
 }
 
 export const ACCOUNT_SCENES: Scene[] = [

@@ -2,13 +2,14 @@ import { createEqualityFilters, createFieldQuery, type QuerySpec } from '@lichth
 import type { PostType } from './posts';
 
 export interface FeedFilter {
+  authorId?: string;
   institutionId?: string;
   type?: PostType;
   tag?: string;
 }
 
-export function getFeedQuery({ institutionId, type, tag }: FeedFilter): QuerySpec {
-  const filters = createEqualityFilters({ hidden: false, institutionId, type });
+export function getFeedQuery({ authorId, institutionId, type, tag }: FeedFilter): QuerySpec {
+  const filters = createEqualityFilters({ hidden: false, authorId, institutionId, type });
   if (tag !== undefined) filters.push(['tags', 'array-contains', tag]);
   return { collection: 'posts', filters, orderBy: ['createdAtMs', 'desc'] };
 }

@@ -38,6 +38,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'In a named poll, everyone who can see the poll sees your profile beside your choice. In an anonymous poll we store only that and when you voted, and show that to nobody else; your choice is added to the counts and otherwise stays on your phone. Votes are deleted with their poll (Art. 6(1)(b) GDPR). The result PDF and the public page that confirms its hash name no member.',
         },
         {
+          heading: 'Notifications and blocking',
+          text: 'We keep your notifications for 90 days. We store your language, your notification settings and whom you block; other members see none of it (Art. 6(1)(b) GDPR). If you allow push notifications, we store a token for your device until you sign out, and pass it with the text of each notification to Apple (iOS) or Google (Android), also in the USA. You can withdraw the permission in the system settings at any time (Art. 6(1)(a) GDPR).',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },

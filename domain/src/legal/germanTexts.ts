@@ -38,6 +38,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'In einer namentlichen Umfrage sehen alle, die die Umfrage sehen können, dein Profil bei deiner Wahl. In einer anonymen Umfrage speichern wir nur, dass und wann du abgestimmt hast, und zeigen das niemandem sonst; deine Wahl fließt in die Zählung ein und bleibt ansonsten auf deinem Gerät. Stimmen werden mit ihrer Umfrage gelöscht (Art. 6 Abs. 1 lit. b DSGVO). Das Ergebnis-PDF und die öffentliche Seite, die seine Prüfsumme bestätigt, nennen kein Mitglied.',
         },
         {
+          heading: 'Mitteilungen und Blockieren',
+          text: 'Deine Mitteilungen bewahren wir 90 Tage auf. Wir speichern deine Sprache, deine Einstellungen für Mitteilungen und wen du blockierst; andere Mitglieder sehen davon nichts (Art. 6 Abs. 1 lit. b DSGVO). Erlaubst du Push-Mitteilungen, speichern wir bis zur Abmeldung eine Kennung deines Geräts und übermitteln sie mit dem Text jeder Mitteilung an Apple (iOS) oder Google (Android), auch in die USA. Die Erlaubnis kannst du jederzeit in den Systemeinstellungen widerrufen (Art. 6 Abs. 1 lit. a DSGVO).',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },

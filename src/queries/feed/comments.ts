@@ -7,6 +7,7 @@ import { createComment, markCommentHelpful, updateComment } from '@/api/feed';
 import type { ListState } from '@/queries/core/listState';
 import { useLiveList } from '@/queries/core/useLiveList';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
+import { useRequestPushPermission } from '@/queries/notifications/push';
 import { useServices } from '@/services/services';
 import { useBlockedUserIds } from '@/stores/blocks';
 import { clearSentTextDraft, type TextDraft } from '@/stores/textDrafts';
@@ -44,10 +45,14 @@ export function useComments({ id: postId, helpfulCommentId }: Post): ListState<C
 
 export function useCreateComment(postId: string): UseMutationResult<void, Error, TextDraft> {
   const { backend } = useServices();
+  const requestPushPermission = useRequestPushPermission();
   return useMutation({
     meta: { hasInlineError: true },
     mutationFn: ({ id, text }) => createComment(backend, { id, postId, body: text }),
-    onSuccess: (_result, { id }) => clearSentTextDraft(getCommentDraftKey(postId), id),
+    onSuccess(_result, { id }) {
+      clearSentTextDraft(getCommentDraftKey(postId), id);
+      requestPushPermission();
+    },
   });
 }
 

@@ -5,6 +5,7 @@ import { PostForm } from '@/components/feed/PostForm';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { useRequestPushPermission } from '@/queries/notifications/push';
 import type { ScreenProps } from '@/screens/screenProps';
 import {
   findUnfinishedPostDraft,
@@ -22,10 +23,12 @@ function openDraft(draftId: string | undefined): PostContent & { id: string } {
 /** Saves every change to a draft. Publishing queues that draft, and the feed shows its progress. */
 export function ComposePostScreen({ route, navigation }: ScreenProps<'ComposePost'>): ReactNode {
   const { t } = useTranslation();
+  const requestPushPermission = useRequestPushPermission();
   const [draft] = useState(() => openDraft(route.params?.draftId));
 
   function publishPost(content: PostContent): void {
     queuePostDraft(draft.id, content);
+    requestPushPermission();
     navigation.goBack();
   }
 
