@@ -25,10 +25,11 @@ export type PollOption = z.infer<typeof optionSchema>;
 
 function reportDuplicateOptions(options: PollOption[], context: z.RefinementCtx): void {
   for (const field of ['id', 'label'] as const) {
-    const values = options.map((option) => (field === 'label' ? option.label.toLowerCase() : option.id));
-    for (const [index, value] of values.entries()) {
-      if (values.indexOf(value) < index)
-        context.addIssue({ code: 'custom', path: [index, field], message: 'duplicateOption' });
+    const seenValues = new Set<string>();
+    for (const [index, option] of options.entries()) {
+      const value = field === 'label' ? option.label.toLowerCase() : option.id;
+      if (seenValues.has(value)) context.addIssue({ code: 'custom', path: [index, field], message: 'duplicateOption' });
+      seenValues.add(value);
     }
   }
 }
@@ -40,7 +41,7 @@ const pollContentSchema = z.object({
     .array(optionSchema)
     .min(OPTION_MIN_COUNT, encodeValidationError('tooFewOptions', OPTION_MIN_COUNT))
     .max(OPTION_MAX_COUNT, encodeValidationError('tooManyItems', OPTION_MAX_COUNT))
-    .pipe(z.custom<PollOption[]>().superRefine(reportDuplicateOptions)),
+    .superRefine(reportDuplicateOptions),
   closesAtMs: z.number().int(),
 });
 

@@ -45,7 +45,7 @@ export function BallotView({ poll, tally }: { poll: Poll; tally: Tally | undefin
     const choices = poll.options.filter(({ id }) => optionIds.includes(id)).map(({ label }) => `✓ ${label}`);
     showConfirmation({
       title: t('polls.ballot.confirmTitle'),
-      message: t('polls.ballot.confirmMessage', { choices: choices.join('\n'), notice }),
+      message: `${choices.join('\n')}\n\n${notice} ${t('polls.ballot.finalNotice')}`,
       confirmLabel: t('polls.ballot.confirm'),
       onConfirm: () => castVote({ pollId: poll.id, version: poll.version, optionIds }),
     });

@@ -24,7 +24,7 @@ export function PollDeadline({ poll }: { poll: Poll }): ReactNode {
   if (countdown) return <Badge tone="caution" icon={Timer} label={t('polls.remaining', { time: countdown })} />;
   return (
     <Text variant="caption" color="textTertiary">
-      {formatDateTime(poll.closesAtMs)}
+      {t('polls.closedAt', { time: formatDateTime(poll.closesAtMs) })}
     </Text>
   );
 }

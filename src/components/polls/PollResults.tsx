@@ -39,10 +39,12 @@ export function PollResults({ poll, tally, ownOptionIds = [] }: PollResultsProps
         <OptionResultRow key={result.id} {...result} isOwnChoice={ownOptionIds.includes(result.id)} />
       ))}
       <Row wraps style={styles.footer}>
-        <Text variant="bodySmall" color="textSecondary">
-          <Text variant="title2">{formatNumber(tally.totalVotes)}</Text>{' '}
-          {t('polls.voteUnit', { count: tally.totalVotes })}
-        </Text>
+        <Row gap={6} accessible style={styles.total}>
+          <Text variant="title2">{formatNumber(tally.totalVotes)}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('polls.voteUnit', { count: tally.totalVotes })}
+          </Text>
+        </Row>
         <PollDeadline poll={poll} />
       </Row>
     </Column>
@@ -50,6 +52,7 @@ export function PollResults({ poll, tally, ownOptionIds = [] }: PollResultsProps
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  total: { alignItems: 'baseline' },
   footer: {
     marginTop: 2,
     paddingTop: 14,

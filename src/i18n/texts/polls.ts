@@ -14,6 +14,7 @@ const de = {
   live: 'Live',
   closed: 'Beendet',
   formerMember: 'Ehemaliges Mitglied',
+  closedAt: 'Endete {{time}}',
   remaining: 'noch {{time}}',
   voteUnit_one: 'Stimme',
   voteUnit_other: 'Stimmen',
@@ -41,7 +42,7 @@ const de = {
     vote: 'Abstimmen',
     offline: 'Zum Abstimmen brauchst du eine Verbindung.',
     confirmTitle: 'Endgültig abstimmen?',
-    confirmMessage: '{{choices}}\n\n{{notice}} Du kannst deine Stimme danach nicht mehr ändern.',
+    finalNotice: 'Du kannst deine Stimme danach nicht mehr ändern.',
     confirm: 'Stimme abgeben',
   },
   status: {
@@ -126,6 +127,7 @@ const en: typeof de = {
   live: 'Live',
   closed: 'Poll closed',
   formerMember: 'Former member',
+  closedAt: 'Closed {{time}}',
   remaining: '{{time}} left',
   voteUnit_one: 'vote',
   voteUnit_other: 'votes',
@@ -153,7 +155,7 @@ const en: typeof de = {
     vote: 'Vote',
     offline: 'You need a connection to vote.',
     confirmTitle: 'Cast your final vote?',
-    confirmMessage: '{{choices}}\n\n{{notice}} You cannot change your vote afterwards.',
+    finalNotice: 'You cannot change your vote afterwards.',
     confirm: 'Cast vote',
   },
   status: {
