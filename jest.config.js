@@ -28,6 +28,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
+  // Firebase Auth leaves the timeout timer of a failed request running for up to 60 s.
+  forceExit: true,
   projects: [
     createProject('ios', [ACCEPTANCE_TESTS]),
     createProject('android', [
