@@ -1,0 +1,44 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Bid } from '@lichthof/domain/market/auctions';
+import { Avatar } from '@/components/members/Avatar';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatAge } from '@/i18n/format';
+import { formatAmount } from '@/i18n/marketFormat';
+import { useAccount } from '@/queries/accounts/session';
+import { useServerTimeValue } from '@/queries/core/serverClock';
+import { useBlockedUserIds } from '@/stores/blocks';
+
+export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHighBid: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isOwnBid = useAccount().id === bid.bidderId;
+  const isBlocked = useBlockedUserIds().includes(bid.bidderId);
+  const bidder = isBlocked
+    ? { id: bid.id, displayName: t('market.auction.blockedBidder'), avatarKey: null }
+    : bid.bidder;
+  const age = useServerTimeValue((nowMs) => formatAge(bid.createdAtMs, nowMs));
+  return (
+    <Row accessible gap={10} style={styles.row}>
+      <Avatar profile={bidder} size={28} />
+      <Row fills>
+        <Text variant="label" numberOfLines={1}>
+          {isOwnBid ? t('market.auction.ownBid') : bidder.displayName}
+        </Text>
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {age}
+        </Text>
+      </Row>
+      <Text
+        variant={isHighBid ? 'label' : 'bodySmall'}
+        color={isHighBid ? 'primary' : 'textSecondary'}
+        style={styles.amount}
+      >
+        {formatAmount(bid.amountCents)}
+      </Text>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({ row: { minHeight: 38 }, amount: { flexShrink: 0, fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,112 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getBidStanding } from '@lichthof/domain/market/auctions';
+import type { Auction, Listing } from '@lichthof/domain/market/listings';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatRemainingTime, joinDetails } from '@/i18n/format';
+import { formatBidCount, formatPrice, getStateLabel } from '@/i18n/marketFormat';
+import { useAccount } from '@/queries/accounts/session';
+import { useServerTimeValue } from '@/queries/core/serverClock';
+import { createStyles, RADII } from '@/theme/theme';
+import { FONTS } from '@/theme/typography';
+import { MODE_APPEARANCES, STANDING_APPEARANCES } from './appearance';
+import { ListingCover } from './ListingCover';
+
+/** Subscribes to the clock itself, so a tick renders this text and not its card. */
+function RemainingTime({ endsAtMs }: Pick<Auction, 'endsAtMs'>): ReactNode {
+  const { t } = useTranslation();
+  const time = useServerTimeValue((nowMs) => nowMs < endsAtMs && formatRemainingTime(endsAtMs - nowMs));
+  return (
+    <Text variant="captionStrong" color="warning" numberOfLines={1}>
+      {time ? t('market.auction.remaining', { time }) : t('market.states.ended')}
+    </Text>
+  );
+}
+
+function MetaLine({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  if (listing.mode === 'auction' && listing.state === 'active') return <RemainingTime endsAtMs={listing.endsAtMs} />;
+  return (
+    <Text variant="caption" color="textTertiary" numberOfLines={1}>
+      {listing.mode === 'swap'
+        ? t('market.wants', { wants: listing.wants })
+        : joinDetails(t(`market.conditions.${listing.condition}`), listing.city)}
+    </Text>
+  );
+}
+
+function PriceLine({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = listing.mode === 'swap' || listing.sortCents === 0 ? 'primary' : 'textPrimary';
+  const isNegotiable = listing.mode === 'fixed' && listing.isNegotiable && listing.priceCents > 0;
+  return (
+    <Row gap={6}>
+      {listing.mode !== 'fixed' && <Icon icon={MODE_APPEARANCES[listing.mode].icon} size={16} color={color} />}
+      <Text variant="headline" color={color} numberOfLines={1} style={styles.price}>
+        {formatPrice(listing, { isCompact: true })}
+      </Text>
+      <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.priceDetail}>
+        {listing.mode === 'auction' ? formatBidCount(listing) : isNegotiable && t('market.negotiable')}
+      </Text>
+    </Row>
+  );
+}
+
+/** Shows how the member's own bid stands, or else the state of the listing. */
+function PhotoBadge({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id: userId } = useAccount();
+  const standing = listing.mode === 'auction' ? getBidStanding(listing, userId) : null;
+  if (standing)
+    return (
+      <Badge
+        {...STANDING_APPEARANCES[standing]}
+        label={t(`market.auction.standings.${standing}`)}
+        style={styles.badge}
+      />
+    );
+  const stateLabel = getStateLabel(listing);
+  return stateLabel !== null && <Badge label={stateLabel} tone="surface" style={styles.badge} />;
+}
+
+/** Fills the width of its parent, which is half a row in a grid. */
+export const ListingCard = memo(function ListingCard({ listing }: { listing: Listing }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  // `navigate` would replace the open listing when the card is on a detail screen.
+  const openListing = (): void => navigation.dispatch(StackActions.push('ListingDetail', { listingId: listing.id }));
+  return (
+    <Touchable onPress={openListing} style={styles.card}>
+      <View>
+        <ListingCover listing={listing} style={[styles.photo, listing.state !== 'active' && styles.closedPhoto]} />
+        <PhotoBadge listing={listing} />
+      </View>
+      <Column gap={1} style={styles.texts}>
+        <PriceLine listing={listing} />
+        <Text variant="bodySmall" numberOfLines={1} style={styles.title}>
+          {listing.title}
+        </Text>
+        <MetaLine listing={listing} />
+      </Column>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  card: { padding: 6, borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: shadows.card },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.inset },
+  closedPhoto: { opacity: 0.55 },
+  badge: { position: 'absolute', left: 6, bottom: 6 },
+  texts: { padding: 6, paddingTop: 8 },
+  price: { fontFamily: FONTS.extraBold },
+  priceDetail: { flex: 1, marginTop: 3 },
+  title: { fontFamily: FONTS.semiBold },
+}));

@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getDeadlineMs } from '@lichthof/domain/core/deadline';
+import { isValidAuctionEnd } from '@lichthof/domain/market/auctions';
+import { listingFieldsSchema, type ListingFields } from '@lichthof/domain/market/listingForm';
+import { FormLayout } from '@/components/layout/FormLayout';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/Notice';
+import { useServerClock } from '@/queries/core/serverClock';
+import { useUploader, type FormFile } from '@/queries/media/uploads';
+import { playHaptic } from '@/services/haptics';
+import type { ListingContent } from '@/stores/listingDrafts';
+import { ListingItemFields } from './ListingItemFields';
+import { ListingPhotosField } from './ListingPhotosField';
+import { ListingTermsFields } from './ListingTermsFields';
+
+// zodResolver infers the input of one mode, whereas the form holds the input of all three.
+const resolver = zodResolver(listingFieldsSchema, undefined, { raw: true }) as unknown as Resolver<ListingFields>;
+
+interface ListingFormProps {
+  initialContent: ListingContent;
+  /** The end of the running auction that is being edited. It stays valid however near it is. */
+  currentEndsAtMs?: number;
+  /** Defaults to the label for publishing in the chosen mode. */
+  submitLabel?: string;
+  onChange: (content: ListingContent) => void;
+  /** Receives valid content, as typed. */
+  onSubmit: (content: ListingContent) => void;
+  /** Adds a second submit button. */
+  onSubmitAndContinue?: (content: ListingContent) => void;
+  isSubmitting?: boolean;
+  submitError?: string;
+}
+
+export function ListingForm(props: ListingFormProps): ReactNode {
+  const {
+    initialContent,
+    currentEndsAtMs,
+    submitLabel,
+    onChange,
+    onSubmit,
+    onSubmitAndContinue,
+    isSubmitting,
+    submitError,
+  } = props;
+  const { t } = useTranslation();
+  const uploader = useUploader('listing');
+  const getNowMs = useServerClock();
+  const [photos, setPhotos] = useState(initialContent.files);
+  const { control, handleSubmit, getValues, setError, subscribe, formState } = useForm({
+    resolver,
+    defaultValues: initialContent.fields,
+  });
+  const mode = useWatch({ control, name: 'mode' });
+
+  const reportFields = useEffectEvent((fields: ListingFields) => onChange({ fields: { ...fields }, files: photos }));
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => reportFields(values) }),
+    [subscribe],
+  );
+
+  function changePhotos(files: FormFile[]): void {
+    setPhotos(files);
+    onChange({ fields: getValues(), files });
+  }
+
+  function getPhotoError(): string | undefined {
+    if (photos.length === 0) return t('market.validation.photoRequired');
+    return uploader.hasRefusedFile(photos) ? t('media.removeRefusedFiles') : undefined;
+  }
+
+  function hasValidEnd({ deadline }: ListingFields): boolean {
+    const nowMs = getNowMs();
+    const endsAtMs = getDeadlineMs(deadline, nowMs);
+    return mode !== 'auction' || endsAtMs === currentEndsAtMs || isValidAuctionEnd(endsAtMs, nowMs);
+  }
+
+  function submitForm(sendContent: (content: ListingContent) => void): void {
+    function submitFields(fields: ListingFields): void {
+      if (!hasValidEnd(fields)) setError('deadline', { message: 'auctionEndOutOfRange' });
+      else if (!getPhotoError()) sendContent({ fields, files: photos });
+    }
+    void handleSubmit(submitFields, () => playHaptic('error'))();
+  }
+
+  const photoError = formState.isSubmitted ? getPhotoError() : undefined;
+  const hasErrors = photoError !== undefined || Object.keys(formState.errors).length > 0;
+  const footer = (
+    <>
+      <ErrorText message={hasErrors ? t('market.form.checkInput') : submitError} />
+      <Button
+        label={submitLabel ?? t(mode === 'auction' ? 'market.form.startAuction' : 'market.form.publish')}
+        isBusy={isSubmitting}
+        onPress={() => submitForm(onSubmit)}
+      />
+    </>
+  );
+
+  return (
+    <FormLayout footer={footer}>
+      <ListingPhotosField photos={photos} onChange={changePhotos} error={photoError} />
+      <ListingItemFields control={control} />
+      <ListingTermsFields control={control} />
+      {onSubmitAndContinue && (
+        <Button label={t('market.form.addAnother')} tone="tonal" onPress={() => submitForm(onSubmitAndContinue)} />
+      )}
+    </FormLayout>
+  );
+}

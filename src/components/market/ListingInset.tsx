@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Auction, Listing } from '@lichthof/domain/market/listings';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatPrice, getAuctionPriceLabel } from '@/i18n/marketFormat';
+import { createStyles, RADII } from '@/theme/theme';
+import { Countdown } from './Countdown';
+import { ListingCover } from './ListingCover';
+
+interface ListingInsetProps {
+  listing: Listing;
+  details: string;
+  style?: StyleProp<ViewStyle>;
+  /** Shown at the end of the row. */
+  children?: ReactNode;
+}
+
+/** Names a listing inside a sheet or a chat. */
+export function ListingInset({ listing, details, style, children }: ListingInsetProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap={12} style={[styles.inset, style]}>
+      <ListingCover listing={listing} style={styles.cover} />
+      <Column fills>
+        <Text variant="label" numberOfLines={1}>
+          {listing.title}
+        </Text>
+        <Text variant="caption" color="textTertiary" numberOfLines={2}>
+          {details}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+export function AuctionInset({ auction }: { auction: Auction }): ReactNode {
+  return (
+    <ListingInset listing={auction} details={`${getAuctionPriceLabel(auction)} ${formatPrice(auction)}`}>
+      {auction.state === 'active' && <Countdown endsAtMs={auction.endsAtMs} isSmall />}
+    </ListingInset>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  inset: {
+    minHeight: 64,
+    padding: 8,
+    paddingRight: 12,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  cover: { width: 64, height: 48, borderRadius: RADII.tag },
+}));

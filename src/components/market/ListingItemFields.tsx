@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
+import type { ListingFields } from '@lichthof/domain/market/listingForm';
+import {
+  LISTING_CATEGORIES,
+  LISTING_CONDITIONS,
+  LISTING_DESCRIPTION_MAX_LENGTH,
+} from '@lichthof/domain/market/listings';
+import { SelectField } from '@/components/forms/SelectField';
+import { FormTextField } from '@/components/forms/TextField';
+import { CityPickerSheet } from '@/components/institutions/InstitutionPickers';
+import { Row } from '@/components/ui/Layout';
+import { getValidationMessage } from '@/i18n/errorMessages';
+import { showChoiceMenu } from '@/stores/overlays';
+
+export interface ListingControlProps {
+  control: Control<ListingFields>;
+}
+
+/** Shows two fields side by side, or one below the other where the width is too small. */
+export function FieldPair({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
+  return (
+    <Row wraps style={styles.pair}>
+      <View style={styles.pairedField}>{first}</View>
+      <View style={styles.pairedField}>{second}</View>
+    </Row>
+  );
+}
+
+function CategoryField({ control }: ListingControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'category' });
+  const { value, onChange } = field;
+  const title = t('market.form.category');
+  const getLabel = (category: ListingFields['category']): string =>
+    category ? t(`market.categories.${category}`) : t('market.form.choose');
+  return (
+    <SelectField
+      label={title}
+      valueLabel={getLabel(value)}
+      error={getValidationMessage(fieldState.error?.message)}
+      onPress={() =>
+        showChoiceMenu({ title, values: LISTING_CATEGORIES, selectedValue: value, getLabel, onSelect: onChange })
+      }
+    />
+  );
+}
+
+function ConditionField({ control }: ListingControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'condition' }).field;
+  const title = t('market.form.condition');
+  const getLabel = (condition: ListingFields['condition']): string => t(`market.conditions.${condition}`);
+  return (
+    <SelectField
+      label={title}
+      valueLabel={getLabel(value)}
+      onPress={() =>
+        showChoiceMenu({ title, values: LISTING_CONDITIONS, selectedValue: value, getLabel, onSelect: onChange })
+      }
+    />
+  );
+}
+
+function CityField({ control }: ListingControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'city' }).field;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <SelectField label={t('market.form.city')} valueLabel={value} onPress={() => setIsPickerOpen(true)} />
+      {isPickerOpen && <CityPickerSheet selected={value} onSelect={onChange} onClose={() => setIsPickerOpen(false)} />}
+    </>
+  );
+}
+
+/** The fields that describe the item, whatever the mode. */
+export function ListingItemFields({ control }: ListingControlProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('market.form.title')}
+        placeholder={t('market.form.titlePlaceholder')}
+        characterLimit={TITLE_MAX_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('market.form.description')}
+        placeholder={t('market.form.descriptionPlaceholder')}
+        characterLimit={LISTING_DESCRIPTION_MAX_LENGTH}
+        multiline
+        style={styles.description}
+      />
+      <FieldPair first={<CategoryField control={control} />} second={<ConditionField control={control} />} />
+      <CityField control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  pairedField: { flexGrow: 1, flexBasis: 140 },
+  description: { minHeight: 66 },
+});

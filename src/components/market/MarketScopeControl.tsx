@@ -1,0 +1,25 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useMarketLocation } from '@/queries/market/listings';
+import { setMarketFilters, useMarketFiltersStore, type MarketScope } from '@/stores/marketFilters';
+
+export function MarketScopeControl(): ReactNode {
+  const { t } = useTranslation();
+  const { institution, city } = useMarketLocation();
+  return (
+    <SegmentedControl<MarketScope>
+      isOnHeader
+      value={useMarketFiltersStore((state) => state.scope)}
+      onChange={(scope) => setMarketFilters({ scope })}
+      segments={[
+        { value: 'institution', label: institution.shortName, icon: Landmark },
+        { value: 'city', label: city, icon: MapPin },
+        { value: 'all', label: t('market.filters.everywhere'), icon: Globe },
+      ]}
+    />
+  );
+}

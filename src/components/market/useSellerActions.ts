@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkX from 'lucide-react-native/icons/bookmark-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import {
+  getAllowedActions,
+  getEditRefusal,
+  getOpenBidderIds,
+  type Listing,
+  type ListingAction,
+} from '@lichthof/domain/market/listings';
+import { useChangeListingState, useDeleteListing } from '@/queries/market/listings';
+import { showConfirmation, type MenuAction } from '@/stores/overlays';
+import { showToast } from '@/stores/toast';
+
+const ACTION_ICONS = { markSold: CircleCheck, reserve: Bookmark, release: BookmarkX, withdraw: CircleOff };
+
+export interface SellerAction extends MenuAction {
+  name: ListingAction | 'edit' | 'relist' | 'delete';
+  isBusy?: boolean;
+}
+
+/** Returns what the seller can do with `listing` in its current state. */
+export function useSellerActions(listing: Listing): SellerAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutate: changeState, isPending, variables: pendingAction } = useChangeListingState(listing.id);
+  const { mutate: deleteListing } = useDeleteListing(listing.id);
+  const hasBidders = getOpenBidderIds(listing).length > 0;
+  const openForm = (): void => navigation.navigate('EditListing', { listing });
+
+  function runAction(action: ListingAction): void {
+    if (!hasBidders) return changeState(action);
+    showConfirmation({
+      title: t('market.owner.withdrawTitle'),
+      message: t('market.owner.biddersMessage'),
+      confirmLabel: t('market.owner.actions.withdraw'),
+      isDestructive: true,
+      onConfirm: () => changeState(action),
+    });
+  }
+
+  function leaveDeletedListing(): void {
+    showToast(t('market.owner.deleted'));
+    navigation.goBack();
+  }
+
+  function confirmDeletion(): void {
+    showConfirmation({
+      title: t('market.owner.deleteTitle'),
+      message: t(hasBidders ? 'market.owner.biddersMessage' : 'market.owner.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteListing(undefined, { onSuccess: leaveDeletedListing }),
+    });
+  }
+
+  const deleteAction: SellerAction = {
+    name: 'delete',
+    label: t('common.delete'),
+    icon: Trash,
+    isDestructive: true,
+    onPress: confirmDeletion,
+  };
+  if (listing.hidden) return [deleteAction];
+
+  const actions = getAllowedActions(listing).map((name): SellerAction => ({
+    name,
+    label: t(`market.owner.actions.${name}`),
+    icon: ACTION_ICONS[name],
+    isBusy: isPending && pendingAction === name,
+    onPress: () => runAction(name),
+  }));
+  if (!getEditRefusal(listing))
+    actions.unshift({ name: 'edit', label: t('common.edit'), icon: Pencil, onPress: openForm });
+  if (listing.state !== 'active')
+    actions.push({ name: 'relist', label: t('market.owner.relist'), icon: RotateCw, onPress: openForm });
+  return [...actions, deleteAction];
+}

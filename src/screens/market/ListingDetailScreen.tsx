@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Listing } from '@lichthof/domain/market/listings';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { BuyerBar, SellerBar } from '@/components/market/ListingActionBars';
+import { ListingArticle } from '@/components/market/ListingArticle';
+import { GALLERY_HEIGHT, GALLERY_OVERLAP, ListingGallery } from '@/components/market/ListingGallery';
+import { useSellerActions } from '@/components/market/useSellerActions';
+import { DocumentStatus } from '@/components/status/LoadStatus';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAccount } from '@/queries/accounts/session';
+import { useListing } from '@/queries/market/listings';
+import type { ScreenProps } from '@/screens/screenProps';
+import { showActionMenu } from '@/stores/overlays';
+import { createStyles, useTheme } from '@/theme/theme';
+
+const TOP_BAR_HEIGHT = 56;
+
+function ListingDetail({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isSeller = useAccount().id === listing.sellerId;
+  const sellerActions = useSellerActions(listing);
+  const [isPastGallery, setIsPastGallery] = useState(false);
+  const galleryEndOffset = GALLERY_HEIGHT - GALLERY_OVERLAP - TOP_BAR_HEIGHT - insets.top;
+  const openMenu = (): void => showActionMenu({ title: listing.title, actions: sellerActions });
+
+  return (
+    <Screen hasHeaderGradient>
+      {isFocused && <StatusBar style={isDark && isPastGallery ? 'light' : 'dark'} />}
+      <View style={[styles.header, { paddingTop: insets.top }, isPastGallery && styles.opaqueHeader]}>
+        <TopBar
+          title={isPastGallery ? t('market.detail.title') : undefined}
+          trailing={isSeller && <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />}
+        />
+        <OfflineBanner />
+      </View>
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y >= galleryEndOffset)}
+      >
+        <ListingGallery photos={listing.photos} />
+        <ListingArticle listing={listing} />
+      </ScrollView>
+      {isSeller ? <SellerBar listing={listing} actions={sellerActions} /> : <BuyerBar listing={listing} />}
+    </Screen>
+  );
+}
+
+export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const listing = useListing(route.params.listingId);
+  if (listing) return <ListingDetail key={listing.id} listing={listing} />;
+  return (
+    <Screen>
+      <TopBar title={t('market.detail.title')} />
+      <DocumentStatus document={listing} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueHeader: { backgroundColor: colors.background },
+}));
