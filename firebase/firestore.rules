@@ -80,6 +80,18 @@ service cloud.firestore {
         && isConversationMember(getFields('conversations', request.resource.data.conversationId));
     }
 
+    // Market
+
+    match /listings/{listingId} {
+      allow read: if isActive() && isVisible(resource.data, 'sellerId');
+    }
+
+    match /bids/{bidId} {
+      allow read: if isActive()
+        && exists(/databases/$(database)/documents/listings/$(resource.data.listingId))
+        && isVisible(getFields('listings', resource.data.listingId), 'sellerId');
+    }
+
     // Projects
 
     match /projects/{projectId} {

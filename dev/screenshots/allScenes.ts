@@ -1,6 +1,7 @@
 import type { Scene } from './scene';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
+import { MARKET_SCENES } from './scenes/marketScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
 import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
@@ -8,6 +9,7 @@ import { PROJECT_SCENES } from './scenes/projectScenes';
 export const ALL_SCENES: Scene[] = [
   ...ACCOUNT_SCENES,
   ...FEED_SCENES,
+  ...MARKET_SCENES,
   ...POLL_SCENES,
   ...PROFILE_SCENES,
   ...PROJECT_SCENES,

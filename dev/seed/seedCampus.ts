@@ -5,6 +5,7 @@ import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
+import { seedMarket } from './seedMarket';
 import { seedPolls } from './seedPolls';
 import { seedNotifications } from './seedNotifications';
 import { seedProjects } from './seedProjects';
@@ -24,6 +25,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   }
   const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
   await seedFeed(context);
+  await seedMarket(context);
   await seedPolls(context);
   await seedProjects(context);
   await seedNotifications(context);

@@ -5,6 +5,7 @@ import { contentFeature } from './content/feature';
 import type { Feature } from './core/feature';
 import { diagnosticsFeature } from './diagnostics/feature';
 import { feedFeature } from './feed/feature';
+import { marketFeature } from './market/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
 import { projectsFeature } from './projects/feature';
@@ -18,6 +19,7 @@ export const FEATURES: Feature[] = [
   contentFeature,
   diagnosticsFeature,
   feedFeature,
+  marketFeature,
   mediaFeature,
   notificationsFeature,
   projectsFeature,

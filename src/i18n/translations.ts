@@ -4,6 +4,7 @@ import { chat } from './texts/chat';
 import { blocking } from './texts/blocking';
 import { common } from './texts/common';
 import { feed } from './texts/feed';
+import { market } from './texts/market';
 import { media } from './texts/media';
 import { notifications } from './texts/notifications';
 import { polls } from './texts/polls';
@@ -18,6 +19,7 @@ export const SECTIONS = {
   chat,
   common,
   feed,
+  market,
   media,
   notifications,
   polls,

@@ -5,17 +5,19 @@ import { TabBar } from '@/components/layout/TabBar';
 import { useTotalUnreadCount } from '@/queries/chat/readPositions';
 import { CHATS_TAB } from './chatRoutes';
 import { FEED_TAB } from './feedRoutes';
+import { MARKET_TAB } from './marketRoutes';
 import { POLLS_TAB } from './pollRoutes';
 import { PROJECTS_TAB } from './projectRoutes';
 
 export type TabParams = {
   Chats: undefined;
   Feed: { tag?: string } | undefined;
+  Market: undefined;
   Polls: undefined;
   Projects: { scope?: 'discover' | 'mine' | 'applied'; skill?: string } | undefined;
 };
 
-const TABS = [FEED_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
+const TABS = [FEED_TAB, MARKET_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
 const { Navigator, Screen } = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 

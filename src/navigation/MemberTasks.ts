@@ -3,6 +3,7 @@ import { useRecentConversationsSync } from '@/queries/chat/conversations';
 import { useOutboxSender } from '@/queries/chat/outboxSender';
 import { useReadPositionsSync } from '@/queries/chat/readPositions';
 import { usePostPublisher } from '@/queries/feed/postPublisher';
+import { useListingPublisher } from '@/queries/market/publishing';
 import { useUnreadNotificationsSync } from '@/queries/notifications/inbox';
 import { usePushRegistration } from '@/queries/notifications/push';
 import { useLocaleUpload } from '@/queries/notifications/settings';
@@ -19,5 +20,6 @@ export function MemberTasks(): null {
   usePushRegistration();
   usePushNavigation();
   usePostPublisher();
+  useListingPublisher();
   return null;
 }

@@ -4,12 +4,13 @@ import type { AccountParams } from './accountRoutes';
 import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
+import { MARKET_ROUTES, type MarketParams } from './marketRoutes';
 import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
 
-interface MemberParams extends ChatParams, FeedParams, PollParams, ProfileParams, ProjectParams {
+interface MemberParams extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -31,6 +32,7 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   },
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
+  ...MARKET_ROUTES,
   ...POLL_ROUTES,
   ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,

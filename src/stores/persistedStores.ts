@@ -1,7 +1,9 @@
 import { useBlocksStore } from './blocks';
+import { listingDrafts } from './listingDrafts';
+import { useMarketFiltersStore } from './marketFilters';
 import { hasOutboxMessages, useOutboxStore } from './outbox';
 import { useOwnVotesStore } from './ownVotes';
-import { hasPostDrafts, usePostDraftsStore } from './postDrafts';
+import { postDrafts } from './postDrafts';
 import { usePreferencesStore } from './preferences';
 import { usePushStore } from './push';
 import { useSessionStore } from './session';
@@ -23,11 +25,13 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useOutboxStore,
   useOwnVotesStore,
   usePushStore,
-  usePostDraftsStore,
+  useMarketFiltersStore,
+  listingDrafts.useStore,
+  postDrafts.useStore,
   useTextDraftsStore,
 ];
 
-const UNSENT_CONTENT_CHECKS = [hasOutboxMessages, hasPostDrafts, hasTextDrafts];
+const UNSENT_CONTENT_CHECKS = [hasOutboxMessages, listingDrafts.hasDrafts, postDrafts.hasDrafts, hasTextDrafts];
 
 export async function loadStores(): Promise<void> {
   await Promise.all([...DEVICE_STORES, ...ACCOUNT_STORES].map(async (store) => store.persist.rehydrate()));

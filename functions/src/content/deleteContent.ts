@@ -4,6 +4,7 @@ import { deleteMessage } from '@lichthof/functions/chat/messages';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteComment } from '@lichthof/functions/feed/comments';
 import { deletePost } from '@lichthof/functions/feed/posts';
+import { deleteListing } from '@lichthof/functions/market/listingState';
 import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import { deleteProject } from '@lichthof/functions/projects/projects';
 import { deletePoll } from '@lichthof/functions/polls/polls';
@@ -13,6 +14,7 @@ const DELETERS: Record<ContentType, ContentDeleter> = {
   post: deletePost,
   project: deleteProject,
   comment: deleteComment,
+  listing: deleteListing,
   poll: deletePoll,
   message: deleteMessage,
 };

@@ -18,6 +18,8 @@ const EMBEDDED_PROFILES: EmbeddedProfile[] = [
   // Only a vote in a named poll has a `voter`.
   { collection: 'votes', userIdField: 'voter.id', profileField: 'voter' },
   { collection: 'comments', userIdField: 'authorId', profileField: 'author' },
+  { collection: 'listings', userIdField: 'sellerId', profileField: 'seller' },
+  { collection: 'bids', userIdField: 'bidderId', profileField: 'bidder' },
 ];
 
 async function writeCopies(firestore: Firestore, profile: Profile): Promise<void> {

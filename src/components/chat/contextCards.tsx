@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { ContextRef } from '@lichthof/domain/chat/conversations';
+import { ListingContextCard, ListingThumbnail } from '@/components/market/ListingContextCard';
 import { ProjectContextCard } from '@/components/projects/ProjectContextCard';
 
 interface ThumbnailProps {
@@ -19,6 +20,7 @@ interface ContextViews {
 
 /** Each feature that a chat can link to registers its views here. */
 const CONTEXT_VIEWS: Partial<Record<ContextRef['type'], ContextViews>> = {
+  listing: { Card: ListingContextCard, Thumbnail: ListingThumbnail },
   project: { Card: ProjectContextCard },
 };
 

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { POST_TYPES, type PostType } from '@lichthof/domain/feed/posts';
+import { DraftList } from '@/components/forms/DraftList';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { usePostDraftsStore } from '@/stores/postDrafts';
-import { PostDraftCard } from './PostDraftCard';
+import { postDrafts } from '@/stores/postDrafts';
 
 interface FeedListHeaderProps {
   type: PostType | undefined;
@@ -16,7 +17,7 @@ interface FeedListHeaderProps {
 /** The filter chips and the member's unpublished drafts. */
 export function FeedListHeader({ type, tag, onTypeChange, onTagClear }: FeedListHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const drafts = usePostDraftsStore((state) => state.drafts);
+  const navigation = useNavigation();
   return (
     <>
       <ChipRow>
@@ -39,9 +40,7 @@ export function FeedListHeader({ type, tag, onTypeChange, onTagClear }: FeedList
           />
         ))}
       </ChipRow>
-      {Object.values(drafts).map((draft) => (
-        <PostDraftCard key={draft.id} draft={draft} />
-      ))}
+      <DraftList store={postDrafts} kind="post" onOpen={(draftId) => navigation.navigate('ComposePost', { draftId })} />
     </>
   );
 }

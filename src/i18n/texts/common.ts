@@ -48,6 +48,15 @@ const de = {
     message: 'Deine Entwürfe sind sicher. Wir erhalten einen Fehlerbericht ohne persönliche Daten.',
     restart: 'Neu starten',
   },
+  draft: {
+    editing: 'Entwurf',
+    waiting: 'Entwurf · wird veröffentlicht, sobald du online bist',
+    publishing: 'Wird veröffentlicht …',
+    untitled: 'Ohne Titel',
+    discard: 'Entwurf verwerfen',
+    discardTitle: 'Entwurf verwerfen?',
+    discardMessage: 'Text und Anhänge werden von diesem Gerät gelöscht.',
+  },
   discardChanges: {
     title: 'Änderungen verwerfen?',
     message: 'Was du geändert hast, ist noch nicht gespeichert.',
@@ -127,6 +136,15 @@ const en: typeof de = {
     title: 'Something went wrong',
     message: 'Your drafts are safe. We receive an error report without personal data.',
     restart: 'Restart',
+  },
+  draft: {
+    editing: 'Draft',
+    waiting: 'Draft · will be published when you are online',
+    publishing: 'Publishing …',
+    untitled: 'Untitled',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Its text and attachments are deleted from this device.',
   },
   discardChanges: {
     title: 'Discard changes?',

@@ -35,15 +35,6 @@ const de = {
     publish: 'Veröffentlichen',
     offlineDetail: 'Dein Beitrag wird später veröffentlicht',
   },
-  draft: {
-    editing: 'Entwurf',
-    waiting: 'Entwurf · wird veröffentlicht, sobald du online bist',
-    publishing: 'Wird veröffentlicht …',
-    untitled: 'Ohne Titel',
-    discard: 'Entwurf verwerfen',
-    discardTitle: 'Entwurf verwerfen?',
-    discardMessage: 'Text und Anhänge werden von diesem Gerät gelöscht.',
-  },
   comments: {
     title: 'Kommentar',
     count_one: '1 Kommentar',
@@ -97,15 +88,6 @@ const en: typeof de = {
     addTag: 'Add a tag',
     publish: 'Publish',
     offlineDetail: 'Your post will be published later',
-  },
-  draft: {
-    editing: 'Draft',
-    waiting: 'Draft · will be published when you are online',
-    publishing: 'Publishing …',
-    untitled: 'Untitled',
-    discard: 'Discard draft',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'Its text and attachments are deleted from this device.',
   },
   comments: {
     title: 'Comment',

@@ -7,16 +7,10 @@ import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { useRequestPushPermission } from '@/queries/notifications/push';
 import type { ScreenProps } from '@/screens/screenProps';
-import {
-  findUnfinishedPostDraft,
-  getPostDraft,
-  queuePostDraft,
-  savePostDraft,
-  type PostContent,
-} from '@/stores/postDrafts';
+import { postDrafts, type PostContent } from '@/stores/postDrafts';
 
 function openDraft(draftId: string | undefined): PostContent & { id: string } {
-  const storedDraft = draftId === undefined ? findUnfinishedPostDraft() : getPostDraft(draftId);
+  const storedDraft = draftId === undefined ? postDrafts.findUnfinishedDraft() : postDrafts.getDraft(draftId);
   return storedDraft ?? { id: randomUUID(), fields: { type: 'question', title: '', body: '', tags: [] }, files: [] };
 }
 
@@ -27,7 +21,7 @@ export function ComposePostScreen({ route, navigation }: ScreenProps<'ComposePos
   const [draft] = useState(() => openDraft(route.params?.draftId));
 
   function publishPost(content: PostContent): void {
-    queuePostDraft(draft.id, content);
+    postDrafts.queueDraft(draft.id, content);
     requestPushPermission();
     navigation.goBack();
   }
@@ -39,7 +33,7 @@ export function ComposePostScreen({ route, navigation }: ScreenProps<'ComposePos
       <PostForm
         initialContent={draft}
         submitLabel={t('feed.form.publish')}
-        onChange={(content) => savePostDraft(draft.id, content)}
+        onChange={(content) => postDrafts.saveDraft(draft.id, content)}
         onSubmit={publishPost}
       />
     </Screen>
