@@ -70,6 +70,17 @@ describe('browsing and selling', () => {
     expect(await screen.findByText('€12.00')).toBeOnTheScreen();
   });
 
+  it('returns to the market after deleting a listing', async () => {
+    const { seller } = await createTraders();
+    await createListing(seller);
+    await openListing(seller);
+    await pressControl('Options');
+    await pressControl('Delete');
+    await screen.findByText('Delete listing?');
+    await pressControl('Delete');
+    expect(await screen.findByText('Nothing on offer yet')).toBeOnTheScreen();
+  });
+
   it('sends a swap proposal with the card of an own listing', async () => {
     const { seller, buyer } = await createTraders();
     await createListing(seller, { mode: 'swap', wants: 'A shelf' });

@@ -30,7 +30,7 @@ export function useSellerActions(listing: Listing): SellerAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mutate: changeState, isPending, variables: pendingAction } = useChangeListingState(listing.id);
-  const { mutate: deleteListing } = useDeleteListing(listing.id);
+  const { mutate: deleteListing } = useDeleteListing(listing.id, leaveDeletedListing);
   const hasBidders = getOpenBidderIds(listing).length > 0;
   const openForm = (): void => navigation.navigate('EditListing', { listing });
 
@@ -47,7 +47,7 @@ export function useSellerActions(listing: Listing): SellerAction[] {
 
   function leaveDeletedListing(): void {
     showToast(t('market.owner.deleted'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function confirmDeletion(): void {
@@ -56,7 +56,7 @@ export function useSellerActions(listing: Listing): SellerAction[] {
       message: t(hasBidders ? 'market.owner.biddersMessage' : 'market.owner.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-      onConfirm: () => deleteListing(undefined, { onSuccess: leaveDeletedListing }),
+      onConfirm: () => deleteListing(),
     });
   }
 

@@ -97,11 +97,15 @@ export function useChangeListingState(listingId: string): UseMutationResult<void
   });
 }
 
-export function useDeleteListing(listingId: string): UseMutationResult<void, Error, void> {
+/** `onDeleted` also runs if the caller has unmounted, which it does when the listener reports the deletion first. */
+export function useDeleteListing(listingId: string, onDeleted: () => void): UseMutationResult<void, Error, void> {
   const { backend } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteContent(backend, { targetType: 'listing', targetId: listingId }),
-    onSuccess: () => replacePagedItem(queryClient, listingKeys.getListsKey(), listingId, null),
+    onSuccess() {
+      replacePagedItem(queryClient, listingKeys.getListsKey(), listingId, null);
+      onDeleted();
+    },
   });
 }
