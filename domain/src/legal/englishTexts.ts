@@ -30,6 +30,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Signed-in members see your display name, study program, semester, photo and institution, and your posts, comments and attachments. We store them until you delete them (Art. 6(1)(b) GDPR). We remove metadata such as the location from photos; PDFs stay unchanged. We delete uploads that you do not publish within three days.',
         },
         {
+          heading: 'Market',
+          text: 'Signed-in members see your listings with their photos and the city that you choose, and your bids with your profile, amount and time. We store both until the listing is deleted (Art. 6(1)(b) GDPR). We process no payment data.',
+        },
+        {
           heading: 'Projects',
           text: 'Signed-in members see your projects and how many applications they have. Only the owner of a project sees your application with your profile; once you are accepted, the members of the team chat see you too. We store applications, withdrawn ones included, until the project is deleted (Art. 6(1)(b) GDPR).',
         },
@@ -73,6 +77,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
         {
           heading: 'What is not allowed',
           text: 'Illegal content, insults, harassment, fraud, spam, commercial advertising, ghostwriting and automated data collection are prohibited.',
+        },
+        {
+          heading: 'Listings and auctions',
+          text: 'The market is for private offers between members. We are not a party to any sale or swap and handle no money; you arrange payment and handover yourselves. Bid only if you intend to buy. Our server’s clock decides whether a bid is in time.',
         },
         {
           heading: 'Violations',

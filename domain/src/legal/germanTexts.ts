@@ -30,6 +30,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Angemeldete Mitglieder sehen deinen Anzeigenamen, Studiengang, dein Semester, Profilbild und deine Hochschule sowie deine Beiträge, Kommentare und Anhänge. Wir speichern sie, bis du sie löschst (Art. 6 Abs. 1 lit. b DSGVO). Aus Fotos entfernen wir Metadaten wie den Aufnahmeort; PDFs bleiben unverändert. Hochgeladene Dateien, die du nicht veröffentlichst, löschen wir innerhalb von drei Tagen.',
         },
         {
+          heading: 'Markt',
+          text: 'Angemeldete Mitglieder sehen deine Inserate mit Fotos und der Stadt, die du wählst, sowie deine Gebote mit Profil, Betrag und Uhrzeit. Beides speichern wir, bis das Inserat gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO). Zahlungsdaten verarbeiten wir nicht.',
+        },
+        {
           heading: 'Projekte',
           text: 'Angemeldete Mitglieder sehen deine Projekte und die Zahl ihrer Bewerbungen. Deine Bewerbung samt Profil sieht nur, wer das Projekt leitet; nach einer Zusage sehen dich auch die Mitglieder des Team-Chats. Wir speichern Bewerbungen, auch zurückgezogene, bis das Projekt gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO).',
         },
@@ -73,6 +77,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
         {
           heading: 'Was nicht erlaubt ist',
           text: 'Verboten sind rechtswidrige Inhalte, Beleidigung, Belästigung, Betrug, Spam, gewerbliche Werbung, Ghostwriting und das automatisierte Auslesen von Daten.',
+        },
+        {
+          heading: 'Inserate und Auktionen',
+          text: 'Der Markt ist für private Angebote unter Mitgliedern. Wir sind an keinem Kauf oder Tausch beteiligt und wickeln kein Geld ab; Zahlung und Übergabe klärt ihr selbst. Biete nur, wenn du kaufen willst. Ob ein Gebot rechtzeitig ist, entscheidet die Uhr unseres Servers.',
         },
         {
           heading: 'Verstöße',

@@ -1,13 +1,16 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Rocket from 'lucide-react-native/icons/rocket';
+import Store from 'lucide-react-native/icons/store';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@lichthof/domain/feed/posts';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { PostCard } from '@/components/feed/PostCard';
+import { LISTING_GRID_PROPS, ListingGridSkeleton } from '@/components/market/ListingGrid';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { useFeedPosts } from '@/queries/feed/posts';
+import { useSellerListings } from '@/queries/market/listings';
 import { useOwnerProjects } from '@/queries/projects/projects';
 import { ProfileList, type ProfileTabProps } from './ProfileList';
 
@@ -28,6 +31,22 @@ function PostsTab(props: ProfileTabProps): ReactNode {
   );
 }
 
+function ListingsTab(props: ProfileTabProps): ReactNode {
+  const { t } = useTranslation();
+  const listings = useSellerListings(props.profile.id);
+  return (
+    <ProfileList
+      {...props}
+      columnCount={LISTING_GRID_PROPS.numColumns}
+      renderItem={LISTING_GRID_PROPS.renderItem}
+      skeleton={<ListingGridSkeleton />}
+      list={listings}
+      emptyIcon={Store}
+      emptyTitle={t('profile.listings.emptyTitle')}
+    />
+  );
+}
+
 function ProjectsTab(props: ProfileTabProps): ReactNode {
   const { t } = useTranslation();
   const projects = useOwnerProjects(props.profile.id);
@@ -43,7 +62,7 @@ function ProjectsTab(props: ProfileTabProps): ReactNode {
 }
 
 /** The tabs in their order. Only the selected one is mounted, so only its list is fetched. */
-export const PROFILE_TABS = { posts: PostsTab, projects: ProjectsTab } satisfies Record<
+export const PROFILE_TABS = { posts: PostsTab, listings: ListingsTab, projects: ProjectsTab } satisfies Record<
   string,
   ComponentType<ProfileTabProps>
 >;
