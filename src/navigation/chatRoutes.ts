@@ -26,12 +26,3 @@ export const CHAT_ROUTES: Routes<ChatParams> = {
     options: FORM_OPTIONS,
   },
 };
-
-// The chat screens link to the member profile, whose screen is registered with the notifications.
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      MemberProfile: { userId: string };
-    }
-  }
-}
