@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import type { Message } from '@lichthof/domain/chat/messages';
 import { getVisibleMessagesQuery } from '@lichthof/domain/chat/queries';
 import { fetchItems } from '@/api/firestore';
 import { useOutboxStore } from '@/stores/outbox';
 import { createFakeMediaStore, type FakeMediaStore, type FakeMediaStoreMode } from '@lichthof/dev/fakeMediaStore';
+import { createFakePushGateway } from '@lichthof/dev/fakePushGateway';
 import { fillField, PHOTO_BYTES, pressControl, setPickedFiles } from '@test/app/actions';
 import { createDirectChat, openChatRoom, sendMessage, writeMessage, type DirectChat } from '@test/app/chatActions';
 import {
@@ -133,6 +134,20 @@ it('shows a message that arrived in the background', async () => {
   await sendMessage(chat.tarek, chat.conversationId, 'While you were away');
   setAppState('active');
   expect(await screen.findByText('While you were away')).toBeOnTheScreen();
+});
+
+it('keeps the composer inside the keyboard-avoiding view when a push opens the room on a cold start', async () => {
+  await startSignedInApp(chat.lena);
+  await stopApp();
+  const pushGateway = createFakePushGateway();
+  pushGateway.tapPush({ userId: chat.lena.id, targetType: 'conversation', targetId: chat.conversationId });
+
+  await startApp({ overrideServices: () => ({ pushGateway }) });
+  await screen.findByLabelText('Message');
+
+  const avoidingView = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
+  expect(avoidingView.getByLabelText('Message')).toBeOnTheScreen();
+  expect(avoidingView.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
 });
 
 it('copies the text of a message', async () => {

@@ -10,7 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/queries/accounts/session';
-import { useGroupMember, useUpdateGroup } from '@/queries/chat/groups';
+import { useUpdateGroup } from '@/queries/chat/groups';
+import { useProfile } from '@/queries/profile/profiles';
 import { showConfirmation } from '@/stores/overlays';
 import { MEMBER_ROW_HEIGHT, MemberSummary } from './MemberSummary';
 
@@ -18,7 +19,7 @@ export function GroupMemberRow({ group, userId }: { group: GroupConversation; us
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accountId = useAccount().id;
-  const profile = useGroupMember(userId);
+  const profile = useProfile(userId);
   const { mutate: updateGroup } = useUpdateGroup();
   const name = profile?.displayName ?? t('chat.group.unknownMember');
 

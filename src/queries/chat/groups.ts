@@ -1,10 +1,8 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { getPartner, type GroupConversation } from '@lichthof/domain/chat/conversations';
 import type { CreateGroupRequest, GroupSavedResult, UpdateGroupRequest } from '@lichthof/domain/chat/groups';
-import { HOUR_MS } from '@lichthof/domain/core/time';
 import { createGroup, leaveGroup, updateGroup } from '@/api/chat';
-import { fetchDocument } from '@/api/firestore';
 import { i18n } from '@/i18n/i18n';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
@@ -12,7 +10,6 @@ import { useServices } from '@/services/services';
 import { saveTextDraft } from '@/stores/textDrafts';
 import { showToast } from '@/stores/toast';
 import { useConversation, useConversations } from './conversations';
-import { chatKeys } from './keys';
 import { getMessageDraftKey, useOutboxMessages } from './messages';
 import { useDiscardMessages } from './outboxSender';
 
@@ -73,14 +70,4 @@ export function useChatPartners(excludedIds: string[]): ListState<Profile> {
     conversation.kind === 'direct' ? getPartner(conversation, userId) : [],
   );
   return { ...list, items: partners.filter(({ id }) => !excludedIds.includes(id)) };
-}
-
-/** Fetches one profile per visible row, so a group of 200 costs no more reads than the screen shows. */
-export function useGroupMember(userId: string): Profile | null | undefined {
-  const { backend } = useServices();
-  return useQuery({
-    queryKey: chatKeys.getMemberKey(userId),
-    queryFn: () => fetchDocument<Profile>(backend, `profiles/${userId}`),
-    staleTime: HOUR_MS,
-  }).data;
 }

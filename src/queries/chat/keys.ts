@@ -8,5 +8,4 @@ export const chatKeys = {
   getMessagesKey: (conversationId: string) => ['chat', 'messages', conversationId] as const,
   getReadPositionsKey: () => ['chat', 'readPositions'] as const,
   getReadPositionKey: (conversationId: string) => ['chat', 'readPosition', conversationId] as const,
-  getMemberKey: (userId: string) => ['chat', 'member', userId] as const,
 };

@@ -15,7 +15,7 @@ export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>): 
     <Screen background={conversation ? 'surface' : 'background'}>
       <KeyboardLayout>
         {conversation ? (
-          // A push can replace the params of this route with another conversation.
+          // `navigate` can replace the params of this route with another conversation.
           <ChatRoom
             key={conversationId}
             conversation={conversation}
