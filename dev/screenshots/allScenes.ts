@@ -1,5 +1,6 @@
 import type { Scene } from './scene';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
+import { CHAT_SCENES } from './scenes/chatScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
 import { MARKET_SCENES } from './scenes/marketScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
@@ -9,6 +10,7 @@ import { PROJECT_SCENES } from './scenes/projectScenes';
 export const ALL_SCENES: Scene[] = [
   ...ACCOUNT_SCENES,
   ...FEED_SCENES,
+  ...CHAT_SCENES,
   ...MARKET_SCENES,
   ...POLL_SCENES,
   ...PROFILE_SCENES,

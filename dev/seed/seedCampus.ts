@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 import { importInstitutions } from '@lichthof/functions/accounts/importInstitutions';
 import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
+import { seedChats } from './seedChats';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
 import { seedMarket } from './seedMarket';
@@ -25,6 +26,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   }
   const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
   await seedFeed(context);
+  await seedChats(context);
   await seedMarket(context);
   await seedPolls(context);
   await seedProjects(context);

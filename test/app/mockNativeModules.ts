@@ -47,6 +47,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: mockState.languageCode }] }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-linking', () => ({
   createURL: () => 'lichthof://',

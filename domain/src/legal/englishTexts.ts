@@ -46,6 +46,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'We keep your notifications for 90 days. We store your language, your notification settings and whom you block; other members see none of it (Art. 6(1)(b) GDPR). If you allow push notifications, we store a token for your device until you sign out, and pass it with the text of each notification to Apple (iOS) or Google (Android), also in the USA. You can withdraw the permission in the system settings at any time (Art. 6(1)(a) GDPR).',
         },
         {
+          heading: 'Chats',
+          text: 'Only the members of a chat can read its messages and photos in the app; people who join a group also see its earlier messages. Chats are not end-to-end encrypted. We store a message until you delete it or the last member leaves the group, and we store how far you have read and which chats you have muted (Art. 6(1)(b) GDPR). A push notification names the sender and the group, never the text.',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },

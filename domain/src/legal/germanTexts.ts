@@ -46,6 +46,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Deine Mitteilungen bewahren wir 90 Tage auf. Wir speichern deine Sprache, deine Einstellungen für Mitteilungen und wen du blockierst; andere Mitglieder sehen davon nichts (Art. 6 Abs. 1 lit. b DSGVO). Erlaubst du Push-Mitteilungen, speichern wir bis zur Abmeldung eine Kennung deines Geräts und übermitteln sie mit dem Text jeder Mitteilung an Apple (iOS) oder Google (Android), auch in die USA. Die Erlaubnis kannst du jederzeit in den Systemeinstellungen widerrufen (Art. 6 Abs. 1 lit. a DSGVO).',
         },
         {
+          heading: 'Chats',
+          text: 'Nur die Mitglieder eines Chats können seine Nachrichten und Fotos in der App lesen; wer einer Gruppe beitritt, sieht auch die früheren Nachrichten. Chats sind nicht Ende-zu-Ende-verschlüsselt. Wir speichern eine Nachricht, bis du sie löschst oder das letzte Mitglied die Gruppe verlässt, außerdem, wie weit du gelesen und welche Chats du stummgeschaltet hast (Art. 6 Abs. 1 lit. b DSGVO). Eine Push-Mitteilung nennt Absender und Gruppe, nie den Text.',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },
