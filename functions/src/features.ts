@@ -1,3 +1,4 @@
+import { accountDataFeature } from './accountData/feature';
 import { accountsFeature } from './accounts/feature';
 import { clockFeature } from './clock/feature';
 import { chatFeature } from './chat/feature';
@@ -13,6 +14,7 @@ import { pollsFeature } from './polls/feature';
 import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
+  accountDataFeature,
   accountsFeature,
   clockFeature,
   chatFeature,

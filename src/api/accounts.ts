@@ -43,7 +43,6 @@ export function clearCredentials({ auth }: Backend): Promise<void> {
 
 export async function signOut(backend: Backend, request: SignOutRequest): Promise<void> {
   await callFunction(backend, 'signOut', request);
-  await clearCredentials(backend);
 }
 
 /** Reports the signed-in user id, and each new ID token. Offline, an expired token has no successor. */

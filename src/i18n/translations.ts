@@ -1,4 +1,5 @@
 import type { Locale } from '@lichthof/domain/core/locale';
+import { accountData } from './texts/accountData';
 import { accounts } from './texts/accounts';
 import { chat } from './texts/chat';
 import { blocking } from './texts/blocking';
@@ -14,6 +15,7 @@ import { settings } from './texts/settings';
 
 /** Each section is the first segment of its keys. A section may define `refusals` and `validation` codes. */
 export const SECTIONS = {
+  accountData,
   accounts,
   blocking,
   chat,

@@ -5,6 +5,7 @@ export interface ProfileParams {
   EditProfile: undefined;
   Notifications: undefined;
   BlockedMembers: undefined;
+  DeleteAccount: undefined;
 }
 
 export const PROFILE_ROUTES: Routes<ProfileParams> = {
@@ -13,6 +14,7 @@ export const PROFILE_ROUTES: Routes<ProfileParams> = {
     getComponent: () => require('@/screens/profile/EditProfileScreen').EditProfileScreen,
     options: FORM_OPTIONS,
   },
+  DeleteAccount: { getComponent: () => require('@/screens/accountData/DeleteAccountScreen').DeleteAccountScreen },
   Notifications: { getComponent: () => require('@/screens/notifications/NotificationsScreen').NotificationsScreen },
   BlockedMembers: { getComponent: () => require('@/screens/blocking/BlockedMembersScreen').BlockedMembersScreen },
 };

@@ -19,14 +19,12 @@ export function createProductionServices(): AppServices {
     { projectId, apiKey: getSetting('LICHTHOF_FIREBASE_API_KEY'), appId: getSetting('LICHTHOF_FIREBASE_APP_ID') },
     createSecurePersistence(),
   );
+  const functionsOrigin = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
   return {
     backend,
     deviceFiles: phoneFiles,
-    mediaStore: createHttpMediaStore(
-      backend,
-      phoneFiles,
-      `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
-    ),
+    functionsOrigin,
+    mediaStore: createHttpMediaStore(backend, phoneFiles, functionsOrigin),
     pushGateway: expoPushGateway,
     publicOrigin: getSetting('LICHTHOF_PUBLIC_ORIGIN'),
     operator: {

@@ -9,6 +9,8 @@ import type { PushGateway } from './pushGateway';
 export interface AppServices {
   backend: Backend;
   deviceFiles: DeviceFiles;
+  /** The address below which the HTTP functions are served. */
+  functionsOrigin: string;
   mediaStore: MediaStore;
   pushGateway: PushGateway;
   publicOrigin: string;

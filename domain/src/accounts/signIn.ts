@@ -26,7 +26,7 @@ export const verificationRequestSchema = z.union([
   z.object({ email: emailSchema, code: codeSchema }).strict(),
 ]);
 export type VerificationRequest = z.input<typeof verificationRequestSchema>;
-export type VerificationRefusal = { status: 'invalid' | 'expired' | 'tooManyAttempts' };
+export type VerificationRefusal = { status: 'invalid' | 'expired' | 'tooManyAttempts' | 'addressSuspended' };
 export type VerificationResult = { status: 'ok'; customToken: string } | VerificationRefusal;
 
 /** The hashed link token (`id`) and code of one sign-in mail. */

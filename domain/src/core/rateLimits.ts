@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   bids: { maxCount: 120, windowMs: HOUR_MS },
   applications: { maxCount: 120, windowMs: HOUR_MS },
   directChats: { maxCount: 120, windowMs: HOUR_MS },
+  exports: { maxCount: 20, windowMs: HOUR_MS },
   listings: { maxCount: 100, windowMs: DAY_MS },
   uploads: { maxCount: 600, windowMs: DAY_MS },
   // A campus network shares one IP address.

@@ -39,8 +39,10 @@ async function completeSignIn(
   if (!address) return { status: 'invalid' };
   const userRef = getUserRef(firestore, address.userId);
   const user = (await transaction.get(userRef)).data();
+  // Deletion keeps the address record only if the account was suspended.
+  if (!user || user.status === 'deleted') return { status: 'addressSuspended' };
 
-  if (user?.status === 'pending') transaction.update(userRef, { status: 'active' });
+  if (user.status === 'pending') transaction.update(userRef, { status: 'active' });
   for (const { id } of challenges) transaction.delete(getChallengeRef(firestore, id));
   // Signing happens before the commit, so a signing failure leaves the link usable.
   return { status: 'ok', customToken: await auth.createCustomToken(address.userId) };

@@ -46,19 +46,26 @@ export async function fetchItems<Item>(firestore: Firestore, spec: QuerySpec, ma
   return snapshot.docs.map((document) => document.data());
 }
 
-/** Calls `processPage` for consecutive pages until the query is exhausted, so memory use stays constant. */
+/** Yields consecutive pages until the query is exhausted, so memory use stays constant. */
+export async function* readPages<Item>(
+  firestore: Firestore,
+  spec: QuerySpec,
+): AsyncGenerator<QueryDocumentSnapshot<Item>[]> {
+  const query = buildQuery<Item>(firestore, spec, BACKLOG_PAGE_SIZE);
+  let page = await query.get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < BACKLOG_PAGE_SIZE) return;
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
+}
+
 export async function forEachPage<Item>(
   firestore: Firestore,
   spec: QuerySpec,
   processPage: (documents: QueryDocumentSnapshot<Item>[]) => Promise<unknown>,
 ): Promise<void> {
-  const query = buildQuery<Item>(firestore, spec, BACKLOG_PAGE_SIZE);
-  let page = await query.get();
-  while (!page.empty) {
-    await processPage(page.docs);
-    if (page.size < BACKLOG_PAGE_SIZE) return;
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+  for await (const documents of readPages<Item>(firestore, spec)) await processPage(documents);
 }
 
 export function deleteAll(firestore: Firestore, spec: QuerySpec): Promise<void> {

@@ -27,6 +27,13 @@ function eraseAccountData({ deviceFiles }: AppServices, queryClient: QueryClient
   void Promise.all([cachePersister.removeClient(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
+/** Signs out on this phone and erases what it stores about the account. */
+export async function endSession(services: AppServices, queryClient: QueryClient): Promise<void> {
+  await clearCredentials(services.backend);
+  eraseAccountData(services, queryClient);
+  void services.pushGateway.dismissAll();
+}
+
 /** Keeps the session store in step with Firebase Auth and with the member's user document. */
 export function useSessionSync(): void {
   const services = useServices();
@@ -50,8 +57,8 @@ export function useSessionSync(): void {
     onValue(account) {
       // A listener of the previous account can report once more before it stops.
       if (authUserId !== services.backend.auth.currentUser?.uid) return;
-      if (account) useSessionStore.setState({ account });
-      else void clearCredentials(services.backend);
+      if (account && account.status !== 'deleted') useSessionStore.setState({ account });
+      else void endSession(services, queryClient);
     },
   });
 }
@@ -61,9 +68,6 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => signOut(services.backend, { pushToken: usePushStore.getState().token }),
-    onSuccess() {
-      eraseAccountData(services, queryClient);
-      void services.pushGateway.dismissAll();
-    },
+    onSuccess: () => endSession(services, queryClient),
   });
 }

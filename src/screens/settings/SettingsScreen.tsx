@@ -1,15 +1,13 @@
 import Constants from 'expo-constants';
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
-import { useSignOutAction } from '@/components/accounts/useSignOutAction';
+import { AccountActions } from '@/components/accountData/AccountActions';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
@@ -29,7 +27,6 @@ const LEGAL_ICONS = { imprint: Scale, privacy: ShieldCheck, terms: FileText };
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const blockedCount = useBlockedUserIds().length;
-  const signOut = useSignOutAction();
   return (
     <Screen>
       <TopBar title={t('settings.title')} />
@@ -60,14 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             />
           ))}
         </ListGroup>
-        <ListGroup>
-          <ListRow
-            icon={LogOut}
-            label={signOut.label}
-            trailing={signOut.isBusy ? <ActivityIndicator size={18} /> : null}
-            onPress={signOut.onPress}
-          />
-        </ListGroup>
+        <AccountActions />
         <Row gap={6} style={styles.footer}>
           <Logo size={12} color="textTertiary" />
           <Text variant="caption" color="textTertiary">
