@@ -12,6 +12,8 @@ export interface SampleChat {
   /** Present for a group, whose first member is its admin. */
   groupName?: string;
   members: [TestLoginName, TestLoginName, ...TestLoginName[]];
+  /** The title of the sample listing that the chat is about. */
+  listingTitle?: string;
   /** Oldest first. */
   messages: SampleMessage[];
   /** Lena has not read this many of the last messages. */
@@ -23,6 +25,7 @@ const DAY_MINUTES = 24 * 60;
 export const SAMPLE_CHATS: SampleChat[] = [
   {
     members: ['lena', 'tarek'],
+    listingTitle: 'Cityrad mit Korb',
     messages: [
       { sender: 'lena', ageMinutes: 29, text: 'Hi Tarek, ist das Rad noch da?' },
       { sender: 'tarek', ageMinutes: 23, text: 'Ja! Reifen und Bremsen sind ganz neu.', illustration: 'bicycle' },
@@ -32,6 +35,7 @@ export const SAMPLE_CHATS: SampleChat[] = [
   },
   {
     members: ['lena', 'mira'],
+    listingTitle: 'Architektenlampe aus Metall',
     unreadCount: 2,
     messages: [
       { sender: 'lena', ageMinutes: 50, text: 'Hallo Mira, ist bei der Lampe ein Leuchtmittel dabei?' },
@@ -69,6 +73,7 @@ export const SAMPLE_CHATS: SampleChat[] = [
   },
   {
     members: ['hannah', 'lena'],
+    listingTitle: 'Laborkittel, Größe M',
     messages: [{ sender: 'hannah', ageMinutes: 3 * DAY_MINUTES, text: 'Der Kittel passt, danke dir!' }],
   },
   {

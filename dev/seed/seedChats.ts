@@ -1,20 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import type { ContextRef } from '@lichthof/domain/chat/conversations';
 import { getReadPositionId } from '@lichthof/domain/chat/readPositions';
 import { openDirectConversation } from '@lichthof/functions/chat/directConversations';
 import { createGroup } from '@lichthof/functions/chat/groups';
 import { sendMessage } from '@lichthof/functions/chat/messages';
 import { getConversationRef } from '@lichthof/functions/chat/references';
 import { deleteContent } from '@lichthof/functions/content/deleteContent';
+import type { Services } from '@lichthof/functions/services/services';
 import { requireOk, uploadBytes } from './actors';
 import { SAMPLE_CHATS, type SampleChat, type SampleMessage } from './sampleChats';
 import { renderIllustration } from './sampleFiles';
 import { backdateServices, type SeedContext } from './seedContext';
 
+async function findListingRef({ firestore }: Services, title: string): Promise<ContextRef> {
+  const [listing] = (await firestore.collection('listings').where('title', '==', title).limit(1).get()).docs;
+  if (!listing) throw new Error(`No seeded listing has the title "${title}".`);
+  return { type: 'listing', id: listing.id };
+}
+
 async function createConversation({ services, members }: SeedContext, sample: SampleChat): Promise<string> {
   const [creator, ...others] = sample.members;
   const earlierServices = backdateServices(services, (sample.messages[0]?.ageMinutes ?? 0) + 1);
   if (sample.groupName === undefined) {
-    const request = { userId: members[others[0]].userId };
+    const contextRef = sample.listingTitle === undefined ? null : await findListingRef(services, sample.listingTitle);
+    const request = { userId: members[others[0]].userId, contextRef };
     return (await requireOk(openDirectConversation(earlierServices, members[creator], request))).conversationId;
   }
   const request = { id: randomUUID(), name: sample.groupName, memberIds: others.map((name) => members[name].userId) };
@@ -63,6 +72,7 @@ async function seedChat(context: SeedContext, sample: SampleChat): Promise<void>
   for (const message of sample.messages.slice(readCount)) await seedMessage(context, conversationId, message);
 }
 
+/** Runs after `seedMarket`, whose listings it links. */
 export async function seedChats(context: SeedContext): Promise<void> {
   for (const sample of SAMPLE_CHATS) await seedChat(context, sample);
 }

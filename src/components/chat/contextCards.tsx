@@ -19,20 +19,20 @@ interface ContextViews {
 }
 
 /** Each feature that a chat can link to registers its views here. */
-const CONTEXT_VIEWS: Partial<Record<ContextRef['type'], ContextViews>> = {
+const CONTEXT_VIEWS: Record<ContextRef['type'], ContextViews> = {
   listing: { Card: ListingContextCard, Thumbnail: ListingThumbnail },
   project: { Card: ProjectContextCard },
 };
 
 export function ContextCard({ contextRef }: { contextRef: ContextRef }): ReactNode {
-  const Card = CONTEXT_VIEWS[contextRef.type]?.Card;
-  return Card && <Card id={contextRef.id} />;
+  const { Card } = CONTEXT_VIEWS[contextRef.type];
+  return <Card id={contextRef.id} />;
 }
 
 export function ContextThumbnail({
   contextRef,
   ...props
 }: ThumbnailProps & { contextRef: ContextRef | null }): ReactNode {
-  const Thumbnail = contextRef && CONTEXT_VIEWS[contextRef.type]?.Thumbnail;
+  const Thumbnail = contextRef && CONTEXT_VIEWS[contextRef.type].Thumbnail;
   return Thumbnail ? <Thumbnail id={contextRef.id} {...props} /> : props.fallback;
 }
