@@ -26,8 +26,8 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   }
   const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
   await seedFeed(context);
-  await seedChats(context);
   await seedMarket(context);
+  await seedChats(context);
   await seedPolls(context);
   await seedProjects(context);
   await seedNotifications(context);
