@@ -44,6 +44,15 @@ describe('profile', () => {
     expect(screen.queryByText('Post by Lena')).toBeNull();
   });
 
+  it.each([
+    ['Listings', 'No listings yet'],
+    ['Projects', 'No projects yet'],
+  ])('loads the %s tab when it is selected', async (tabName, expectedTitle) => {
+    await openOtherProfile();
+    await pressControl(tabName, 'tab');
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it('shows an edited name on the profile and on the loaded posts', async () => {
     await createPost(member, { title: 'Post by Lena' });
     await startSignedInApp(member);

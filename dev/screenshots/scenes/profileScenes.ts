@@ -46,6 +46,14 @@ export const PROFILE_SCENES: Scene[] = [
     },
   },
   { name: 'profile-own', login: 'lena', open: openOwnProfile },
+  {
+    name: 'profile-listings',
+    login: 'lena',
+    async open(context) {
+      await openOwnProfile(context);
+      await pressControl(context.page, context.texts.profile.listings.tab, 'tab');
+    },
+  },
   { name: 'profile-empty', login: 'moderator', open: openOwnProfile },
   {
     name: 'profile-edit',

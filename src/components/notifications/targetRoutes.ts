@@ -1,7 +1,10 @@
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import type { NotificationTarget } from '@lichthof/domain/notifications/notifications';
 
-const TARGET_ROUTES: Record<NotificationTarget['type'], { name: string; idParam: string }> = {
+const TARGET_ROUTES: Record<
+  NotificationTarget['type'],
+  { name: keyof ReactNavigation.RootParamList; idParam: string }
+> = {
   post: { name: 'PostDetail', idParam: 'postId' },
   conversation: { name: 'ChatRoom', idParam: 'conversationId' },
   listing: { name: 'ListingDetail', idParam: 'listingId' },
