@@ -21,6 +21,7 @@ export const DEFAULT_PORTS = {
   logging: 4500,
   eventarc: 9299,
   tasks: 9499,
+  inspector: 9229,
   // Nothing listens here. It replaces the default targets of the CLI's webhook and metadata requests.
   unused: 4599,
 };

@@ -67,7 +67,10 @@ export async function startBackend(
   const projectDirectory = await writeEmulatorProject(settings, isPersistent);
   const exportDirectory = path.join(settings.dataDirectory, 'export');
   await mkdir(exportDirectory, { recursive: true });
-  const persistenceOptions = isPersistent ? ['--import', exportDirectory, '--export-on-exit'] : [];
+  // With an inspector, one process serves every function in turn. That spares a short run one cold start per function.
+  const modeOptions = isPersistent
+    ? ['--import', exportDirectory, '--export-on-exit']
+    : ['--inspect-functions', String(settings.ports.inspector)];
   const logPath = path.join(settings.dataDirectory, 'emulators.log');
 
   await Promise.all([
@@ -81,7 +84,7 @@ export async function startBackend(
         PROJECT_ID,
         '--only',
         'auth,firestore,functions',
-        ...persistenceOptions,
+        ...modeOptions,
       ],
       cwd: projectDirectory,
       environment: { ...environment, ...getBackendEnvironment(settings) },

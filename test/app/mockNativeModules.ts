@@ -6,7 +6,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  // The library's mock never reports that the sheet has closed.
+  class BottomSheet extends libraryMock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { __esModule: true, ...libraryMock, default: BottomSheet };
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };
