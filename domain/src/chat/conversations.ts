@@ -62,6 +62,12 @@ export function getDirectConversationId(userIdA: string, userIdB: string): strin
   return [userIdA, userIdB].sort().join('_');
 }
 
+/** Returns the other member's id if `conversationId` is that of a direct conversation of `userId`. */
+export function getDirectPartnerId(conversationId: string, userId: string): string | undefined {
+  const memberIds = conversationId.split('_');
+  return memberIds.includes(userId) ? memberIds.find((id) => id !== userId) : undefined;
+}
+
 export function getPartner({ profiles }: DirectConversation, userId: string): Profile {
   return profiles.first.id === userId ? profiles.second : profiles.first;
 }

@@ -1,6 +1,6 @@
 import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getPublicProfile } from '@lichthof/domain/accounts/users';
-import { getPartner } from '@lichthof/domain/chat/conversations';
+import { getDirectPartnerId } from '@lichthof/domain/chat/conversations';
 import {
   DELETED_MESSAGE_FIELDS,
   getMessagePreview,
@@ -58,20 +58,17 @@ async function storeMessage(
 export const sendMessage = defineOperation(
   { schema: sendMessageRequestSchema, rateLimit: 'messages' },
   async ({ firestore, clock }, user, request): Promise<SendMessageResult> => {
-    const [isRepeated, conversationSnapshot] = await Promise.all([
+    const partnerId = getDirectPartnerId(request.conversationId, user.id);
+    const [isRepeated, conversationSnapshot, isBlocked] = await Promise.all([
       isRepeatedRequest(firestore, getMessageRef(firestore, request.id), 'senderId', user.id),
       getConversationRef(firestore, request.conversationId).get(),
+      partnerId !== undefined && hasBlockBetween(firestore, user.id, partnerId),
     ]);
     const conversation = conversationSnapshot.data();
     if (isRepeated) return { status: 'ok', message: null };
     if (!conversation || conversation.hidden) return { status: 'notFound' };
     assertConversationMember(user, conversation);
-    if (
-      conversation.kind === 'direct' &&
-      (await hasBlockBetween(firestore, user.id, getPartner(conversation, user.id).id))
-    ) {
-      return { status: 'blocked' };
-    }
+    if (isBlocked) return { status: 'blocked' };
 
     try {
       return await firestore.runTransaction((transaction) =>
