@@ -17,9 +17,6 @@ export const useMarketFiltersStore = createPersistedStore<MarketFiltersState>('m
   scope: 'institution',
   otherInstitution: null,
   otherCity: null,
-  // Sign-out merges this state into the current one, so it must name every key.
-  category: undefined,
-  mode: undefined,
   sort: 'newest',
 });
 

@@ -12,7 +12,7 @@ import { hasTextDrafts, useTextDraftsStore } from './textDrafts';
 
 interface ManagedStore {
   getInitialState(): object;
-  setState(state: object): unknown;
+  setState(state: object, replace: true): unknown;
   persist: { rehydrate(): Promise<void> | void; clearStorage(): void };
 }
 
@@ -39,7 +39,7 @@ export async function loadStores(): Promise<void> {
 
 export function eraseAccountStores(): void {
   for (const store of ACCOUNT_STORES) {
-    store.setState(store.getInitialState());
+    store.setState(store.getInitialState(), true);
     store.persist.clearStorage();
   }
 }
