@@ -1,4 +1,5 @@
 import type { Profile } from '@lichthof/domain/accounts/users';
+import type { Conversation } from '@lichthof/domain/chat/conversations';
 
 /** Replaces the profile of a deleted account in chats. All share one id, so their messages cannot be linked. */
 export const FORMER_MEMBER: Profile = {
@@ -12,4 +13,9 @@ export const FORMER_MEMBER: Profile = {
 
 export function isFormerMember(userId: string): boolean {
   return userId === FORMER_MEMBER.id;
+}
+
+/** Returns whether `conversation` is a direct chat whose other account was deleted. It takes no more messages. */
+export function isChatWithFormerMember(conversation: Conversation): boolean {
+  return conversation.kind === 'direct' && Object.values(conversation.profiles).some(({ id }) => isFormerMember(id));
 }

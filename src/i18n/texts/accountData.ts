@@ -32,6 +32,7 @@ const de = {
       detail: 'Die Moderation behält eine Kopie bis sechs Monate nach ihrer Entscheidung.',
     },
   },
+  formerMember: 'Ehemaliges Mitglied',
   closedChat: 'Dieses Konto wurde gelöscht. Du kannst hier nicht mehr antworten.',
   refusals: {
     addressSuspended:
@@ -69,6 +70,7 @@ const en: typeof de = {
     polls: { title: 'Polls', detail: 'They stay without your name, and your votes still count.' },
     reports: { title: 'Reported content', detail: 'Moderators keep a copy until six months after their decision.' },
   },
+  formerMember: 'Former member',
   closedChat: 'This account has been deleted. You can no longer reply here.',
   refusals: {
     addressSuspended:

@@ -1,0 +1,69 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { FEATURES } from '@lichthof/functions/features';
+import type { Services } from '@lichthof/functions/services/services';
+import { backendSettings } from '@test/backendSettings';
+
+type Documents = Map<string, DocumentData>;
+
+const TRIGGERS = FEATURES.flatMap(({ triggers = {} }) => Object.values(triggers));
+
+async function readChildDocuments(parent: Firestore | DocumentReference): Promise<Documents> {
+  const snapshots = await Promise.all((await parent.listCollections()).map((collection) => collection.get()));
+  return new Map(
+    snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()] as const)),
+  );
+}
+
+/** Returns the documents of every collection and of their subcollections, by path. */
+export async function readAllDocuments(firestore: Firestore): Promise<Documents> {
+  const documents = await readChildDocuments(firestore);
+  const children = await Promise.all(
+    [...documents.keys()].map((parentPath) => readChildDocuments(firestore.doc(parentPath))),
+  );
+  return new Map([documents, ...children].flatMap((entries) => [...entries]));
+}
+
+/** Returns every file of the file store, by path. */
+export function readAllFiles({ auth }: Services): Map<string, Buffer> {
+  const directory = path.join(backendSettings.dataDirectory, 'files', auth.app.options.projectId!);
+  const entries = existsSync(directory) ? readdirSync(directory, { recursive: true, withFileTypes: true }) : [];
+  const filePaths = entries.filter((entry) => entry.isFile()).map((entry) => path.join(entry.parentPath, entry.name));
+  return new Map(filePaths.map((filePath) => [path.relative(directory, filePath), readFileSync(filePath)]));
+}
+
+/** Returns the paths of the documents and files that contain one of `texts`, in any letter case. */
+export async function findStoredTexts(services: Services, texts: string[]): Promise<string[]> {
+  const documents = [...(await readAllDocuments(services.firestore))].map(
+    ([key, fields]) => [key, JSON.stringify(fields)] as const,
+  );
+  return [...documents, ...readAllFiles(services)]
+    .filter(([, content]) => texts.some((text) => content.toString().toLowerCase().includes(text.toLowerCase())))
+    .map(([storedPath]) => storedPath);
+}
+
+function getEvent(before: DocumentData | undefined, after: DocumentData | undefined) {
+  if (!before) return 'created';
+  if (!after) return 'deleted';
+  return isDeepStrictEqual(before, after) ? null : 'updated';
+}
+
+/** Runs `action`, then the triggers that its writes would fire in a deployed project, until no document changes. */
+export async function runWithTriggers(services: Services, action: () => Promise<unknown>): Promise<void> {
+  const before = await readChildDocuments(services.firestore);
+  await action();
+  const after = await readChildDocuments(services.firestore);
+  const invocations = [...new Set([...before.keys(), ...after.keys()])].flatMap((documentPath) => {
+    const event = getEvent(before.get(documentPath), after.get(documentPath));
+    const triggers = TRIGGERS.filter(
+      (trigger) => trigger.collection === path.dirname(documentPath) && trigger.event === event,
+    );
+    return triggers.map((trigger) => ({ trigger, documentId: path.basename(documentPath) }));
+  });
+  if (invocations.length === 0) return;
+  await runWithTriggers(services, async () => {
+    for (const { trigger, documentId } of invocations) await trigger.run(services, documentId);
+  });
+}

@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import {
+  createInstitution,
+  createMember,
+  fetchWithoutKeepAlive,
+  functionsOrigin,
+  writeStoredFields,
+} from './httpClient';
+
+const fetchExport = (headers = {}) => fetchWithoutKeepAlive(`${functionsOrigin}/exportAccountData`, { headers });
+
+it('serves the export to a suspended member', async () => {
+  const member = await createMember(await createInstitution());
+  await writeStoredFields(`users/${member.id}`, { status: 'suspended' });
+
+  const response = await fetchExport(member.headers);
+
+  expect(response.headers.get('Content-Type')).toContain('application/json');
+  expect(await response.json()).toMatchObject({ account: [{ email: member.email }] });
+});
+
+it('refuses an export without an ID token', async () => {
+  expect((await fetchExport()).status).toBe(401);
+});
