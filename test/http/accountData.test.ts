@@ -1,4 +1,6 @@
 import { expect, it } from 'vitest';
+import { DEV_OPERATOR, getPublicOrigin } from '@lichthof/dev/backendSettings';
+import { backendSettings } from '@test/backendSettings';
 import {
   createInstitution,
   createMember,
@@ -21,4 +23,9 @@ it('serves the export to a suspended member', async () => {
 
 it('refuses an export without an ID token', async () => {
   expect((await fetchExport()).status).toBe(401);
+});
+
+it('tells a visitor where to request a deletion', async () => {
+  const response = await fetchWithoutKeepAlive(`${getPublicOrigin(backendSettings)}/legal/account-deletion?lang=en`);
+  expect(await response.text()).toContain(`Write to ${DEV_OPERATOR.email} from the university address`);
 });

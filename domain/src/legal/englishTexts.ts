@@ -1,5 +1,10 @@
 import type { LegalDocuments, Operator } from './types';
 
+const DELETED_DATA =
+  'We delete your address, profile, posts, comments, listings, bids, projects, applications, files, notifications, device tokens, settings, saved items and blocks. Your running auctions end without a winner. Your access ends at once, and the deletion is usually complete within half an hour.';
+const RETAINED_DATA =
+  'The text of your messages stays in its chats, and your polls and the counts of your votes stay, all without your profile. Delete a message or poll beforehand if it should not stay. Reports and their evidence stay with the moderators until six months after their decision. If your account was suspended, we keep a hash of your address so that it cannot register again, until an objection succeeds (Art. 6(1)(f) GDPR).';
+
 export function getEnglishLegalDocuments({ name, address, email }: Operator): LegalDocuments {
   return {
     imprint: {
@@ -62,8 +67,12 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Our processors are Google (Firebase: database and server functions in Frankfurt, sign-in also in the USA under the EU-US Data Privacy Framework), a storage provider for files and an e-mail provider. The sign-in service receives a random identifier and your IP address, not your e-mail address.',
         },
         {
+          heading: 'Deleting your account',
+          text: `You can delete your account in Settings at any time. ${DELETED_DATA}\n\n${RETAINED_DATA}`,
+        },
+        {
           heading: 'Your rights',
-          text: `You can request access to your data, its correction, erasure, restriction or transfer, and object to its processing. Write to ${email}. You can also complain to a data protection authority.`,
+          text: `“Export my data” in Settings gives you your data as a JSON file, which lists your photos and PDFs without containing them. You can also request access to your data, its correction, erasure, restriction or transfer, and object to its processing. Write to ${email}. You can complain to a data protection authority.`,
         },
       ],
     },
@@ -76,7 +85,7 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
         },
         {
           heading: 'Your content',
-          text: 'Your content is yours. You allow us to store it and show it to other members until you delete it. Share only what you have the rights to.',
+          text: 'Your content is yours. You allow us to store it and show it to other members until you delete it. Messages and polls that you have not deleted stay without your profile when you delete your account. Share only what you have the rights to.',
         },
         {
           heading: 'What is not allowed',
@@ -96,8 +105,23 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
         },
         {
           heading: 'Ending and law',
-          text: 'You can stop using Lichthof at any time. German law applies; mandatory consumer rights are unaffected.',
+          text: 'You can end your membership at any time by deleting your account in Settings. German law applies; mandatory consumer rights are unaffected.',
         },
+      ],
+    },
+    'account-deletion': {
+      title: 'Delete your account',
+      sections: [
+        {
+          heading: 'In the Lichthof app',
+          text: 'Tap your picture at the top right, open Settings and choose “Delete account”. If you want a copy first, choose “Export my data”. A suspended account finds both on the screen that explains the suspension.',
+        },
+        {
+          heading: 'Without the app',
+          text: `Write to ${email} from the university address of your account, with the subject “Delete account”. We ask you to confirm by a reply, and delete the account within a month at the latest. If you no longer have that address, tell us, and we will agree on another proof.`,
+        },
+        { heading: 'What is deleted', text: DELETED_DATA },
+        { heading: 'What stays', text: RETAINED_DATA },
       ],
     },
   };

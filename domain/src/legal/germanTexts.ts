@@ -1,5 +1,10 @@
 import type { LegalDocuments, Operator } from './types';
 
+const DELETED_DATA =
+  'Wir löschen deine Adresse, dein Profil, deine Beiträge, Kommentare, Inserate, Gebote, Projekte, Bewerbungen, Dateien, Mitteilungen, Gerätekennungen, Einstellungen, Merklisten und Blockierungen. Deine laufenden Auktionen enden ohne Zuschlag. Dein Zugang endet sofort, die Löschung ist in der Regel nach einer halben Stunde abgeschlossen.';
+const RETAINED_DATA =
+  'Der Text deiner Nachrichten bleibt in den Chats, deine Umfragen und die Zählung deiner Stimmen bleiben ebenfalls, jeweils ohne dein Profil. Lösch eine Nachricht oder Umfrage vorher, wenn sie nicht bleiben soll. Meldungen und ihre Belege bleiben bis sechs Monate nach der Entscheidung bei der Moderation. War dein Konto gesperrt, behalten wir einen Hashwert deiner Adresse, damit sie sich nicht neu registrieren kann, bis ein Widerspruch Erfolg hat (Art. 6 Abs. 1 lit. f DSGVO).';
+
 export function getGermanLegalDocuments({ name, address, email }: Operator): LegalDocuments {
   return {
     imprint: {
@@ -62,8 +67,12 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'In unserem Auftrag arbeiten Google (Firebase: Datenbank und Serverfunktionen in Frankfurt, Anmeldung auch in den USA auf Grundlage des EU-US Data Privacy Framework), ein Speicheranbieter für Dateien und ein E-Mail-Anbieter. Der Anmeldedienst erhält eine zufällige Kennung und deine IP-Adresse, nicht deine E-Mail-Adresse.',
         },
         {
+          heading: 'Konto löschen',
+          text: `Du kannst dein Konto jederzeit in den Einstellungen löschen. ${DELETED_DATA}\n\n${RETAINED_DATA}`,
+        },
+        {
           heading: 'Deine Rechte',
-          text: `Du kannst Auskunft, Berichtigung, Löschung, Einschränkung und Übertragung deiner Daten verlangen und der Verarbeitung widersprechen. Schreib dazu an ${email}. Du kannst dich außerdem bei einer Datenschutzaufsichtsbehörde beschweren.`,
+          text: `Mit „Meine Daten exportieren“ in den Einstellungen erhältst du deine Daten als JSON-Datei; deine Fotos und PDFs sind darin aufgelistet, aber nicht enthalten. Du kannst auch Auskunft, Berichtigung, Löschung, Einschränkung und Übertragung deiner Daten verlangen und der Verarbeitung widersprechen. Schreib dazu an ${email}. Du kannst dich außerdem bei einer Datenschutzaufsichtsbehörde beschweren.`,
         },
       ],
     },
@@ -76,7 +85,7 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
         },
         {
           heading: 'Deine Inhalte',
-          text: 'Deine Inhalte gehören dir. Du erlaubst uns, sie zu speichern und anderen Mitgliedern zu zeigen, bis du sie löschst. Teile nur, woran du die nötigen Rechte hast.',
+          text: 'Deine Inhalte gehören dir. Du erlaubst uns, sie zu speichern und anderen Mitgliedern zu zeigen, bis du sie löschst. Nachrichten und Umfragen, die du nicht gelöscht hast, bleiben ohne dein Profil erhalten, wenn du dein Konto löschst. Teile nur, woran du die nötigen Rechte hast.',
         },
         {
           heading: 'Was nicht erlaubt ist',
@@ -96,8 +105,23 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
         },
         {
           heading: 'Ende und Recht',
-          text: 'Du kannst die Nutzung jederzeit beenden. Es gilt deutsches Recht; zwingende Verbraucherrechte bleiben unberührt.',
+          text: 'Du kannst deine Mitgliedschaft jederzeit beenden, indem du dein Konto in den Einstellungen löschst. Es gilt deutsches Recht; zwingende Verbraucherrechte bleiben unberührt.',
         },
+      ],
+    },
+    'account-deletion': {
+      title: 'Konto löschen',
+      sections: [
+        {
+          heading: 'In der Lichthof-App',
+          text: 'Tipp oben rechts auf dein Bild, öffne die Einstellungen und wähl „Konto löschen“. Willst du vorher eine Kopie, wähl „Meine Daten exportieren“. Bei einem gesperrten Konto findest du beides auf der Seite, die die Sperre erklärt.',
+        },
+        {
+          heading: 'Ohne die App',
+          text: `Schreib von der Hochschul-Adresse deines Kontos an ${email}, mit dem Betreff „Konto löschen“. Wir bitten dich per Antwort um eine Bestätigung und löschen das Konto spätestens nach einem Monat. Hast du die Adresse nicht mehr, sag uns Bescheid; dann vereinbaren wir einen anderen Nachweis.`,
+        },
+        { heading: 'Das wird gelöscht', text: DELETED_DATA },
+        { heading: 'Das bleibt', text: RETAINED_DATA },
       ],
     },
   };
