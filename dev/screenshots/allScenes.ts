@@ -1,4 +1,5 @@
 import type { Scene } from './scene';
+import { ACCOUNT_DATA_SCENES } from './scenes/accountDataScenes';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { CHAT_SCENES } from './scenes/chatScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
@@ -8,6 +9,7 @@ import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
 
 export const ALL_SCENES: Scene[] = [
+  ...ACCOUNT_DATA_SCENES,
   ...ACCOUNT_SCENES,
   ...FEED_SCENES,
   ...CHAT_SCENES,

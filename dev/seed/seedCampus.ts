@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 import { importInstitutions } from '@lichthof/functions/accounts/importInstitutions';
 import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
+import { seedAccountData } from './seedAccountData';
 import { seedChats } from './seedChats';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
@@ -28,6 +29,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   await seedFeed(context);
   await seedMarket(context);
   await seedChats(context);
+  await seedAccountData(context);
   await seedPolls(context);
   await seedProjects(context);
   await seedNotifications(context);

@@ -72,10 +72,6 @@ export function getPartner({ profiles }: DirectConversation, userId: string): Pr
   return profiles.first.id === userId ? profiles.second : profiles.first;
 }
 
-export function getConversationTitle(conversation: Conversation, userId: string): string {
-  return conversation.kind === 'group' ? conversation.name : getPartner(conversation, userId).displayName;
-}
-
 /** Returns the fields that every conversation starts with. */
 export function getInitialFields(
   createdAtMs: number,

@@ -1,4 +1,5 @@
 import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { isChatWithFormerMember } from '@lichthof/domain/accountData/formerMember';
 import { getPublicProfile } from '@lichthof/domain/accounts/users';
 import { getDirectPartnerId } from '@lichthof/domain/chat/conversations';
 import {
@@ -68,6 +69,7 @@ export const sendMessage = defineOperation(
     if (isRepeated) return { status: 'ok', message: null };
     if (!conversation || conversation.hidden) return { status: 'notFound' };
     assertConversationMember(user, conversation);
+    if (isChatWithFormerMember(conversation)) return { status: 'notFound' };
     if (isBlocked) return { status: 'blocked' };
 
     try {

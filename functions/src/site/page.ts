@@ -2,7 +2,7 @@ import type { Request } from 'firebase-functions/https';
 import type { Locale } from '@lichthof/domain/core/locale';
 import { LOGO_WINGS_PATH } from '@lichthof/domain/core/logo';
 import { getLegalDocument } from '@lichthof/domain/legal/legalDocuments';
-import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
+import { PUBLIC_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { html, type Html } from '@lichthof/functions/core/html';
 import type { Services, SiteSettings } from '@lichthof/functions/services/services';
 
@@ -28,7 +28,7 @@ const STYLE: Html = {
 };
 
 export function renderDocument(site: SiteSettings, locale: Locale, { title, content }: Page): string {
-  const legalLinks = LEGAL_DOCUMENT_IDS.map((id) => {
+  const legalLinks = PUBLIC_DOCUMENT_IDS.map((id) => {
     const label = getLegalDocument(id, locale, site.operator).title;
     return html`<a href="${site.publicOrigin}/legal/${id}?lang=${locale}">${label}</a>`;
   });

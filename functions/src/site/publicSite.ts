@@ -1,6 +1,6 @@
 import { SIGN_IN_PATH } from '@lichthof/domain/accounts/signIn';
 import { resolveLocale } from '@lichthof/domain/core/locale';
-import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
+import { PUBLIC_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { RESULT_CHECK_PATH } from '@lichthof/domain/polls/results';
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { html } from '@lichthof/functions/core/html';
@@ -13,7 +13,7 @@ import { WELL_KNOWN_FILES } from './wellKnownFiles';
 const PAGE_RENDERERS: Record<string, PageRenderer> = {
   [`/${SIGN_IN_PATH}`]: renderSignInPage,
   [`/${RESULT_CHECK_PATH}`]: renderPollCheckPage,
-  ...Object.fromEntries(LEGAL_DOCUMENT_IDS.map((id) => [`/legal/${id}`, createLegalPageRenderer(id)])),
+  ...Object.fromEntries(PUBLIC_DOCUMENT_IDS.map((id) => [`/legal/${id}`, createLegalPageRenderer(id)])),
 };
 
 const NOT_FOUND_TEXTS = {

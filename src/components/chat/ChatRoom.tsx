@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isChatWithFormerMember } from '@lichthof/domain/accountData/formerMember';
 import type { ContextRef, Conversation } from '@lichthof/domain/chat/conversations';
+import { ClosedChatNotice } from '@/components/accountData/ClosedChatNotice';
+import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { useMarkAsRead } from '@/queries/chat/readPositions';
 import { createStyles, GUTTER } from '@/theme/theme';
@@ -20,10 +23,11 @@ export function ChatRoom({ conversation, attachedContextRef, onContextClear }: C
   const { id, kind, contextRef } = conversation;
   const { t } = useTranslation();
   const styles = useStyles();
+  const isClosed = isChatWithFormerMember(conversation);
   useMarkAsRead(conversation);
   return (
     <>
-      <ChatRoomHeader conversation={conversation} />
+      {isClosed ? <TopBar title={t('accountData.formerMember')} /> : <ChatRoomHeader conversation={conversation} />}
       <OfflineBanner detail={t('chat.room.offlineDetail')} />
       <View style={styles.body}>
         {/* Two cards and the keyboard would leave no space for messages on a small phone. */}
@@ -33,7 +37,11 @@ export function ChatRoom({ conversation, attachedContextRef, onContextClear }: C
           </View>
         )}
         <MessageList conversationId={id} isGroup={kind === 'group'} />
-        <ChatComposer conversationId={id} contextRef={attachedContextRef} onContextClear={onContextClear} />
+        {isClosed ? (
+          <ClosedChatNotice />
+        ) : (
+          <ChatComposer conversationId={id} contextRef={attachedContextRef} onContextClear={onContextClear} />
+        )}
       </View>
     </>
   );

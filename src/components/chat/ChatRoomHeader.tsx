@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  getConversationTitle,
   getPartner,
   type Conversation,
   type DirectConversation,
@@ -22,6 +21,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails } from '@/i18n/format';
+import { formatConversationTitle } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { useMute } from '@/queries/chat/readPositions';
 import { showActionMenu, type MenuAction } from '@/stores/overlays';
@@ -39,7 +39,7 @@ interface HeaderBarProps {
 
 function HeaderBar({ conversation, subtitle, detailAction, actions }: HeaderBarProps): ReactNode {
   const { t } = useTranslation();
-  const title = getConversationTitle(conversation, useAccount().id);
+  const title = formatConversationTitle(conversation, useAccount().id);
   const { isMuted, setIsMuted } = useMute(conversation.id);
   const muteAction = {
     label: t(isMuted ? 'chat.room.unmute' : 'chat.room.mute'),

@@ -3,13 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getConversationTitle, type Conversation } from '@lichthof/domain/chat/conversations';
+import { type Conversation } from '@lichthof/domain/chat/conversations';
 import { CountBadge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails } from '@/i18n/format';
+import { formatConversationTitle } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { useMute, useUnreadCount } from '@/queries/chat/readPositions';
 import { CardRow, type RowPosition } from './CardRow';
@@ -26,7 +27,7 @@ export const ConversationRow = memo(function ConversationRow({
 }: RowPosition & { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const title = getConversationTitle(conversation, useAccount().id);
+  const title = formatConversationTitle(conversation, useAccount().id);
   const preview = useConversationPreview(conversation);
   const unreadCount = useUnreadCount(conversation);
   const { isMuted } = useMute(conversation.id);

@@ -5,11 +5,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isFormerMember } from '@lichthof/domain/accountData/formerMember';
 import type { Message } from '@lichthof/domain/chat/messages';
 import { MediaImage } from '@/components/media/MediaImage';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { formatMemberName } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { useDeleteMessage } from '@/queries/chat/messages';
 import { showConfirmation, type MenuAction } from '@/stores/overlays';
@@ -52,7 +54,7 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
       text={text}
       photo={imageKey !== null && <MediaImage mediaKey={imageKey} style={getPhotoStyle(imageAspectRatio)} />}
       contextRef={contextRef}
-      actions={actions}
+      actions={isFormerMember(senderId) ? [] : actions}
       onPhotoPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: 0 })}
     />
   );
@@ -82,7 +84,7 @@ export const MessageRow = memo(function MessageRow({
       )}
       {isInGroup && startsCluster && !isOwn && (
         <Text variant="captionStrong" numberOfLines={1} style={[styles.inset, { color: senderColor }]}>
-          {message.sender.displayName}
+          {formatMemberName(message.sender)}
         </Text>
       )}
       {message.isDeleted ? <DeletedBubble isOwn={isOwn} /> : <StoredBubble message={message} isOwn={isOwn} />}

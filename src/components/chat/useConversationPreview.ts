@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Conversation, MessagePreview } from '@lichthof/domain/chat/conversations';
 import { normalizeLine } from '@lichthof/domain/core/text';
+import { formatMemberName } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { getMessageDraftKey, useOutboxMessages } from '@/queries/chat/messages';
 import { useIsBlocked } from '@/stores/blocks';
@@ -19,7 +20,8 @@ export function useConversationPreview({ id, kind, lastMessage }: Conversation):
     if (isDeleted) return t('chat.message.deleted');
     const preview = text ?? t('chat.message.photo');
     if (senderId === userId) return t('chat.list.ownPreview', { preview });
-    return kind === 'group' ? t('chat.list.senderPreview', { name: senderName, preview }) : preview;
+    const name = formatMemberName({ id: senderId, displayName: senderName });
+    return kind === 'group' ? t('chat.list.senderPreview', { name, preview }) : preview;
   }
 
   function formatPreview(): string {

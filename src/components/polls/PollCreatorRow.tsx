@@ -34,7 +34,7 @@ export function PollCreatorRow({ poll }: { poll: Poll }): ReactNode {
       <Row fills gap={12}>
         <IconTile icon={UserRound} size={36} tone="neutral" isRound />
         <Text variant="label" color="textTertiary">
-          {t('polls.formerMember')}
+          {t('accountData.formerMember')}
         </Text>
       </Row>
       {stateBadge}

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { isFormerMember } from '@lichthof/domain/accountData/formerMember';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { getPartner, type GroupConversation } from '@lichthof/domain/chat/conversations';
 import type { CreateGroupRequest, GroupSavedResult, UpdateGroupRequest } from '@lichthof/domain/chat/groups';
@@ -69,5 +70,5 @@ export function useChatPartners(excludedIds: string[]): ListState<Profile> {
   const partners = list.items.flatMap((conversation) =>
     conversation.kind === 'direct' ? getPartner(conversation, userId) : [],
   );
-  return { ...list, items: partners.filter(({ id }) => !excludedIds.includes(id)) };
+  return { ...list, items: partners.filter(({ id }) => !excludedIds.includes(id) && !isFormerMember(id)) };
 }

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { getErrorMessage } from '@/i18n/errorMessages';
 import { useRequestSignup, useSignIn } from '@/queries/accounts/signIn';
 import { isTransientError } from '@/queries/core/retry';
 import type { ScreenProps } from '@/screens/screenProps';
+import { getRefusal } from '@/services/refusalError';
 import { useSignInStore } from '@/stores/signIn';
 
 /** Opens for the link in the sign-in mail and redeems its token. */
@@ -54,6 +56,16 @@ export function SignInLinkScreen({ route, navigation }: ScreenProps<'SignInLink'
           message={getErrorMessage(error)}
           action={action}
           link={link}
+        />
+      );
+    }
+    if (getRefusal(error, 'addressSuspended')) {
+      return (
+        <StatusMessage
+          icon={ShieldBan}
+          title={t('accounts.link.failedTitle')}
+          message={getErrorMessage(error)}
+          action={link}
         />
       );
     }
