@@ -11,9 +11,14 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { createStyles, GUTTER, RADII, useTheme } from '@/theme/theme';
 
-export const GALLERY_HEIGHT = 324;
+const GALLERY_MAX_HEIGHT = 324;
 /** The content below covers this much of the gallery. */
 export const GALLERY_OVERLAP = 24;
+
+/** Leaves room for the price on a short screen. */
+export function useGalleryHeight(): number {
+  return Math.min(GALLERY_MAX_HEIGHT, useWindowDimensions().height * 0.4);
+}
 
 export function ListingGallery({ photos }: { photos: Attachment[] }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +26,7 @@ export function ListingGallery({ photos }: { photos: Attachment[] }): ReactNode 
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const height = useGalleryHeight();
   const [pageIndex, setPageIndex] = useState(0);
   return (
     <View>
@@ -39,7 +45,7 @@ export function ListingGallery({ photos }: { photos: Attachment[] }): ReactNode 
             onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
           >
             {/* The grid has cached the thumbnail, so it shows at once while the original loads. */}
-            <MediaImage mediaKey={item.key} style={{ width, height: GALLERY_HEIGHT }} />
+            <MediaImage mediaKey={item.key} style={{ width, height }} />
             <MediaImage mediaKey={item.key} size="original" style={styles.original} />
           </Pressable>
         )}

@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BuyerBar, SellerBar } from '@/components/market/ListingActionBars';
 import { ListingArticle } from '@/components/market/ListingArticle';
-import { GALLERY_HEIGHT, GALLERY_OVERLAP, ListingGallery } from '@/components/market/ListingGallery';
+import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
 import { useSellerActions } from '@/components/market/useSellerActions';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -32,7 +32,7 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
   const isSeller = useAccount().id === listing.sellerId;
   const sellerActions = useSellerActions(listing);
   const [isPastGallery, setIsPastGallery] = useState(false);
-  const galleryEndOffset = GALLERY_HEIGHT - GALLERY_OVERLAP - TOP_BAR_HEIGHT - insets.top;
+  const galleryEndOffset = useGalleryHeight() - GALLERY_OVERLAP - TOP_BAR_HEIGHT - insets.top;
   const openMenu = (): void => showActionMenu({ title: listing.title, actions: sellerActions });
 
   return (
