@@ -26,5 +26,9 @@ export function createMemoryFiles(shareFile: (blob: Blob, fileName: string) => u
       if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}.`);
       shareFile(await response.blob(), fileName);
     },
+    async shareBase64(base64, { fileName, contentType }) {
+      const response = await fetch(`data:${contentType};base64,${base64}`);
+      shareFile(await response.blob(), fileName);
+    },
   };
 }

@@ -7,6 +7,7 @@ import { MARKET_SCENES } from './scenes/marketScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
 import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
+import { SHARING_SCENES } from './scenes/sharingScenes';
 
 export const ALL_SCENES: Scene[] = [
   ...ACCOUNT_DATA_SCENES,
@@ -17,4 +18,5 @@ export const ALL_SCENES: Scene[] = [
   ...POLL_SCENES,
   ...PROFILE_SCENES,
   ...PROJECT_SCENES,
+  ...SHARING_SCENES,
 ];

@@ -12,6 +12,7 @@ import { polls } from './texts/polls';
 import { profile } from './texts/profile';
 import { projects } from './texts/projects';
 import { settings } from './texts/settings';
+import { sharing } from './texts/sharing';
 
 /** Each section is the first segment of its keys. A section may define `refusals` and `validation` codes. */
 export const SECTIONS = {
@@ -28,6 +29,7 @@ export const SECTIONS = {
   profile,
   projects,
   settings,
+  sharing,
 };
 
 export type Translations = { [Name in keyof typeof SECTIONS]: (typeof SECTIONS)[Name]['de'] };

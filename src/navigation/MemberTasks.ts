@@ -7,6 +7,7 @@ import { useListingPublisher } from '@/queries/market/publishing';
 import { useUnreadNotificationsSync } from '@/queries/notifications/inbox';
 import { usePushRegistration } from '@/queries/notifications/push';
 import { useLocaleUpload } from '@/queries/notifications/settings';
+import { usePendingLinkNavigation } from './usePendingLinkNavigation';
 import { usePushNavigation } from './usePushNavigation';
 
 /** Runs the work of a signed-in member that belongs to no screen. */
@@ -19,6 +20,7 @@ export function MemberTasks(): null {
   useLocaleUpload();
   usePushRegistration();
   usePushNavigation();
+  usePendingLinkNavigation();
   usePostPublisher();
   useListingPublisher();
   return null;

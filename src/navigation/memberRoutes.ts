@@ -9,8 +9,10 @@ import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
+import { SHARING_ROUTES, type SharingParams } from './sharingRoutes';
 
-interface MemberParams extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams {
+interface MemberParams
+  extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams, SharingParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -36,4 +38,5 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...POLL_ROUTES,
   ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,
+  ...SHARING_ROUTES,
 };

@@ -7,6 +7,11 @@ export interface LocalFile extends Pick<Attachment, 'contentType' | 'fileName' |
 
 type Headers = Record<string, string>;
 
+export interface SharedFile {
+  fileName: string;
+  contentType: string;
+}
+
 export interface DeviceFiles {
   /** Copies `sourceUri` to storage that the system does not purge. */
   save(sourceUri: string): Promise<{ id: string; byteCount: number }>;
@@ -23,5 +28,7 @@ export interface DeviceFiles {
     onProgress: (fraction: number) => void,
   ): Promise<{ status: number; body: string }>;
   /** Downloads `url` and opens the system's share sheet for it. */
-  shareDownload(url: string, headers: Headers, file: { fileName: string; contentType: string }): Promise<void>;
+  shareDownload(url: string, headers: Headers, file: SharedFile): Promise<void>;
+  /** Writes the bytes that `base64` encodes to a file and opens the system's share sheet for it. */
+  shareBase64(base64: string, file: SharedFile): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { DeviceFiles } from './deviceFiles';
+import type { DeviceFiles, SharedFile } from './deviceFiles';
 
 const SAVED_DIRECTORY_NAME = 'attachments';
 // Stays below the limit of 255 bytes per file name for characters of 4 bytes.
@@ -19,6 +19,13 @@ function deleteIfPresent(entry: File | Directory): void {
 function getShareableName(fileName: string, contentType: string): string {
   const baseName = fileName.replace(/\.\w{1,5}$/, '').replace(/[^\p{L}\p{N} _-]/gu, '_');
   return `${Array.from(baseName).slice(0, FILE_NAME_MAX_LENGTH).join('') || 'Lichthof'}.${contentType.split('/')[1]}`;
+}
+
+async function shareFile({ fileName, contentType }: SharedFile, writeContent: (file: File) => unknown): Promise<void> {
+  const file = new File(Paths.cache, 'downloads', getShareableName(fileName, contentType));
+  file.parentDirectory.create({ idempotent: true });
+  await writeContent(file);
+  await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
 }
 
 export const phoneFiles: DeviceFiles = {
@@ -47,10 +54,7 @@ export const phoneFiles: DeviceFiles = {
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     }),
-  async shareDownload(url, headers, { fileName, contentType }) {
-    const file = new File(Paths.cache, 'downloads', getShareableName(fileName, contentType));
-    file.parentDirectory.create({ idempotent: true });
-    await File.downloadFileAsync(url, file, { headers, idempotent: true });
-    await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
-  },
+  shareDownload: (url, headers, sharedFile) =>
+    shareFile(sharedFile, (file) => File.downloadFileAsync(url, file, { headers, idempotent: true })),
+  shareBase64: (base64, sharedFile) => shareFile(sharedFile, (file) => file.write(base64, { encoding: 'base64' })),
 };

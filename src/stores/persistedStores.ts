@@ -3,6 +3,7 @@ import { listingDrafts } from './listingDrafts';
 import { useMarketFiltersStore } from './marketFilters';
 import { hasOutboxMessages, useOutboxStore } from './outbox';
 import { useOwnVotesStore } from './ownVotes';
+import { usePendingLinkStore } from './pendingLink';
 import { postDrafts } from './postDrafts';
 import { usePreferencesStore } from './preferences';
 import { usePushStore } from './push';
@@ -16,7 +17,7 @@ interface ManagedStore {
   persist: { rehydrate(): Promise<void> | void; clearStorage(): void };
 }
 
-const DEVICE_STORES: ManagedStore[] = [usePreferencesStore];
+const DEVICE_STORES: ManagedStore[] = [usePendingLinkStore, usePreferencesStore];
 
 const ACCOUNT_STORES: ManagedStore[] = [
   useSessionStore,

@@ -11,6 +11,7 @@ import { createQueryClient } from '@/queries/core/queryClient';
 import { createSecurePersistence } from '@/services/securePersistence';
 import type { AppServices } from '@/services/services';
 import { hideOverlays } from '@/stores/overlays';
+import { clearPendingLink } from '@/stores/pendingLink';
 import { eraseAccountStores } from '@/stores/persistedStores';
 import { usePreferencesStore } from '@/stores/preferences';
 import { hideToast } from '@/stores/toast';
@@ -79,6 +80,7 @@ export async function stopApp() {
   queryClient.clear();
   eraseAccountStores();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  clearPendingLink();
   hideOverlays();
   hideToast();
   await terminate(services.backend.firestore);

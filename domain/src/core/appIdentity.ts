@@ -2,4 +2,4 @@
 export const BUNDLE_ID = 'de.lichthof.app';
 
 /** The paths under the public origin that open in the app instead of the browser. */
-export const APP_LINK_PATH_PREFIXES = ['/sign-in'];
+export const APP_LINK_PATH_PREFIXES = ['/sign-in', '/share/'];

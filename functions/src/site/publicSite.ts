@@ -4,6 +4,7 @@ import { PUBLIC_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { RESULT_CHECK_PATH } from '@lichthof/domain/polls/results';
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { html } from '@lichthof/functions/core/html';
+import { createSharePageRenderer } from '@lichthof/functions/sharing/sharePage';
 import { createLegalPageRenderer } from './legalPage';
 import { renderDocument, type PageRenderer } from './page';
 import { renderPollCheckPage } from './pollCheckPage';
@@ -45,7 +46,7 @@ export const publicSite: HttpHandler = async (services, request, response) => {
     return;
   }
   const locale = resolveLocale(request.query.lang ?? request.acceptsLanguages('en', 'de'));
-  const renderPage = PAGE_RENDERERS[request.path] ?? renderNotFoundPage;
+  const renderPage = PAGE_RENDERERS[request.path] ?? createSharePageRenderer(request.path) ?? renderNotFoundPage;
   const page = await renderPage(services, locale, request.query);
   response.status(page.statusCode ?? 200).send(renderDocument(services.site, locale, page));
 };

@@ -7,6 +7,7 @@ import type { Project } from '@lichthof/domain/projects/projects';
 import { HeaderGradient } from '@/components/layout/HeaderGradient';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButtonToneContext } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -89,7 +90,7 @@ export function ProjectDetailLayout<Item>(props: ProjectDetailLayoutProps<Item>)
           />
         )}
         <IconButtonToneContext value="header">
-          <TopBar trailing={actions}>
+          <TopBar quickActions={<ShareButton type="project" item={project} />} trailing={actions}>
             {isCollapsed && (
               <Text variant="headline" color="onHeader" numberOfLines={1}>
                 {project.title}

@@ -13,6 +13,7 @@ import { LegalLinks } from '@/components/accounts/LegalLinks';
 import { WelcomeHero } from '@/components/accounts/WelcomeHero';
 import { FormTextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
+import { PendingLinkNotice } from '@/components/sharing/PendingLinkNotice';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -55,6 +56,7 @@ export function WelcomeScreen(): ReactNode {
           <Text variant="title2" role="heading">
             {t('accounts.welcome.title')}
           </Text>
+          <PendingLinkNotice />
           <FormTextField
             control={control}
             name="email"

@@ -7,6 +7,7 @@ import type { Post } from '@lichthof/domain/feed/posts';
 import { CommentThread } from '@/components/feed/CommentThread';
 import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,6 +53,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
     <Screen>
       <KeyboardLayout>
         <TopBar
+          quickActions={post && <ShareButton type="post" item={post} />}
           title={t('feed.post.title')}
           trailing={
             post?.authorId === account.id && (

@@ -12,6 +12,7 @@ import { BuyerBar, SellerBar } from '@/components/market/ListingActionBars';
 import { ListingArticle } from '@/components/market/ListingArticle';
 import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
 import { useSellerActions } from '@/components/market/useSellerActions';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -40,6 +41,7 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
       {isFocused && <StatusBar style={isDark && isPastGallery ? 'light' : 'dark'} />}
       <View style={[styles.header, { paddingTop: insets.top }, isPastGallery && styles.opaqueHeader]}>
         <TopBar
+          quickActions={<ShareButton type="listing" item={listing} />}
           title={isPastGallery ? t('market.detail.title') : undefined}
           trailing={isSeller && <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />}
         />

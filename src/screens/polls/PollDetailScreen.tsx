@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ClosedPollView } from '@/components/polls/ClosedPollView';
 import { OpenPollView } from '@/components/polls/OpenPollView';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -65,6 +66,7 @@ export function PollDetailScreen({ route, navigation }: ScreenProps<'PollDetail'
   return (
     <Screen>
       <TopBar
+        quickActions={poll && <ShareButton type="poll" item={poll} />}
         title={t('polls.title')}
         trailing={
           poll?.creatorId === account.id && (
