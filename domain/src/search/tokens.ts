@@ -2,14 +2,14 @@ import { foldText } from '@lichthof/domain/core/folding';
 import { findAll, HYPHENATED_NUMBER, removeHyphens, UNSPACED_SCRIPT_RUN, WORD } from './words';
 
 /** Longer words are compared by their first characters. A token is a Firestore field name of at most 1,500 bytes. */
-export const TOKEN_MAX_LENGTH = 20;
+const TOKEN_MAX_LENGTH = 20;
 /** A token costs up to two of a document's 40,000 index entries. Text within the length limits yields fewer tokens. */
 export const TOKEN_MAX_COUNT = 18_000;
 
 /** The shortest first part of a compound, as in `Ölfarbe`. */
 export const COMPOUND_HEAD_MIN_LENGTH = 2;
 /** The shortest last part of a compound, as in `Fahrrad`. */
-const COMPOUND_TAIL_MIN_LENGTH = 3;
+export const COMPOUND_TAIL_MIN_LENGTH = 3;
 /** Shorter sequences occur inside too many unrelated words. */
 const INFIX_MIN_LENGTH = 4;
 
@@ -27,7 +27,8 @@ function splitText(text: string): { words: string[]; runs: string[] } {
   return { words: findAll(spacedText, WORD), runs };
 }
 
-function toToken(word: string): string {
+/** Folds `word`, drops its punctuation and cuts it to `TOKEN_MAX_LENGTH` characters. */
+export function toToken(word: string): string {
   return Array.from(findAll(foldText(word), WORD).join(''))
     .slice(0, TOKEN_MAX_LENGTH)
     .join('');

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import type { SearchType } from '@lichthof/domain/search/search';
 import { useListProps } from '@/components/status/useListProps';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +26,7 @@ interface TabListScreenProps<Item> extends Pick<
 > {
   title: string;
   scopeControl: ReactNode;
+  searchType: SearchType;
   list: ListState<Item>;
   /** Filters and other content above the first row. */
   listHeader?: ReactNode;
@@ -38,8 +40,18 @@ interface TabListScreenProps<Item> extends Pick<
 
 /** The layout of every tab: collapsing header, list with all its states, and create button. */
 export function TabListScreen<Item extends { id: string }>(props: TabListScreenProps<Item>): ReactNode {
-  const { title, scopeControl, list, listHeader, skeleton, emptyState, createAction, newItemsLabel, ...rowProps } =
-    props;
+  const {
+    title,
+    scopeControl,
+    searchType,
+    list,
+    listHeader,
+    skeleton,
+    emptyState,
+    createAction,
+    newItemsLabel,
+    ...rowProps
+  } = props;
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -60,6 +72,7 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
       <TabHeader
         title={title}
         scopeControl={scopeControl}
+        searchType={searchType}
         scrollOffset={scrollOffset}
         onHeightChange={setHeaderHeight}
         floatingAction={

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { SearchResult } from '@lichthof/domain/search/search';
+import { CardRow, type RowPosition } from '@/components/chat/CardRow';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { HighlightedText } from './HighlightedText';
+import { getResultAppearance } from './resultAppearance';
+
+interface SearchResultRowProps extends RowPosition {
+  result: SearchResult;
+  onOpen: () => void;
+}
+
+export function SearchResultRow({ result, onOpen, ...position }: SearchResultRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { leading, leadingWidth, details, trailing, openAction } = getResultAppearance(result);
+
+  function openResult(): void {
+    Keyboard.dismiss();
+    onOpen();
+    navigation.dispatch(openAction);
+  }
+
+  return (
+    <CardRow {...position} leadingWidth={leadingWidth}>
+      <Touchable onPress={openResult} style={styles.row}>
+        {leading}
+        <Column fills gap={2}>
+          <HighlightedText segments={result.title} variant="label" numberOfLines={2} />
+          {result.excerpt && (
+            <HighlightedText segments={result.excerpt} variant="caption" color="textSecondary" numberOfLines={2} />
+          )}
+          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+            {details}
+          </Text>
+        </Column>
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      </Touchable>
+    </CardRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  trailing: { maxWidth: '35%' },
+});
