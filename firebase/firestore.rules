@@ -111,7 +111,8 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow create, update: if isActive()
         && isUser(userId)
-        && request.resource.data.keys().hasOnly(['locale', 'disabledPushCategories'])
+        && request.resource.data.keys().hasOnly(['locale', 'disabledPushCategories', 'isFindableByName'])
+        && request.resource.data.get('isFindableByName', true) is bool
         && request.resource.data.get('locale', 'de') in ['de', 'en']
         && request.resource.data.get('disabledPushCategories', []) is list
         && request.resource.data.get('disabledPushCategories', []).size() <= 4

@@ -7,6 +7,7 @@ import { MARKET_SCENES } from './scenes/marketScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
 import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
+import { SEARCH_SCENES } from './scenes/searchScenes';
 import { SHARING_SCENES } from './scenes/sharingScenes';
 
 export const ALL_SCENES: Scene[] = [
@@ -18,5 +19,6 @@ export const ALL_SCENES: Scene[] = [
   ...POLL_SCENES,
   ...PROFILE_SCENES,
   ...PROJECT_SCENES,
+  ...SEARCH_SCENES,
   ...SHARING_SCENES,
 ];

@@ -13,7 +13,7 @@ const rules = setUpRules({
 const getRef = (name: ClientName, path: string) => doc(rules.getClient(name), path);
 
 describe('settings', () => {
-  const settings = { locale: 'en', disabledPushCategories: PUSH_CATEGORIES };
+  const settings = { locale: 'en', disabledPushCategories: PUSH_CATEGORIES, isFindableByName: false };
 
   rules.testReaders('settings/owner', ['owner']);
 
@@ -31,6 +31,7 @@ describe('settings', () => {
     { locale: 'fr' },
     { disabledPushCategories: ['ads'] },
     { disabledPushCategories: 'messages' },
+    { isFindableByName: 'no' },
     { role: 'moderator' },
   ])('refuse %j', (fields) => assertFails(setDoc(getRef('owner', 'settings/owner'), { ...settings, ...fields })));
 });

@@ -8,6 +8,7 @@ const COLLECTIONS = [
   'pushReceipts',
   'pushTokens',
   'rateCounters',
+  'searchIndex',
   'signInChallenges',
   'tombstones',
 ];

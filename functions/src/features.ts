@@ -11,6 +11,7 @@ import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
 import { projectsFeature } from './projects/feature';
 import { pollsFeature } from './polls/feature';
+import { searchFeature } from './search/feature';
 import { siteFeature } from './site/feature';
 
 export const FEATURES: Feature[] = [
@@ -26,5 +27,6 @@ export const FEATURES: Feature[] = [
   notificationsFeature,
   projectsFeature,
   pollsFeature,
+  searchFeature,
   siteFeature,
 ];

@@ -11,6 +11,7 @@ import { notifications } from './texts/notifications';
 import { polls } from './texts/polls';
 import { profile } from './texts/profile';
 import { projects } from './texts/projects';
+import { search } from './texts/search';
 import { settings } from './texts/settings';
 import { sharing } from './texts/sharing';
 
@@ -28,6 +29,7 @@ export const SECTIONS = {
   polls,
   profile,
   projects,
+  search,
   settings,
   sharing,
 };

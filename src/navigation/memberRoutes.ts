@@ -9,10 +9,11 @@ import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
+import { SEARCH_ROUTES, type SearchParams } from './searchRoutes';
 import { SHARING_ROUTES, type SharingParams } from './sharingRoutes';
 
 interface MemberParams
-  extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams, SharingParams {
+  extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams, SearchParams, SharingParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -38,5 +39,6 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...POLL_ROUTES,
   ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,
+  ...SEARCH_ROUTES,
   ...SHARING_ROUTES,
 };

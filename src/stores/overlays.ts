@@ -43,7 +43,7 @@ export function showActionMenu(menu: ActionMenu): void {
 interface ChoiceMenu<Value> {
   title: string;
   values: readonly Value[];
-  selectedValue: Value;
+  selectedValue?: Value;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
 }

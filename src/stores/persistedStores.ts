@@ -7,6 +7,7 @@ import { usePendingLinkStore } from './pendingLink';
 import { postDrafts } from './postDrafts';
 import { usePreferencesStore } from './preferences';
 import { usePushStore } from './push';
+import { useRecentSearchesStore } from './recentSearches';
 import { useSessionStore } from './session';
 import { useSignInStore } from './signIn';
 import { hasTextDrafts, useTextDraftsStore } from './textDrafts';
@@ -26,6 +27,7 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useOutboxStore,
   useOwnVotesStore,
   usePushStore,
+  useRecentSearchesStore,
   useMarketFiltersStore,
   listingDrafts.useStore,
   postDrafts.useStore,

@@ -17,7 +17,8 @@ function getFieldKey(path: string, isArray: boolean) {
 function hasSingleFieldIndex(collection: string, fieldKey: string) {
   const [topLevelField] = fieldKey.replace('[]', '').split('.');
   return !indexFile.fieldOverrides.some(
-    ({ collectionGroup, fieldPath }) => collectionGroup === collection && fieldPath === topLevelField,
+    ({ collectionGroup, fieldPath, indexes }) =>
+      collectionGroup === collection && fieldPath === topLevelField && indexes.length === 0,
   );
 }
 

@@ -8,6 +8,7 @@ export interface RateLimit {
 /** Each limit counts per member, or per IP address for a caller who is not signed in. */
 export const RATE_LIMITS = {
   messages: { maxCount: 120, windowMs: MINUTE_MS },
+  searches: { maxCount: 240, windowMs: MINUTE_MS },
   posts: { maxCount: 30, windowMs: HOUR_MS },
   projects: { maxCount: 30, windowMs: HOUR_MS },
   polls: { maxCount: 30, windowMs: HOUR_MS },

@@ -55,6 +55,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Only the members of a chat can read its messages and photos in the app; people who join a group also see its earlier messages. Chats are not end-to-end encrypted. We store a message until you delete it or the last member leaves the group, and we store how far you have read and which chats you have muted (Art. 6(1)(b) GDPR). A push notification names the sender and the group, never the text.',
         },
         {
+          heading: 'Search',
+          text: 'Signed-in members can find your content by its words and you by your display name (Art. 6(1)(b) GDPR). You can switch off being found by name in Settings. Our server uses what you type only to answer the search; the list of recent searches stays on your phone.',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },

@@ -55,6 +55,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Nur die Mitglieder eines Chats können seine Nachrichten und Fotos in der App lesen; wer einer Gruppe beitritt, sieht auch die früheren Nachrichten. Chats sind nicht Ende-zu-Ende-verschlüsselt. Wir speichern eine Nachricht, bis du sie löschst oder das letzte Mitglied die Gruppe verlässt, außerdem, wie weit du gelesen und welche Chats du stummgeschaltet hast (Art. 6 Abs. 1 lit. b DSGVO). Eine Push-Mitteilung nennt Absender und Gruppe, nie den Text.',
         },
         {
+          heading: 'Suche',
+          text: 'Angemeldete Mitglieder finden deine Inhalte über deren Wörter und dich über deinen Anzeigenamen (Art. 6 Abs. 1 lit. b DSGVO). In den Einstellungen kannst du abschalten, dass du per Name auffindbar bist. Unser Server nutzt deine Eingabe nur, um die Suche zu beantworten; die Liste deiner letzten Suchen bleibt auf deinem Gerät.',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },

@@ -8,8 +8,13 @@ export type PushCategory = (typeof PUSH_CATEGORIES)[number];
 export interface MemberSettings {
   locale: Locale;
   disabledPushCategories: PushCategory[];
+  isFindableByName: boolean;
 }
 
 export function resolveSettings(stored: Partial<MemberSettings> | null | undefined): MemberSettings {
-  return { locale: stored?.locale ?? 'de', disabledPushCategories: stored?.disabledPushCategories ?? [] };
+  return {
+    locale: stored?.locale ?? 'de',
+    disabledPushCategories: stored?.disabledPushCategories ?? [],
+    isFindableByName: stored?.isFindableByName ?? true,
+  };
 }

@@ -10,7 +10,8 @@ export type HttpHandler = (services: Services, request: Request, response: Respo
 /** Runs at least once per event and in any order, so `run` must be idempotent. */
 export interface DocumentTrigger {
   collection: string;
-  event: 'created' | 'updated' | 'deleted';
+  /** `written` stands for the other three. */
+  event: 'created' | 'updated' | 'deleted' | 'written';
   run(services: Services, documentId: string): Promise<void>;
 }
 

@@ -3,6 +3,7 @@ import {
   onDocumentCreated,
   onDocumentDeleted,
   onDocumentUpdated,
+  onDocumentWritten,
   type DocumentOptions,
 } from 'firebase-functions/firestore';
 import { HttpsError, onCall, onRequest, type Request } from 'firebase-functions/https';
@@ -24,6 +25,7 @@ const TRIGGER_CONSTRUCTORS: Record<DocumentTrigger['event'], TriggerConstructor>
   created: onDocumentCreated,
   updated: onDocumentUpdated,
   deleted: onDocumentDeleted,
+  written: onDocumentWritten,
 };
 const BACKGROUND_TIMEOUT_SECONDS = 540;
 

@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users-round';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Profile } from '@lichthof/domain/accounts/users';
+import { getQueryTerms } from '@lichthof/domain/search/tokens';
+import { SearchField } from '@/components/search/SearchField';
 import { useListProps } from '@/components/status/useListProps';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { SectionHeader } from '@/components/ui/Card';
@@ -10,7 +13,7 @@ import { Column } from '@/components/ui/Layout';
 import { SelectionMark } from '@/components/ui/RadioRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useChatPartners } from '@/queries/chat/groups';
+import { useMemberCandidates } from '@/queries/search/memberCandidates';
 import { GUTTER } from '@/theme/theme';
 import { CardRowsSkeleton } from './CardRow';
 import { MemberSummary } from './MemberSummary';
@@ -23,16 +26,26 @@ interface MemberPickerProps {
   header?: ReactElement;
 }
 
-/** Lets the member choose among the people they have a direct chat with. */
+/** Lets the member choose among their chat partners and the people they find by name. */
 export function MemberPicker({ selectedIds, onChange, excludedIds = [], header }: MemberPickerProps): ReactNode {
   const { t } = useTranslation();
-  const listProps = useListProps(useChatPartners(excludedIds), {
+  const [query, setQuery] = useState('');
+  const [chosenProfiles, setChosenProfiles] = useState<Profile[]>([]);
+  const isSearching = getQueryTerms(query).length > 0;
+
+  function toggleMember(profile: Profile): void {
+    const isSelected = selectedIds.includes(profile.id);
+    onChange(isSelected ? selectedIds.filter((id) => id !== profile.id) : [...selectedIds, profile.id]);
+    if (!chosenProfiles.some(({ id }) => id === profile.id)) setChosenProfiles([profile, ...chosenProfiles]);
+  }
+
+  const listProps = useListProps(useMemberCandidates({ query, chosenProfiles, excludedIds }), {
     skeleton: <CardRowsSkeleton />,
     emptyState: (
       <StatusMessage
         icon={Users}
-        title={t('chat.group.noCandidatesTitle')}
-        message={t('chat.group.noCandidatesMessage')}
+        title={t(isSearching ? 'search.members.emptyTitle' : 'chat.group.noCandidatesTitle')}
+        message={t(isSearching ? 'search.members.emptyMessage' : 'chat.group.noCandidatesMessage')}
       />
     ),
   });
@@ -40,13 +53,16 @@ export function MemberPicker({ selectedIds, onChange, excludedIds = [], header }
     <FlashList
       {...listProps}
       ItemSeparatorComponent={null}
+      // Only search results can be refreshed, and on Android a new refresh control would remount the focused input.
+      refreshControl={undefined}
       extraData={selectedIds}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column gap={20} style={styles.header}>
           {header}
-          <SectionHeader title={t('chat.group.candidates')}>
+          <SearchField value={query} onChangeText={setQuery} placeholder={t('search.placeholders.user')} />
+          <SectionHeader title={t(isSearching ? 'search.members.title' : 'chat.group.candidates')}>
             <Text variant="label" color={selectedIds.length > 0 ? 'primary' : 'textTertiary'} aria-live="polite">
               {t('chat.group.selectedCount', { count: selectedIds.length })}
             </Text>
@@ -61,9 +77,7 @@ export function MemberPicker({ selectedIds, onChange, excludedIds = [], header }
             aria-label={profile.displayName}
             aria-checked={isSelected}
             haptic="selection"
-            onPress={() =>
-              onChange(isSelected ? selectedIds.filter((id) => id !== profile.id) : [...selectedIds, profile.id])
-            }
+            onPress={() => toggleMember(profile)}
           >
             <MemberSummary profile={profile}>
               <SelectionMark role="checkbox" isSelected={isSelected} />

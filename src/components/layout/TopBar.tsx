@@ -18,6 +18,7 @@ interface TopBarProps {
   /** Buttons before `trailing` that every reader has, such as Share. */
   quickActions?: ReactNode;
   onBack?: () => void;
+  /** Null gives the space at the end to `children`. */
   trailing?: ReactNode;
   /** Replaces the centred title. */
   children?: ReactNode;
@@ -47,7 +48,7 @@ export function TopBar({ title, isModal, quickActions, onBack, trailing, childre
       {quickActions && (
         <Row onLayout={({ nativeEvent }) => setQuickActionsWidth(nativeEvent.layout.width)}>{quickActions}</Row>
       )}
-      <Row style={styles.trailing}>{trailing}</Row>
+      {trailing !== null && <Row style={styles.trailing}>{trailing}</Row>}
     </Row>
   );
 }

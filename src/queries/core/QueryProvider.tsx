@@ -11,7 +11,7 @@ const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
   // Change it when a cached type changes shape. The cache holds only copies of server data.
   buster: '1',
   // The default would drop the data of a query whose last refetch failed.
-  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isMemoryOnly },
 };
 
 export function QueryProvider({ client, children }: { client: QueryClient; children: ReactNode }): ReactNode {

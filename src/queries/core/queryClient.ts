@@ -4,6 +4,10 @@ import { showErrorToast } from '@/stores/toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** The data is not persisted, so it cannot displace what the member needs offline. */
+      isMemoryOnly?: boolean;
+    };
     mutationMeta: {
       /** The caller shows the error beside its cause, so no toast appears. */
       hasInlineError?: boolean;

@@ -4,6 +4,7 @@ import {
   type InfiniteData,
   type QueryClient,
   type QueryKey,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Cursor, QuerySpec } from '@lichthof/domain/core/querySpec';
 import { fetchPage, type Page } from '@/api/firestore';
@@ -21,9 +22,35 @@ interface PagedListOptions<Item> {
 const NO_ITEMS: never[] = [];
 
 /** An item whose sort value changed between two fetches can be on two pages; the first copy is kept. */
-function flattenPages<Item extends { id: string }>(data: PagedData<Item>): Item[] {
+export function flattenPages<Item extends { id: string }>(data: { pages: { items: Item[] }[] }): Item[] {
   const seenIds = new Set<string>();
   return data.pages.flatMap((page) => page.items).filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}
+
+export function getListState<Item>(
+  query: UseInfiniteQueryResult<Item[]>,
+  refresh: () => Promise<void>,
+): ListState<Item> {
+  function getStatus(): ListState<Item>['status'] {
+    if (query.data) return 'ready';
+    return query.isError && !query.isFetching ? 'failed' : 'loading';
+  }
+
+  function getNextPageStatus(): ListState<Item>['nextPageStatus'] {
+    if (query.isFetchingNextPage) return 'loading';
+    if (query.isFetchNextPageError) return 'failed';
+    return query.hasNextPage ? 'available' : 'none';
+  }
+
+  return {
+    items: query.data ?? NO_ITEMS,
+    status: getStatus(),
+    nextPageStatus: getNextPageStatus(),
+    loadNextPage() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    refresh,
+  };
 }
 
 /** Fetches a list by cursor, one query per page. Its rows change only on a refresh. */
@@ -41,27 +68,8 @@ export function usePagedList<Item extends { id: string }>(options: PagedListOpti
     refetchOnReconnect: ({ state }) => state.status !== 'success',
   });
 
-  function getStatus(): ListState<Item>['status'] {
-    if (query.data) return 'ready';
-    return query.isError && !query.isFetching ? 'failed' : 'loading';
-  }
-
-  function getNextPageStatus(): ListState<Item>['nextPageStatus'] {
-    if (query.isFetchingNextPage) return 'loading';
-    if (query.isFetchNextPageError) return 'failed';
-    return query.hasNextPage ? 'available' : 'none';
-  }
-
   return useUnblockedList(
-    {
-      items: query.data ?? NO_ITEMS,
-      status: getStatus(),
-      nextPageStatus: getNextPageStatus(),
-      loadNextPage() {
-        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-      },
-      refresh: () => refreshPagedLists(queryClient, queryKey),
-    },
+    getListState(query, () => refreshPagedLists(queryClient, queryKey)),
     getOwnerId,
   );
 }

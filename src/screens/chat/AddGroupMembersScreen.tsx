@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '@/components/chat/MemberPicker';
 import { ActionBar } from '@/components/layout/ActionBar';
-import { Screen } from '@/components/layout/Screen';
+import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -20,24 +20,28 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
   const { mutate: updateGroup, isPending, error } = useUpdateGroup({ hasInlineError: true });
   return (
     <Screen background="surface">
-      <TopBar isModal title={t('chat.group.addMembers')} />
-      <OfflineBanner />
-      {group ? (
-        <>
-          <MemberPicker selectedIds={addedMemberIds} onChange={setAddedMemberIds} excludedIds={group.memberIds} />
-          <ActionBar>
-            <ErrorText message={error && getErrorMessage(error)} />
-            <Button
-              label={t('chat.group.add')}
-              isBusy={isPending}
-              isDisabled={addedMemberIds.length === 0}
-              onPress={() => updateGroup({ conversationId, addedMemberIds }, { onSuccess: () => navigation.goBack() })}
-            />
-          </ActionBar>
-        </>
-      ) : (
-        <DocumentStatus document={group} />
-      )}
+      <KeyboardLayout>
+        <TopBar isModal title={t('chat.group.addMembers')} />
+        <OfflineBanner />
+        {group ? (
+          <>
+            <MemberPicker selectedIds={addedMemberIds} onChange={setAddedMemberIds} excludedIds={group.memberIds} />
+            <ActionBar>
+              <ErrorText message={error && getErrorMessage(error)} />
+              <Button
+                label={t('chat.group.add')}
+                isBusy={isPending}
+                isDisabled={addedMemberIds.length === 0}
+                onPress={() =>
+                  updateGroup({ conversationId, addedMemberIds }, { onSuccess: () => navigation.goBack() })
+                }
+              />
+            </ActionBar>
+          </>
+        ) : (
+          <DocumentStatus document={group} />
+        )}
+      </KeyboardLayout>
     </Screen>
   );
 }

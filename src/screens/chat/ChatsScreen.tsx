@@ -42,6 +42,7 @@ export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
   return (
     <TabListScreen
       title={t('chat.tab')}
+      searchType="user"
       scopeControl={
         <SegmentedControl
           isOnHeader

@@ -50,6 +50,7 @@ export function FeedScreen({ route, navigation }: ScreenProps<'Feed'>): ReactNod
   return (
     <TabListScreen
       title={t('feed.greeting', { name: getFirstName(account.displayName) })}
+      searchType="post"
       scopeControl={<InstitutionScopeControl value={scope} onChange={setScope} />}
       list={feed}
       listHeader={<FeedListHeader type={type} tag={tag} onTypeChange={setType} onTagClear={clearTag} />}

@@ -40,6 +40,7 @@ export function MarketScreen({ navigation }: ScreenProps<'Market'>): ReactNode {
     <TabListScreen
       {...LISTING_GRID_PROPS}
       title={t('market.tab')}
+      searchType="listing"
       scopeControl={<MarketScopeControl />}
       list={listings}
       listHeader={<MarketListHeader />}

@@ -26,6 +26,7 @@ export function PollsScreen({ navigation }: ScreenProps<'Polls'>): ReactNode {
   return (
     <TabListScreen
       title={t('polls.tab')}
+      searchType="poll"
       scopeControl={<SegmentedControl isOnHeader segments={segments} value={scope} onChange={setScope} />}
       list={polls}
       renderItem={renderPoll}

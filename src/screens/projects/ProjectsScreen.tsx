@@ -67,6 +67,7 @@ export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>): 
   return (
     <TabListScreen<Project | Application>
       title={t('projects.tab')}
+      searchType="project"
       scopeControl={
         <SegmentedControl
           isOnHeader

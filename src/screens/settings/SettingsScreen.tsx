@@ -12,6 +12,7 @@ import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { PushToggles } from '@/components/notifications/PushToggles';
+import { FindableByNameRow } from '@/components/search/FindableByNameRow';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { LanguageRow, ThemeRow } from '@/components/settings/PreferenceRows';
 import { SectionHeader } from '@/components/ui/Card';
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <ListGroup>
           <ThemeRow />
           <LanguageRow />
+          <FindableByNameRow />
           <ListRow
             icon={Ban}
             label={t('blocking.title')}
