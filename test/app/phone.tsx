@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, onLog } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
@@ -30,7 +30,16 @@ const deviceFiles = createMemoryFiles((_blob, fileName) => nativeState.sharedFil
 const lostResponseNames = new Set<string>();
 let runningApp: { services: AppServices; queryClient: QueryClient } | null = null;
 
-setLogLevel('silent');
+setLogLevel('error');
+
+// The Firestore emulator occasionally corrupts a gRPC frame when it answers several listeners at once. The SDK reports
+// that as RESOURCE_EXHAUSTED and waits a minute, so reconnect at once. A phone uses WebChannel instead of gRPC.
+onLog(({ message }) => {
+  const firestore = runningApp?.services.backend.firestore;
+  if (firestore && message.includes('Using maximum backoff delay')) {
+    void disableNetwork(firestore).then(() => nativeState.isOnline && enableNetwork(firestore));
+  }
+});
 
 globalThis.fetch = async (input, init) => {
   const url = input instanceof Request ? input.url : input.toString();
