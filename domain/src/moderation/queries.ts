@@ -1,0 +1,22 @@
+import { createFieldQuery, type QuerySpec } from '@lichthof/domain/core/querySpec';
+
+export function getOpenCasesQuery(): QuerySpec {
+  return { collection: 'moderationCases', filters: [['state', '==', 'open']], orderBy: ['createdAtMs', 'asc'] };
+}
+
+export function getDecidedCasesQuery(): QuerySpec {
+  // A range of timestamps excludes null, which marks an open case.
+  return { ...createFieldQuery('moderationCases', 'decidedAtMs', '>', 0), orderBy: ['decidedAtMs', 'desc'] };
+}
+
+export function getExpiredCasesQuery(nowMs: number): QuerySpec {
+  return createFieldQuery('moderationCases', 'purgeAtMs', '<=', nowMs);
+}
+
+export function getCaseReportsQuery(caseId: string): QuerySpec {
+  return { collection: 'reports', filters: [['caseId', '==', caseId]], orderBy: ['createdAtMs', 'asc'] };
+}
+
+export function getCaseLogQuery(caseId: string): QuerySpec {
+  return { collection: 'moderationLog', filters: [['caseId', '==', caseId]], orderBy: ['createdAtMs', 'asc'] };
+}

@@ -1,0 +1,13 @@
+import type { Feature } from '@lichthof/functions/core/feature';
+import { completeAction } from './completeAction';
+import { createReport } from './createReport';
+import { resolveReport, revertMeasure } from './decisions';
+import { purgeEvidence } from './evidence';
+
+export const moderationFeature: Feature = {
+  operations: { createReport, resolveReport, revertMeasure },
+  triggers: { onModerationLogged: { collection: 'moderationLog', event: 'created', run: completeAction } },
+  scheduledJobs: { purgeEvidence: { schedule: 'every day 03:30', run: purgeEvidence } },
+  // A report holds up to six files of 10 MB in memory while it copies them.
+  runtimeOptions: { createReport: { memory: '1GiB', concurrency: 10 } },
+};
