@@ -1,4 +1,8 @@
-import type { ResolveReportRequest, RevertMeasureRequest, RevertMeasureResult } from '@lichthof/domain/moderation/cases';
+import type {
+  ResolveReportRequest,
+  RevertMeasureRequest,
+  RevertMeasureResult,
+} from '@lichthof/domain/moderation/cases';
 import type { CreateReportRequest } from '@lichthof/domain/moderation/reports';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';

@@ -9,5 +9,7 @@ export interface ModerationParams {
 export const MODERATION_ROUTES: Routes<ModerationParams> = {
   ModerationQueue: { getComponent: () => require('@/screens/moderation/ModerationQueueScreen').ModerationQueueScreen },
   ModerationCase: { getComponent: () => require('@/screens/moderation/ModerationCaseScreen').ModerationCaseScreen },
-  ModerationNotice: { getComponent: () => require('@/screens/moderation/ModerationNoticeScreen').ModerationNoticeScreen },
+  ModerationNotice: {
+    getComponent: () => require('@/screens/moderation/ModerationNoticeScreen').ModerationNoticeScreen,
+  },
 };

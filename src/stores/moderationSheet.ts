@@ -2,7 +2,8 @@ import { create } from 'zustand';
 import type { Measure, ModerationCase } from '@lichthof/domain/moderation/cases';
 import type { ReportTarget } from '@lichthof/domain/moderation/targets';
 
-type ModerationSheet = { name: 'report'; target: ReportTarget } | { name: 'measure'; moderationCase: ModerationCase; measure: Measure };
+type ModerationSheet =
+  { name: 'report'; target: ReportTarget } | { name: 'measure'; moderationCase: ModerationCase; measure: Measure };
 
 /** One host renders the sheet, so it stays open when the row that opened it is recycled or removed. */
 export const useModerationSheetStore = create<{ sheet: ModerationSheet | null }>(() => ({ sheet: null }));

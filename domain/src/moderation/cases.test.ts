@@ -28,21 +28,29 @@ describe('checkResolution', () => {
   });
 
   it('refuses a different second decision', () => {
-    expect(checkResolution({ ...openCase, action: 'dismiss' }, 'moderator', request)).toEqual({ status: 'caseDecided' });
+    expect(checkResolution({ ...openCase, action: 'dismiss' }, 'moderator', request)).toEqual({
+      status: 'caseDecided',
+    });
   });
 
   it('refuses to hide a member', () => {
-    expect(checkResolution({ ...openCase, targetType: 'user' }, 'moderator', request)).toEqual({ status: 'measureUnavailable' });
+    expect(checkResolution({ ...openCase, targetType: 'user' }, 'moderator', request)).toEqual({
+      status: 'measureUnavailable',
+    });
   });
 
   it('refuses a suspension for an item without an owner', () => {
-    expect(checkResolution({ ...openCase, ownerId: null }, 'moderator', { ...request, action: 'suspend' })).toEqual({ status: 'measureUnavailable' });
+    expect(checkResolution({ ...openCase, ownerId: null }, 'moderator', { ...request, action: 'suspend' })).toEqual({
+      status: 'measureUnavailable',
+    });
   });
 });
 
 it('lists a reason once, however many reports give it', () => {
   expect(addReport({ reasons: ['spam'], reportCount: 1, details: '' }, { reason: 'spam', details: 'Advert' })).toEqual({
-    reasons: ['spam'], reportCount: 2, details: 'Advert',
+    reasons: ['spam'],
+    reportCount: 2,
+    details: 'Advert',
   });
 });
 

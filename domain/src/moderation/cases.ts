@@ -21,14 +21,17 @@ export const measureFieldsSchema = z.object({
 
 export const resolveReportRequestSchema = z.discriminatedUnion('action', [
   measureFieldsSchema.extend({ reportId: idSchema, action: measureSchema }).strict(),
-  z.object({
-    reportId: idSchema,
-    action: z.literal('dismiss'),
-    explanation: createTextSchema({ min: 0, max: EXPLANATION_MAX_LENGTH }).nullish(),
-  }).strict(),
+  z
+    .object({
+      reportId: idSchema,
+      action: z.literal('dismiss'),
+      explanation: createTextSchema({ min: 0, max: EXPLANATION_MAX_LENGTH }).nullish(),
+    })
+    .strict(),
 ]);
 export type ResolveReportRequest = z.infer<typeof resolveReportRequestSchema>;
-export type ResolveReportResult = OkResult | NotFoundResult | { status: 'ownCase' | 'caseDecided' | 'measureUnavailable' };
+export type ResolveReportResult =
+  OkResult | NotFoundResult | { status: 'ownCase' | 'caseDecided' | 'measureUnavailable' };
 
 export const revertMeasureRequestSchema = z.object({ caseId: idSchema, measure: measureSchema }).strict();
 export type RevertMeasureRequest = z.infer<typeof revertMeasureRequestSchema>;
@@ -69,22 +72,53 @@ export interface LogEntry extends TargetRef {
   createdAtMs: number;
 }
 
-export function createCase({ id, targetType, targetId, reason, details, evidence, createdAtMs }: Report): ModerationCase {
+export function createCase({
+  id,
+  targetType,
+  targetId,
+  reason,
+  details,
+  evidence,
+  createdAtMs,
+}: Report): ModerationCase {
   return {
-    id, targetType, targetId, ownerId: evidence.owner?.id ?? null, state: 'open', reasons: [reason], reportCount: 1, details, evidence,
-    action: null, explanation: '', activeMeasures: [], createdAtMs, decidedAtMs: null, purgeAtMs: null,
+    id,
+    targetType,
+    targetId,
+    ownerId: evidence.owner?.id ?? null,
+    state: 'open',
+    reasons: [reason],
+    reportCount: 1,
+    details,
+    evidence,
+    action: null,
+    explanation: '',
+    activeMeasures: [],
+    createdAtMs,
+    decidedAtMs: null,
+    purgeAtMs: null,
   };
 }
 
 type ReportSummary = Pick<ModerationCase, 'reasons' | 'reportCount' | 'details'>;
 
 /** Returns the fields of a case that a further report changes. */
-export function addReport({ reasons, reportCount, details }: ReportSummary, report: Pick<Report, 'reason' | 'details'>): ReportSummary {
-  return { reasons: [...new Set([...reasons, report.reason])], reportCount: reportCount + 1, details: details || report.details };
+export function addReport(
+  { reasons, reportCount, details }: ReportSummary,
+  report: Pick<Report, 'reason' | 'details'>,
+): ReportSummary {
+  return {
+    reasons: [...new Set([...reasons, report.reason])],
+    reportCount: reportCount + 1,
+    details: details || report.details,
+  };
 }
 
 /** A member cannot be hidden, and an item without an owner has nobody to suspend. */
-export function getAvailableMeasures({ targetType, ownerId }: Pick<ModerationCase, 'targetType' | 'ownerId'>): Measure[] {
+export function getAvailableMeasures({
+  targetType,
+  ownerId,
+}: Pick<ModerationCase, 'targetType' | 'ownerId'>): Measure[] {
   if (targetType === 'user') return ['suspend'];
   return ownerId === null ? ['hide'] : ['hide', 'suspend'];
 }
@@ -109,7 +143,9 @@ export function checkResolution(
   if (moderationCase.action === request.action) return { status: 'ok' };
   if (moderationCase.action !== null) return { status: 'caseDecided' };
   const availableMeasures = getAvailableMeasures(moderationCase);
-  return getRequestedMeasures(request).every((measure) => availableMeasures.includes(measure)) ? null : { status: 'measureUnavailable' };
+  return getRequestedMeasures(request).every((measure) => availableMeasures.includes(measure))
+    ? null
+    : { status: 'measureUnavailable' };
 }
 
 export function getPurgeTimeMs(decidedAtMs: number): number {

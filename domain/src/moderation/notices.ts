@@ -23,8 +23,15 @@ type NoticeTemplates = {
 };
 
 const GERMAN_ITEMS: Record<TargetType, string> = {
-  post: 'Dein Beitrag', comment: 'Dein Kommentar', listing: 'Dein Inserat', project: 'Dein Projekt', application: 'Deine Bewerbung',
-  poll: 'Deine Umfrage', message: 'Deine Nachricht', conversation: 'Dein Chat', user: 'Dein Profil',
+  post: 'Dein Beitrag',
+  comment: 'Dein Kommentar',
+  listing: 'Dein Inserat',
+  project: 'Dein Projekt',
+  application: 'Deine Bewerbung',
+  poll: 'Deine Umfrage',
+  message: 'Deine Nachricht',
+  conversation: 'Dein Chat',
+  user: 'Dein Profil',
 };
 
 const GERMAN_OUTCOMES: Record<CaseAction, string> = {
@@ -42,14 +49,24 @@ export const GERMAN_NOTICE_TEMPLATES: NoticeTemplates = {
     title: `${GERMAN_ITEMS[targetType]} ist wieder sichtbar.`,
     body: 'Wir haben unsere Entscheidung zurückgenommen.',
   }),
-  accountSuspended: () => ({ title: 'Dein Konto wurde gesperrt.', body: 'Lies die Begründung und wie du widersprechen kannst.' }),
+  accountSuspended: () => ({
+    title: 'Dein Konto wurde gesperrt.',
+    body: 'Lies die Begründung und wie du widersprechen kannst.',
+  }),
   suspensionLifted: () => ({ title: 'Deine Sperre ist aufgehoben.', body: 'Du kannst Lichthof wieder nutzen.' }),
   reportResolved: (_subject, { action }) => ({ title: 'Deine Meldung wurde geprüft.', body: GERMAN_OUTCOMES[action] }),
 };
 
 const ENGLISH_ITEMS: Record<TargetType, string> = {
-  post: 'Your post', comment: 'Your comment', listing: 'Your listing', project: 'Your project', application: 'Your application',
-  poll: 'Your poll', message: 'Your message', conversation: 'Your chat', user: 'Your profile',
+  post: 'Your post',
+  comment: 'Your comment',
+  listing: 'Your listing',
+  project: 'Your project',
+  application: 'Your application',
+  poll: 'Your poll',
+  message: 'Your message',
+  conversation: 'Your chat',
+  user: 'Your profile',
 };
 
 const ENGLISH_OUTCOMES: Record<CaseAction, string> = {
@@ -59,8 +76,14 @@ const ENGLISH_OUTCOMES: Record<CaseAction, string> = {
 };
 
 export const ENGLISH_NOTICE_TEMPLATES: NoticeTemplates = {
-  contentHidden: (_subject, { targetType }) => ({ title: `${ENGLISH_ITEMS[targetType]} was hidden.`, body: 'Read why, and how you can object.' }),
-  contentRestored: (_subject, { targetType }) => ({ title: `${ENGLISH_ITEMS[targetType]} is visible again.`, body: 'We have reversed our decision.' }),
+  contentHidden: (_subject, { targetType }) => ({
+    title: `${ENGLISH_ITEMS[targetType]} was hidden.`,
+    body: 'Read why, and how you can object.',
+  }),
+  contentRestored: (_subject, { targetType }) => ({
+    title: `${ENGLISH_ITEMS[targetType]} is visible again.`,
+    body: 'We have reversed our decision.',
+  }),
   accountSuspended: () => ({ title: 'Your account was suspended.', body: 'Read why, and how you can object.' }),
   suspensionLifted: () => ({ title: 'Your suspension is lifted.', body: 'You can use Lichthof again.' }),
   reportResolved: (_subject, { action }) => ({ title: 'Your report was reviewed.', body: ENGLISH_OUTCOMES[action] }),

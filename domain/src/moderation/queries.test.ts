@@ -2,5 +2,11 @@ import { testQueryIndexes } from '@test/backend/queryIndexes';
 import * as queries from './queries';
 
 testQueryIndexes(queries, {
-  getOpenCasesQuery: [[]], getDecidedCasesQuery: [[]], getExpiredCasesQuery: [[0]], getCaseReportsQuery: [['case']], getCaseLogQuery: [['case']],
+  getOpenCasesQuery: [[]],
+  getDecidedCasesQuery: [[]],
+  getExpiredCasesQuery: [[0]],
+  getSuspendingCasesQuery: [['user']],
+  getMemberAddressQuery: [['user']],
+  getCaseReportsQuery: [['case']],
+  getCaseLogQuery: [['case']],
 });

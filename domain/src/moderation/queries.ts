@@ -13,6 +13,20 @@ export function getExpiredCasesQuery(nowMs: number): QuerySpec {
   return createFieldQuery('moderationCases', 'purgeAtMs', '<=', nowMs);
 }
 
+export function getSuspendingCasesQuery(ownerId: string): QuerySpec {
+  return {
+    collection: 'moderationCases',
+    filters: [
+      ['ownerId', '==', ownerId],
+      ['activeMeasures', 'array-contains', 'suspend'],
+    ],
+  };
+}
+
+export function getMemberAddressQuery(userId: string): QuerySpec {
+  return createFieldQuery('emailAddresses', 'userId', '==', userId);
+}
+
 export function getCaseReportsQuery(caseId: string): QuerySpec {
   return { collection: 'reports', filters: [['caseId', '==', caseId]], orderBy: ['createdAtMs', 'asc'] };
 }

@@ -46,6 +46,8 @@ export interface Report extends TargetRef {
 
 /** Compares the texts and the file sizes, because each report has its own copies with their own keys. */
 export function isSameEvidence(a: Evidence, b: Evidence): boolean {
-  const [first, second] = [a, b].map(({ title, text, files }) => JSON.stringify([title, text, files.map((file) => file.byteCount)]));
+  const [first, second] = [a, b].map(({ title, text, files }) =>
+    JSON.stringify([title, text, files.map((file) => file.byteCount)]),
+  );
   return first === second;
 }

@@ -9,10 +9,23 @@ import type { Poll } from '@lichthof/domain/polls/polls';
 import type { Application } from '@lichthof/domain/projects/applications';
 import type { Project } from '@lichthof/domain/projects/projects';
 
-export const TARGET_TYPES = ['post','comment','listing','project','application','poll','message','conversation','user'] as const;
+export const TARGET_TYPES = [
+  'post',
+  'comment',
+  'listing',
+  'project',
+  'application',
+  'poll',
+  'message',
+  'conversation',
+  'user',
+] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
-export interface TargetRef { targetType: TargetType; targetId: string }
+export interface TargetRef {
+  targetType: TargetType;
+  targetId: string;
+}
 
 /** An item that a member can report. */
 export type ReportTarget =
@@ -35,7 +48,12 @@ export interface TargetContent {
 }
 
 function createContent(title: string, paragraphs: string[], imageKey: string | null = null): TargetContent {
-  return { title, text: paragraphs.filter(Boolean).join('\n\n'), mediaKeys: imageKey === null ? [] : [imageKey], coverKey: imageKey };
+  return {
+    title,
+    text: paragraphs.filter(Boolean).join('\n\n'),
+    mediaKeys: imageKey === null ? [] : [imageKey],
+    coverKey: imageKey,
+  };
 }
 
 /** Returns every text and file that the owner put into the item. */
@@ -43,21 +61,36 @@ export function getTargetContent({ type, item }: ReportTarget): TargetContent {
   switch (type) {
     case 'post':
       return {
-        ...createContent(item.title, [item.body, item.tags.map((tag) => `#${tag}`).join(' ')], item.attachments.find(isImage)?.key),
+        ...createContent(
+          item.title,
+          [item.body, item.tags.map((tag) => `#${tag}`).join(' ')],
+          item.attachments.find(isImage)?.key,
+        ),
         mediaKeys: item.attachmentKeys,
       };
     case 'listing':
       return {
-        ...createContent(item.title, [item.description, item.mode === 'swap' ? item.wants : '', item.city], item.photoKeys[0]),
+        ...createContent(
+          item.title,
+          [item.description, item.mode === 'swap' ? item.wants : '', item.city],
+          item.photoKeys[0],
+        ),
         mediaKeys: item.photoKeys,
       };
-    case 'comment': return createContent('', [item.body]);
-    case 'project': return createContent(item.title, [item.description, item.skills.join(', ')]);
-    case 'application': return createContent('', [item.pitch]);
-    case 'poll': return createContent(item.question, [item.options.map(({ label }) => `• ${label}`).join('\n')]);
-    case 'message': return createContent('', [item.text ?? ''], item.imageKey);
-    case 'conversation': return createContent(item.kind === 'group' ? item.name : '', []);
-    case 'user': return createContent(item.displayName, [item.program], item.avatarKey);
+    case 'comment':
+      return createContent('', [item.body]);
+    case 'project':
+      return createContent(item.title, [item.description, item.skills.join(', ')]);
+    case 'application':
+      return createContent('', [item.pitch]);
+    case 'poll':
+      return createContent(item.question, [item.options.map(({ label }) => `• ${label}`).join('\n')]);
+    case 'message':
+      return createContent('', [item.text ?? ''], item.imageKey);
+    case 'conversation':
+      return createContent(item.kind === 'group' ? item.name : '', []);
+    case 'user':
+      return createContent(item.displayName, [item.program], item.avatarKey);
   }
 }
 
@@ -65,14 +98,22 @@ export function getTargetContent({ type, item }: ReportTarget): TargetContent {
 export function getTargetOwner({ type, item }: ReportTarget, reporterId: string): Profile | null {
   switch (type) {
     case 'post':
-    case 'comment': return item.author;
-    case 'listing': return item.seller;
-    case 'project': return item.owner;
-    case 'application': return item.applicant;
-    case 'poll': return item.creator;
-    case 'message': return item.sender;
-    case 'conversation': return item.kind === 'direct' ? getPartner(item, reporterId) : null;
-    case 'user': return item;
+    case 'comment':
+      return item.author;
+    case 'listing':
+      return item.seller;
+    case 'project':
+      return item.owner;
+    case 'application':
+      return item.applicant;
+    case 'poll':
+      return item.creator;
+    case 'message':
+      return item.sender;
+    case 'conversation':
+      return item.kind === 'direct' ? getPartner(item, reporterId) : null;
+    case 'user':
+      return item;
   }
 }
 

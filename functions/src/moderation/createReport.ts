@@ -10,9 +10,16 @@ import { getCaseRef, getReportedTargetRef, getReportRef } from './references';
 import { fetchVisibleTarget } from './targets';
 
 /** Adds the report to the open case of its target, or opens one. */
-async function storeReport(firestore: Firestore, transaction: Transaction, fields: Omit<Report, 'caseId'>): Promise<void> {
+async function storeReport(
+  firestore: Firestore,
+  transaction: Transaction,
+  fields: Omit<Report, 'caseId'>,
+): Promise<void> {
   const reportedTargetRef = getReportedTargetRef(firestore, fields);
-  const { caseId, reporterIds } = (await transaction.get(reportedTargetRef)).data() ?? { caseId: fields.id, reporterIds: [] as string[] };
+  const { caseId, reporterIds } = (await transaction.get(reportedTargetRef)).data() ?? {
+    caseId: fields.id,
+    reporterIds: [] as string[],
+  };
   if (reporterIds.includes(fields.reporterId)) return;
   const caseRef = getCaseRef(firestore, caseId);
   const openCase = reporterIds.length > 0 ? (await transaction.get(caseRef)).data() : undefined;
@@ -21,8 +28,11 @@ async function storeReport(firestore: Firestore, transaction: Transaction, field
   const reportRef = getReportRef(firestore, report.id);
   if (openCase) transaction.update(caseRef, addReport(openCase, report));
   else transaction.create(caseRef, createCase(report));
-  transaction.create(reportRef, report).set(reportedTargetRef, { caseId, reporterIds: [...reporterIds, report.reporterId] });
-  for (const { key } of report.evidence.files) transaction.update(getMediaRef(firestore, key), { attachedTo: reportRef.path });
+  transaction
+    .create(reportRef, report)
+    .set(reportedTargetRef, { caseId, reporterIds: [...reporterIds, report.reporterId] });
+  for (const { key } of report.evidence.files)
+    transaction.update(getMediaRef(firestore, key), { attachedTo: reportRef.path });
 }
 
 /** A member has one report per open case, so a second one changes nothing even with a new `id`. */
@@ -42,7 +52,14 @@ export const createReport = defineOperation(
 
     const evidence = await collectEvidence(services, target, ownerId);
     await firestore.runTransaction((transaction) =>
-      storeReport(firestore, transaction, { ...request, details: request.details ?? '', reporterId: user.id, evidence, state: 'open', createdAtMs: clock.getTimeMs() }),
+      storeReport(firestore, transaction, {
+        ...request,
+        details: request.details ?? '',
+        reporterId: user.id,
+        evidence,
+        state: 'open',
+        createdAtMs: clock.getTimeMs(),
+      }),
     );
     return { status: 'ok' };
   },

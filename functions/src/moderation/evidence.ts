@@ -25,7 +25,14 @@ async function copyFile({ firestore, fileStore, clock }: Services, sourceKey: st
 
   const key = randomUUID();
   await getMediaRef(firestore, key).create({
-    ...source, id: key, ownerId: null, kind: 'evidence', attachedTo: null, audience: { type: 'moderators' }, hidden: false, createdAtMs: clock.getTimeMs(),
+    ...source,
+    id: key,
+    ownerId: null,
+    kind: 'evidence',
+    attachedTo: null,
+    audience: { type: 'moderators' },
+    hidden: false,
+    createdAtMs: clock.getTimeMs(),
   });
   await Promise.all([
     fileStore.put(getFilePath(key, 'original'), original, source.contentType),
@@ -36,10 +43,16 @@ async function copyFile({ firestore, fileStore, clock }: Services, sourceKey: st
 
 async function fetchOwner(firestore: Firestore, ownerId: string | null): Promise<Evidence['owner']> {
   const profile = ownerId === null ? undefined : (await getProfileRef(firestore, ownerId).get()).data();
-  return profile ? { id: profile.id, displayName: profile.displayName, institutionName: profile.institution.shortName } : null;
+  return profile
+    ? { id: profile.id, displayName: profile.displayName, institutionName: profile.institution.shortName }
+    : null;
 }
 
-export async function collectEvidence(services: Services, target: ReportTarget, ownerId: string | null): Promise<Evidence> {
+export async function collectEvidence(
+  services: Services,
+  target: ReportTarget,
+  ownerId: string | null,
+): Promise<Evidence> {
   const { title, text, mediaKeys } = getTargetContent(target);
   const [owner, copies] = await Promise.all([
     fetchOwner(services.firestore, ownerId),
@@ -63,5 +76,7 @@ async function purgeCase(firestore: Firestore, caseId: string): Promise<void> {
 
 /** Deletes the reports and evidence of each case whose retention has ended. The decision stays revertible. */
 export function purgeEvidence({ firestore, clock }: Services): Promise<void> {
-  return forEachPage(firestore, getExpiredCasesQuery(clock.getTimeMs()), (cases) => Promise.all(cases.map(({ id }) => purgeCase(firestore, id))));
+  return forEachPage(firestore, getExpiredCasesQuery(clock.getTimeMs()), (cases) =>
+    Promise.all(cases.map(({ id }) => purgeCase(firestore, id))),
+  );
 }

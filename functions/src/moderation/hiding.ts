@@ -1,5 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { DELETED_MESSAGE_FIELDS, getMessagePreview, type Message } from '@lichthof/domain/chat/messages';
+import { getMessagePreview, type Message } from '@lichthof/domain/chat/messages';
 import type { Comment } from '@lichthof/domain/feed/comments';
 import { getTargetContent, type TargetRef } from '@lichthof/domain/moderation/targets';
 import { getTargetNotificationsQuery } from '@lichthof/domain/notifications/queries';
@@ -21,7 +21,10 @@ const updatePost: ParentUpdater<Comment> = async (firestore, transaction, { id, 
   if (hidden) {
     const isHelpful = post.helpfulCommentId === id;
     transaction.update(getCommentRef(firestore, id), { wasHelpful: isHelpful });
-    transaction.update(postRef, { commentCount: post.commentCount - 1, helpfulCommentId: isHelpful ? null : post.helpfulCommentId });
+    transaction.update(postRef, {
+      commentCount: post.commentCount - 1,
+      helpfulCommentId: isHelpful ? null : post.helpfulCommentId,
+    });
   } else {
     // A mark that the post's author has set since then takes precedence.
     const helpfulCommentId = post.helpfulCommentId ?? (wasHelpful ? id : null);
@@ -33,24 +36,29 @@ const updateConversation: ParentUpdater<Message> = async (firestore, transaction
   const conversationRef = getConversationRef(firestore, message.conversationId);
   const conversation = (await transaction.get(conversationRef)).data();
   if (!conversation) return;
-  const preview = getMessagePreview(message.hidden ? { ...message, ...DELETED_MESSAGE_FIELDS } : message);
   transaction.update(conversationRef, {
     deletedMessageCount: conversation.deletedMessageCount + 1,
-    lastMessage: conversation.lastMessage?.id === message.id ? preview : conversation.lastMessage,
+    lastMessage: conversation.lastMessage?.id === message.id ? getMessagePreview(message) : conversation.lastMessage,
   });
 };
 
 const updateProject: ParentUpdater<Application> = async (firestore, transaction, { projectId, state, hidden }) => {
   const projectRef = getProjectRef(firestore, projectId);
   const project = (await transaction.get(projectRef)).data();
-  if (project && state === 'pending') transaction.update(projectRef, { pendingCount: project.pendingCount + (hidden ? -1 : 1) });
+  if (project && state === 'pending')
+    transaction.update(projectRef, { pendingCount: project.pendingCount + (hidden ? -1 : 1) });
 };
 
 /**
  * Hides or restores an item and its files. Returns false if the item is gone or already in that state.
  * It reads and then writes, so call it after the transaction's other reads.
  */
-export async function setTargetHidden(firestore: Firestore, transaction: Transaction, targetRef: TargetRef, hidden: boolean): Promise<boolean> {
+export async function setTargetHidden(
+  firestore: Firestore,
+  transaction: Transaction,
+  targetRef: TargetRef,
+  hidden: boolean,
+): Promise<boolean> {
   const itemRef = getTargetItemRef(firestore, targetRef);
   const target = parseTarget(targetRef.targetType, await transaction.get(itemRef));
   if (!target || target.type === 'user' || target.item.hidden === hidden) return false;
@@ -69,7 +77,9 @@ export async function syncNotifications(firestore: Firestore, targetRef: TargetR
   const target = parseTarget(targetRef.targetType, snapshot);
   if (!target || target.type === 'user') return;
   const { title, coverKey } = getTargetContent(target);
-  const changes = target.item.hidden ? { title: null, imageKey: null } : { title, imageKey: target.type === 'listing' ? coverKey : null };
+  const changes = target.item.hidden
+    ? { title: null, imageKey: null }
+    : { title, imageKey: target.type === 'listing' ? coverKey : null };
   await forEachPage(firestore, getTargetNotificationsQuery({ type: target.type, id: target.item.id }), (entries) =>
     Promise.all(entries.map(({ ref }) => ref.update(changes).catch(ignoreStaleTarget))),
   );

@@ -13,7 +13,10 @@ interface NoticeFields {
 }
 
 /** Returns a notification that is its own target, so that a tap shows it in full. */
-export function buildNotice(event: NoticeEvent, { sourceId, userId, excerpt = '', createdAtMs }: NoticeFields): NewNotification {
+export function buildNotice(
+  event: NoticeEvent,
+  { sourceId, userId, excerpt = '', createdAtMs }: NoticeFields,
+): NewNotification {
   const id = `${event.type}_${sourceId}`;
   return { ...event, id, userId, actorId: null, target: { type: 'moderationNotice', id }, title: excerpt, createdAtMs };
 }

@@ -22,6 +22,9 @@ export function getLogEntryRef(firestore: Firestore, entryId: string): DocumentR
   return getDocumentRef(firestore, 'moderationLog', entryId);
 }
 
-export function getReportedTargetRef(firestore: Firestore, { targetType, targetId }: TargetRef): DocumentReference<ReportedTarget> {
+export function getReportedTargetRef(
+  firestore: Firestore,
+  { targetType, targetId }: TargetRef,
+): DocumentReference<ReportedTarget> {
   return getDocumentRef(firestore, 'reportedTargets', `${targetType}_${targetId}`);
 }

@@ -5,13 +5,23 @@ import { isInAudience } from '@lichthof/domain/polls/polls';
 import { getDocumentRef } from '@lichthof/functions/core/firestore';
 
 const COLLECTIONS: Record<TargetType, string> = {
-  post: 'posts', comment: 'comments', listing: 'listings', project: 'projects', application: 'applications', poll: 'polls',
-  message: 'messages', conversation: 'conversations', user: 'profiles',
+  post: 'posts',
+  comment: 'comments',
+  listing: 'listings',
+  project: 'projects',
+  application: 'applications',
+  poll: 'polls',
+  message: 'messages',
+  conversation: 'conversations',
+  user: 'profiles',
 };
 
 type TargetItem = ReportTarget['item'];
 
-export function getTargetItemRef(firestore: Firestore, { targetType, targetId }: TargetRef): DocumentReference<TargetItem> {
+export function getTargetItemRef(
+  firestore: Firestore,
+  { targetType, targetId }: TargetRef,
+): DocumentReference<TargetItem> {
   return getDocumentRef(firestore, COLLECTIONS[targetType], targetId);
 }
 
@@ -30,17 +40,27 @@ async function canSeeTarget(firestore: Firestore, user: User, { type, item }: Re
   switch (type) {
     case 'post':
     case 'listing':
-    case 'project': return true;
-    case 'comment': return canSeeParent('post', item.postId);
-    case 'application': return user.id === item.ownerId || user.id === item.applicantId;
-    case 'poll': return isInAudience(item, user.institutionId);
-    case 'message': return !item.isDeleted && canSeeParent('conversation', item.conversationId);
-    case 'conversation': return item.memberIds.includes(user.id);
+    case 'project':
+      return true;
+    case 'comment':
+      return canSeeParent('post', item.postId);
+    case 'application':
+      return user.id === item.ownerId || user.id === item.applicantId;
+    case 'poll':
+      return isInAudience(item, user.institutionId);
+    case 'message':
+      return !item.isDeleted && canSeeParent('conversation', item.conversationId);
+    case 'conversation':
+      return item.memberIds.includes(user.id);
   }
 }
 
 /** Returns null alike for a missing item and for one that `user` cannot see. */
-export async function fetchVisibleTarget(firestore: Firestore, user: User, targetRef: TargetRef): Promise<ReportTarget | null> {
+export async function fetchVisibleTarget(
+  firestore: Firestore,
+  user: User,
+  targetRef: TargetRef,
+): Promise<ReportTarget | null> {
   const target = parseTarget(targetRef.targetType, await getTargetItemRef(firestore, targetRef).get());
   return target && (await canSeeTarget(firestore, user, target)) ? target : null;
 }

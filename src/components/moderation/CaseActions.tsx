@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getAvailableMeasures, hasPendingActions, REVERSALS, type Measure, type ModerationCase } from '@lichthof/domain/moderation/cases';
+import {
+  getAvailableMeasures,
+  hasPendingActions,
+  REVERSALS,
+  type Measure,
+  type ModerationCase,
+} from '@lichthof/domain/moderation/cases';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -24,7 +30,16 @@ function DismissButton({ caseId }: { caseId: string }): ReactNode {
     });
   }
 
-  return <Button isSmall tone="neutral" label={t('moderation.dismiss.label')} isBusy={isPending} onPress={confirmDismissal} style={styles.button} />;
+  return (
+    <Button
+      isSmall
+      tone="neutral"
+      label={t('moderation.dismiss.label')}
+      isBusy={isPending}
+      onPress={confirmDismissal}
+      style={styles.button}
+    />
+  );
 }
 
 function RevertButton({ caseId, measure }: { caseId: string; measure: Measure }): ReactNode {
@@ -41,7 +56,16 @@ function RevertButton({ caseId, measure }: { caseId: string; measure: Measure })
     });
   }
 
-  return <Button isSmall {...ACTION_STYLES[action]} label={t(`moderation.${action}.label`)} isBusy={isPending} onPress={confirmReversal} style={styles.button} />;
+  return (
+    <Button
+      isSmall
+      {...ACTION_STYLES[action]}
+      label={t(`moderation.${action}.label`)}
+      isBusy={isPending}
+      onPress={confirmReversal}
+      style={styles.button}
+    />
+  );
 }
 
 /** The decisions for an open case, or the reversals for a decided one. */
@@ -58,8 +82,14 @@ export function CaseActions({ moderationCase }: { moderationCase: ModerationCase
         <>
           <DismissButton caseId={id} />
           {getAvailableMeasures(moderationCase).map((measure) => (
-            <Button key={measure} isSmall tone={ACTION_STYLES[measure].tone} label={t(`moderation.${measure}.label`)}
-              onPress={() => showMeasureSheet(moderationCase, measure)} style={styles.button} />
+            <Button
+              key={measure}
+              isSmall
+              tone={ACTION_STYLES[measure].tone}
+              label={t(`moderation.${measure}.label`)}
+              onPress={() => showMeasureSheet(moderationCase, measure)}
+              style={styles.button}
+            />
           ))}
         </>
       ) : (

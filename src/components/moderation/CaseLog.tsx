@@ -18,7 +18,9 @@ function LogRow({ entry: { action, moderatorId, createdAtMs } }: { entry: LogEnt
       <IconTile {...ACTION_STYLES[action]} size={36} isRound />
       <Column fills>
         <Text variant="label">{t(`moderation.${action}.state`)}</Text>
-        <Text variant="caption" color="textTertiary">{joinDetails(moderator?.displayName, formatDateTime(createdAtMs))}</Text>
+        <Text variant="caption" color="textTertiary">
+          {joinDetails(moderator?.displayName, formatDateTime(createdAtMs))}
+        </Text>
       </Column>
     </Row>
   );
@@ -32,8 +34,14 @@ export function CaseLog({ moderationCase: { id, explanation } }: { moderationCas
     <>
       <SectionHeader title={t('moderation.case.log')} />
       <Card>
-        {entries.map((entry) => <LogRow key={entry.id} entry={entry} />)}
-        {explanation !== '' && <Text variant="bodySmall" color="textSecondary" selectable>{t('moderation.quote', { text: explanation })}</Text>}
+        {entries.map((entry) => (
+          <LogRow key={entry.id} entry={entry} />
+        ))}
+        {explanation !== '' && (
+          <Text variant="bodySmall" color="textSecondary" selectable>
+            {t('moderation.quote', { text: explanation })}
+          </Text>
+        )}
       </Card>
     </>
   );

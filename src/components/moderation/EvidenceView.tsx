@@ -15,11 +15,23 @@ export function EvidenceView({ evidence: { owner, title, text, files } }: { evid
         {owner && <Avatar profile={{ ...owner, avatarKey: null }} />}
         <Column fills>
           <Text variant="label">{owner?.displayName ?? t('blocking.unknownMember')}</Text>
-          {owner && <Text variant="caption" color="textTertiary">{owner.institutionName}</Text>}
+          {owner && (
+            <Text variant="caption" color="textTertiary">
+              {owner.institutionName}
+            </Text>
+          )}
         </Column>
       </Row>
-      {title !== '' && <Text variant="headline" selectable>{title}</Text>}
-      {text !== '' && <Text color="textSecondary" selectable>{text}</Text>}
+      {title !== '' && (
+        <Text variant="headline" selectable>
+          {title}
+        </Text>
+      )}
+      {text !== '' && (
+        <Text color="textSecondary" selectable>
+          {text}
+        </Text>
+      )}
       <AttachmentList attachments={files} />
     </>
   );

@@ -24,10 +24,20 @@ export function ItemInset({ owner, title, text, coverKey, trailing }: ItemInsetP
   const ownerName = owner?.displayName !== title && owner?.displayName;
   return (
     <Row gap={12} style={styles.inset}>
-      {coverKey === null ? owner && <Avatar profile={{ ...owner, avatarKey: null }} size={40} /> : <MediaImage mediaKey={coverKey} style={styles.cover} />}
+      {coverKey === null ? (
+        owner && <Avatar profile={{ ...owner, avatarKey: null }} size={40} />
+      ) : (
+        <MediaImage mediaKey={coverKey} style={styles.cover} />
+      )}
       <Column fills gap={2}>
-        <Text variant={title ? 'label' : 'bodySmall'} numberOfLines={3}>{title || text || t('moderation.photo')}</Text>
-        {owner && <Text variant="caption" color="textTertiary" numberOfLines={2}>{joinDetails(ownerName, owner.institutionName)}</Text>}
+        <Text variant={title ? 'label' : 'bodySmall'} numberOfLines={3}>
+          {title || text || t('moderation.photo')}
+        </Text>
+        {owner && (
+          <Text variant="caption" color="textTertiary" numberOfLines={2}>
+            {joinDetails(ownerName, owner.institutionName)}
+          </Text>
+        )}
       </Column>
       {trailing}
     </Row>
@@ -36,12 +46,27 @@ export function ItemInset({ owner, title, text, coverKey, trailing }: ItemInsetP
 
 export function EvidenceInset({ evidence, trailing }: { evidence: Evidence | null; trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  if (!evidence) return <ItemInset owner={null} title="" text={t('moderation.case.purged')} coverKey={null} trailing={trailing} />;
+  if (!evidence)
+    return <ItemInset owner={null} title="" text={t('moderation.case.purged')} coverKey={null} trailing={trailing} />;
   const { owner, title, text, files } = evidence;
-  return <ItemInset owner={owner} title={title} text={text} coverKey={files.find(isImage)?.key ?? null} trailing={trailing} />;
+  return (
+    <ItemInset
+      owner={owner}
+      title={title}
+      text={text}
+      coverKey={files.find(isImage)?.key ?? null}
+      trailing={trailing}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  inset: { minHeight: 64, paddingVertical: 8, paddingHorizontal: 10, borderRadius: RADII.inset, backgroundColor: colors.surfaceMuted },
+  inset: {
+    minHeight: 64,
+    paddingVertical: 8,
+    paddingHorizontal: 10,
+    borderRadius: RADII.inset,
+    backgroundColor: colors.surfaceMuted,
+  },
   cover: { width: 64, height: 48, borderRadius: RADII.tag },
 }));

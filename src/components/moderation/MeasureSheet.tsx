@@ -2,7 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EXPLANATION_MAX_LENGTH, getAvailableMeasures, measureFieldsSchema, type Measure, type ModerationCase } from '@lichthof/domain/moderation/cases';
+import {
+  EXPLANATION_MAX_LENGTH,
+  getAvailableMeasures,
+  measureFieldsSchema,
+  type Measure,
+  type ModerationCase,
+} from '@lichthof/domain/moderation/cases';
 import { FormTextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Notice';
@@ -18,13 +24,22 @@ import { ACTION_STYLES } from './actionStyles';
 import { EvidenceInset } from './ItemInset';
 
 /** Asks for the explanation that the affected member receives. It is kept as a draft until it is sent. */
-export function MeasureSheet({ moderationCase, measure }: { moderationCase: ModerationCase; measure: Measure }): ReactNode {
+export function MeasureSheet({
+  moderationCase,
+  measure,
+}: {
+  moderationCase: ModerationCase;
+  measure: Measure;
+}): ReactNode {
   const { t } = useTranslation();
   const draftKey = `explanation:${moderationCase.id}`;
   const draft = useTextDraft(draftKey);
   const canAlsoHide = measure === 'suspend' && getAvailableMeasures(moderationCase).includes('hide');
   const { mutate: resolveReport, isPending, error } = useResolveReport({ hasInlineError: true });
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(measureFieldsSchema), defaultValues: { explanation: draft?.text ?? '', alsoHide: canAlsoHide } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(measureFieldsSchema),
+    defaultValues: { explanation: draft?.text ?? '', alsoHide: canAlsoHide },
+  });
   const { field: alsoHideField } = useController({ control, name: 'alsoHide' });
 
   function finishDecision(): void {
@@ -34,17 +49,37 @@ export function MeasureSheet({ moderationCase, measure }: { moderationCase: Mode
     hideModerationSheet();
   }
 
-  const submitForm = handleSubmit((fields) => resolveReport({ ...fields, reportId: moderationCase.id, action: measure }, { onSuccess: finishDecision }));
+  const submitForm = handleSubmit((fields) =>
+    resolveReport({ ...fields, reportId: moderationCase.id, action: measure }, { onSuccess: finishDecision }),
+  );
   return (
     <Sheet title={t(`moderation.${measure}.title`)} onClose={hideModerationSheet}>
       <EvidenceInset evidence={moderationCase.evidence} />
-      <FormTextField control={control} name="explanation" label={t('moderation.explanation.label')} placeholder={t('moderation.explanation.placeholder')}
-        hint={t('moderation.explanation.hint')} characterLimit={EXPLANATION_MAX_LENGTH} multiline onChangeText={(text) => saveTextDraft(draftKey, text)} />
+      <FormTextField
+        control={control}
+        name="explanation"
+        label={t('moderation.explanation.label')}
+        placeholder={t('moderation.explanation.placeholder')}
+        hint={t('moderation.explanation.hint')}
+        characterLimit={EXPLANATION_MAX_LENGTH}
+        multiline
+        onChangeText={(text) => saveTextDraft(draftKey, text)}
+      />
       {canAlsoHide && (
-        <RadioRow role="checkbox" label={t('moderation.suspend.alsoHide')} isSelected={alsoHideField.value === true} onPress={() => alsoHideField.onChange(!alsoHideField.value)} />
+        <RadioRow
+          role="checkbox"
+          label={t('moderation.suspend.alsoHide')}
+          isSelected={alsoHideField.value === true}
+          onPress={() => alsoHideField.onChange(!alsoHideField.value)}
+        />
       )}
       <ErrorText message={error && getErrorMessage(error)} />
-      <Button {...ACTION_STYLES[measure]} label={t(`moderation.${measure}.title`)} isBusy={isPending} onPress={() => void submitForm()} />
+      <Button
+        {...ACTION_STYLES[measure]}
+        label={t(`moderation.${measure}.title`)}
+        isBusy={isPending}
+        onPress={() => void submitForm()}
+      />
     </Sheet>
   );
 }

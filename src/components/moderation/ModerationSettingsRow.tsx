@@ -12,7 +12,12 @@ export function ModerationSettingsRow(): ReactNode {
   if (useAccount().role !== 'moderator') return null;
   return (
     <ListGroup>
-      <ListRow icon={Flag} tone="coral" label={t('moderation.title')} onPress={() => navigation.navigate('ModerationQueue')} />
+      <ListRow
+        icon={Flag}
+        tone="coral"
+        label={t('moderation.title')}
+        onPress={() => navigation.navigate('ModerationQueue')}
+      />
     </ListGroup>
   );
 }

@@ -9,5 +9,9 @@ export function ModerationSheetHost(): ReactNode {
   // The host unmounts when a session ends, and the next account must not inherit the sheet.
   useEffect(() => hideModerationSheet, []);
   if (sheet === null) return null;
-  return sheet.name === 'report' ? <ReportSheet target={sheet.target} /> : <MeasureSheet moderationCase={sheet.moderationCase} measure={sheet.measure} />;
+  return sheet.name === 'report' ? (
+    <ReportSheet target={sheet.target} />
+  ) : (
+    <MeasureSheet moderationCase={sheet.moderationCase} measure={sheet.measure} />
+  );
 }

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isFormerMember } from '@lichthof/domain/accountData/formerMember';
 import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
 import { REPORT_DETAILS_MAX_LENGTH, REPORT_REASONS, reportFieldsSchema } from '@lichthof/domain/moderation/reports';
 import { getTargetContent, getTargetOwner, type ReportTarget } from '@lichthof/domain/moderation/targets';
@@ -44,7 +45,10 @@ function ReportForm({ target, owner, onSent }: ReportFormProps): ReactNode {
   const draft = useTextDraft(draftKey);
   const [id] = useState(() => randomUUID());
   const { mutate: createReport, isPending, error } = useCreateReport();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(reportFieldsSchema), defaultValues: { details: draft?.text ?? '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFieldsSchema),
+    defaultValues: { details: draft?.text ?? '' },
+  });
   const { field: reasonField, fieldState: reasonState } = useController({ control, name: 'reason' });
   const { title, text, coverKey } = getTargetContent(target);
 
@@ -54,25 +58,46 @@ function ReportForm({ target, owner, onSent }: ReportFormProps): ReactNode {
     onSent();
   }
 
-  const submitForm = handleSubmit((fields) => createReport({ ...fields, id, targetType: target.type, targetId: target.item.id }, { onSuccess: finishReport }));
+  const submitForm = handleSubmit((fields) =>
+    createReport({ ...fields, id, targetType: target.type, targetId: target.item.id }, { onSuccess: finishReport }),
+  );
   return (
     <>
-      <ItemInset owner={owner && { ...owner, institutionName: owner.institution.shortName }} title={title} text={text} coverKey={coverKey} />
+      <ItemInset
+        owner={owner && { ...owner, institutionName: owner.institution.shortName }}
+        title={title}
+        text={text}
+        coverKey={coverKey}
+      />
       <Column gap={4}>
         <SectionHeader title={t('moderation.report.question')} />
         <Column role="radiogroup" aria-label={t('moderation.report.question')}>
           {REPORT_REASONS.map((reason) => (
-            <RadioRow key={reason} label={t(`moderation.reasons.${reason}`)} isSelected={reason === reasonField.value} onPress={() => reasonField.onChange(reason)} />
+            <RadioRow
+              key={reason}
+              label={t(`moderation.reasons.${reason}`)}
+              isSelected={reason === reasonField.value}
+              onPress={() => reasonField.onChange(reason)}
+            />
           ))}
         </Column>
         <ErrorText message={getValidationMessage(reasonState.error?.message)} />
       </Column>
-      <FormTextField control={control} name="details" label={t('moderation.report.details')} characterLimit={REPORT_DETAILS_MAX_LENGTH}
-        multiline style={styles.details} onChangeText={(details) => saveTextDraft(draftKey, details)} />
+      <FormTextField
+        control={control}
+        name="details"
+        label={t('moderation.report.details')}
+        characterLimit={REPORT_DETAILS_MAX_LENGTH}
+        multiline
+        style={styles.details}
+        onChangeText={(details) => saveTextDraft(draftKey, details)}
+      />
       <Row>
         <Icon icon={EyeOff} size={16} color="textSecondary" />
         <Text variant="caption" color="textSecondary">
-          {owner ? t('moderation.report.confidential', { name: getFirstName(owner.displayName) }) : t('moderation.report.confidentialWithoutName')}
+          {owner
+            ? t('moderation.report.confidential', { name: getFirstName(owner.displayName) })
+            : t('moderation.report.confidentialWithoutName')}
         </Text>
       </Row>
       <ErrorText message={error && getErrorMessage(error)} />
@@ -94,22 +119,34 @@ function BlockOffer({ member }: { member: Profile }): ReactNode {
   if (wasBlockedBefore) return null;
   return (
     <>
-      <Text variant="bodySmall" color="textSecondary" isCentered>{t('moderation.report.blockOffer')}</Text>
-      <Button tone="danger" icon={Ban} label={t('moderation.report.block', { name: getFirstName(member.displayName) })} isBusy={isPending}
-        onPress={() => setBlocked({ memberId: member.id, isBlocked: true }, { onSuccess: finishBlocking })} />
+      <Text variant="bodySmall" color="textSecondary" isCentered>
+        {t('moderation.report.blockOffer')}
+      </Text>
+      <Button
+        tone="danger"
+        icon={Ban}
+        label={t('moderation.report.block', { name: getFirstName(member.displayName) })}
+        isBusy={isPending}
+        onPress={() => setBlocked({ memberId: member.id, isBlocked: true }, { onSuccess: finishBlocking })}
+      />
     </>
   );
 }
 
 export function ReportSheet({ target }: { target: ReportTarget }): ReactNode {
   const { t } = useTranslation();
-  const owner = getTargetOwner(target, useAccount().id);
+  const profile = getTargetOwner(target, useAccount().id);
+  const owner = profile && !isFormerMember(profile.id) ? profile : null;
   const [isSent, setIsSent] = useState(false);
   return (
     <Sheet title={t(`moderation.report.titles.${target.type}`)} onClose={hideModerationSheet}>
       {isSent ? (
         <>
-          <StatusMessage icon={ShieldCheck} title={t('moderation.report.sentTitle')} message={t('moderation.report.sentMessage')} />
+          <StatusMessage
+            icon={ShieldCheck}
+            title={t('moderation.report.sentTitle')}
+            message={t('moderation.report.sentMessage')}
+          />
           {owner && <BlockOffer member={owner} />}
           <Button label={t('common.done')} onPress={hideModerationSheet} />
         </>

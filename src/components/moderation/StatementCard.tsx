@@ -15,7 +15,9 @@ interface StatementCardProps {
 function StatementPart({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Column gap={2}>
-      <Text variant="caption" color="textTertiary">{label}</Text>
+      <Text variant="caption" color="textTertiary">
+        {label}
+      </Text>
       {children}
     </Column>
   );
@@ -27,8 +29,16 @@ export function StatementCard({ excerpt = '', explanation = '', contactEmail = '
   if ([excerpt, explanation, contactEmail].every((part) => part === '')) return null;
   return (
     <Card>
-      {excerpt !== '' && <StatementPart label={t('moderation.statement.item')}><Text>{t('moderation.quote', { text: excerpt })}</Text></StatementPart>}
-      {explanation !== '' && <StatementPart label={t('moderation.explanation.label')}><Text selectable>{explanation}</Text></StatementPart>}
+      {excerpt !== '' && (
+        <StatementPart label={t('moderation.statement.item')}>
+          <Text>{t('moderation.quote', { text: excerpt })}</Text>
+        </StatementPart>
+      )}
+      {explanation !== '' && (
+        <StatementPart label={t('moderation.explanation.label')}>
+          <Text selectable>{explanation}</Text>
+        </StatementPart>
+      )}
       {contactEmail !== '' && (
         <StatementPart label={t('moderation.statement.objection')}>
           <LinkedText text={t('moderation.statement.contact', { email: contactEmail })} selectable />

@@ -5,5 +5,10 @@ import { showReportSheet } from '@/stores/moderationSheet';
 import type { MenuAction } from '@/stores/overlays';
 
 export function createReportAction(target: ReportTarget): Required<Omit<MenuAction, 'isSelected'>> {
-  return { label: i18n.t(`moderation.report.titles.${target.type}`), icon: Flag, isDestructive: true, onPress: () => showReportSheet(target) };
+  return {
+    label: i18n.t(`moderation.report.titles.${target.type}`),
+    icon: Flag,
+    isDestructive: true,
+    onPress: () => showReportSheet(target),
+  };
 }

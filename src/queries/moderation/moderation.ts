@@ -1,6 +1,16 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { LogEntry, ModerationCase, ResolveReportRequest, RevertMeasureRequest } from '@lichthof/domain/moderation/cases';
-import { getCaseLogQuery, getCaseReportsQuery, getDecidedCasesQuery, getOpenCasesQuery } from '@lichthof/domain/moderation/queries';
+import type {
+  LogEntry,
+  ModerationCase,
+  ResolveReportRequest,
+  RevertMeasureRequest,
+} from '@lichthof/domain/moderation/cases';
+import {
+  getCaseLogQuery,
+  getCaseReportsQuery,
+  getDecidedCasesQuery,
+  getOpenCasesQuery,
+} from '@lichthof/domain/moderation/queries';
 import type { CreateReportRequest, Report } from '@lichthof/domain/moderation/reports';
 import type { InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { createReport, resolveReport, revertMeasure } from '@/api/moderation';
@@ -51,13 +61,19 @@ export function useCreateReport(): UseMutationResult<void, Error, CreateReportRe
   return useMutation({ meta: { hasInlineError: true }, mutationFn: (request) => createReport(backend, request) });
 }
 
-export function useResolveReport(meta: { hasInlineError: boolean }): UseMutationResult<void, Error, ResolveReportRequest> {
+export function useResolveReport(meta: {
+  hasInlineError: boolean;
+}): UseMutationResult<void, Error, ResolveReportRequest> {
   const { backend } = useServices();
   return useMutation({ meta, mutationFn: (request) => resolveReport(backend, request) });
 }
 
 export function useRevertMeasure(): UseMutationResult<{ isStillSuspended: boolean }, Error, RevertMeasureRequest> {
   const { backend } = useServices();
-  return useMutation({ mutationFn: (request) => revertMeasure(backend, request),
- onSuccess({ isStillSuspended }) { if (isStillSuspended) showToast(i18n.t('moderation.liftSuspension.stillSuspended')); } });
+  return useMutation({
+    mutationFn: (request) => revertMeasure(backend, request),
+    onSuccess({ isStillSuspended }) {
+      if (isStillSuspended) showToast(i18n.t('moderation.liftSuspension.stillSuspended'));
+    },
+  });
 }

@@ -1,7 +1,12 @@
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldBan from 'lucide-react-native/icons/shield-ban';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/components/accounts/LegalLinks';
+import { useDeleteAccountAction } from '@/components/accounts/useDeleteAccountAction';
+import { useExportAction } from '@/components/accounts/useExportAction';
 import { useSignOutAction } from '@/components/accounts/useSignOutAction';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { StatementCard } from '@/components/moderation/StatementCard';
@@ -14,13 +19,24 @@ export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation();
   const { operator } = useServices();
   const { suspensions = [] } = useAccount();
+  const exportAction = useExportAction();
+  const deleteAccountAction = useDeleteAccountAction();
   const signOutAction = useSignOutAction();
   return (
     <Screen>
       <ScreenScrollView>
-        <StatusMessage icon={ShieldBan} title={t('moderation.suspended.title')} message={t('moderation.suspended.message')} />
-        <StatementCard explanation={suspensions.map(({ explanation }) => explanation).join('\n\n')} contactEmail={operator.email} />
-        <Button tone="surface" {...signOutAction} />
+        <StatusMessage
+          icon={ShieldBan}
+          title={t('moderation.suspended.title')}
+          message={t('moderation.suspended.message')}
+        />
+        <StatementCard
+          explanation={suspensions.map(({ explanation }) => explanation).join('\n\n')}
+          contactEmail={operator.email}
+        />
+        <Button tone="surface" icon={Download} {...exportAction} />
+        <Button tone="surface" icon={LogOut} {...signOutAction} />
+        <Button tone="danger" icon={Trash} {...deleteAccountAction} />
         <LegalLinks />
       </ScreenScrollView>
     </Screen>

@@ -36,9 +36,15 @@ function ReportCard({ report, firstEvidence }: { report: Report; firstEvidence: 
     <Card>
       <Row wraps style={styles.reportHeader}>
         <Badge icon={Flag} tone="danger" label={t(`moderation.reasons.${report.reason}`)} />
-        <Text variant="caption" color="textTertiary">{formatDateTime(report.createdAtMs)}</Text>
+        <Text variant="caption" color="textTertiary">
+          {formatDateTime(report.createdAtMs)}
+        </Text>
       </Row>
-      {report.details !== '' && <Text variant="bodySmall" selectable>{t('moderation.quote', { text: report.details })}</Text>}
+      {report.details !== '' && (
+        <Text variant="bodySmall" selectable>
+          {t('moderation.quote', { text: report.details })}
+        </Text>
+      )}
       {firstEvidence && !isSameEvidence(report.evidence, firstEvidence) && (
         <>
           <Notice tone="caution" message={t('moderation.case.edited')} />
@@ -71,9 +77,18 @@ function CaseDetail({ moderationCase }: { moderationCase: ModerationCase }): Rea
   );
   return (
     <>
-      <FlashList {...listProps} renderItem={({ item }) => <ReportCard report={item} firstEvidence={evidence} />} ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }} contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }} />
-      {hasPendingActions(moderationCase) && <ActionBar><CaseActions moderationCase={moderationCase} /></ActionBar>}
+      <FlashList
+        {...listProps}
+        renderItem={({ item }) => <ReportCard report={item} firstEvidence={evidence} />}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      />
+      {hasPendingActions(moderationCase) && (
+        <ActionBar>
+          <CaseActions moderationCase={moderationCase} />
+        </ActionBar>
+      )}
     </>
   );
 }
@@ -86,7 +101,15 @@ export function ModerationCaseScreen({ route, navigation }: ScreenProps<'Moderat
     <Screen>
       <TopBar
         title={moderationCase ? t(`moderation.targetTypes.${moderationCase.targetType}`) : undefined}
-        trailing={ownerId && <IconButton icon={UserRound} label={t('chat.room.viewProfile')} onPress={() => navigation.navigate('MemberProfile', { userId: ownerId })} />}
+        trailing={
+          ownerId && (
+            <IconButton
+              icon={UserRound}
+              label={t('chat.room.viewProfile')}
+              onPress={() => navigation.navigate('MemberProfile', { userId: ownerId })}
+            />
+          )
+        }
       />
       <OfflineBanner />
       {moderationCase ? <CaseDetail moderationCase={moderationCase} /> : <DocumentStatus document={moderationCase} />}
@@ -94,4 +117,7 @@ export function ModerationCaseScreen({ route, navigation }: ScreenProps<'Moderat
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: 4, paddingBottom: 12 }, reportHeader: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  header: { paddingTop: 4, paddingBottom: 12 },
+  reportHeader: { justifyContent: 'space-between' },
+});

@@ -31,7 +31,13 @@ export function ModerationQueueScreen(): ReactNode {
   const openCount = openCases.nextPageStatus === 'none' ? openCases.items.length : undefined;
   const listProps = useListProps(tab === 'open' ? openCases : decidedCases, {
     skeleton: <CardListSkeleton count={3} />,
-    emptyState: <StatusMessage icon={EMPTY_ICONS[tab]} title={t(`moderation.queue.${tab}.emptyTitle`)} message={t(`moderation.queue.${tab}.emptyMessage`)} />,
+    emptyState: (
+      <StatusMessage
+        icon={EMPTY_ICONS[tab]}
+        title={t(`moderation.queue.${tab}.emptyTitle`)}
+        message={t(`moderation.queue.${tab}.emptyMessage`)}
+      />
+    ),
   });
 
   return (
@@ -48,8 +54,13 @@ export function ModerationQueueScreen(): ReactNode {
           onChange={setTab}
         />
       </View>
-      <FlashList key={tab} {...listProps} renderItem={renderCase} maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }} />
+      <FlashList
+        key={tab}
+        {...listProps}
+        renderItem={renderCase}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,90 @@
+import {
+  goOffline,
+  openSettings,
+  pressControl,
+  stallFirestore,
+  type Scene,
+  type SceneContext,
+} from '@lichthof/dev/screenshots/scene';
+
+const REPORTED_LISTING = /Laptop, neu/;
+
+async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
+  await pressControl(page, texts.market.tab, 'tab');
+  await pressControl(page, /Architektenlampe/);
+  await pressControl(page, texts.moderation.report.titles.listing);
+}
+
+async function openQueue(context: SceneContext): Promise<void> {
+  await openSettings(context);
+  await pressControl(context.page, context.texts.moderation.title);
+}
+
+/** Returns a scene of the moderator that starts in the loaded queue. */
+function createQueueScene(name: string, open?: Scene['open']): Scene {
+  return {
+    name,
+    login: 'moderator',
+    async open(context) {
+      await openQueue(context);
+      await context.page.getByText(REPORTED_LISTING).waitFor();
+      await open?.(context);
+    },
+  };
+}
+
+function openHistory({ page, texts }: SceneContext): Promise<void> {
+  return pressControl(page, texts.moderation.queue.decided.tab, 'tab');
+}
+
+export const MODERATION_SCENES: Scene[] = [
+  {
+    name: 'moderation-report',
+    login: 'lena',
+    async open(context) {
+      await openReportSheet(context);
+      await pressControl(context.page, context.texts.moderation.reasons.fraud, 'radio');
+    },
+  },
+  createQueueScene('moderation-queue'),
+  createQueueScene('moderation-queue-offline', ({ page }) => goOffline(page)),
+  createQueueScene('moderation-history', openHistory),
+  createQueueScene('moderation-history-loading', async (context) => {
+    await stallFirestore(context.page);
+    await openHistory(context);
+  }),
+  createQueueScene('moderation-case', ({ page }) => pressControl(page, REPORTED_LISTING)),
+  createQueueScene('moderation-case-decided', async (context) => {
+    await openHistory(context);
+    await pressControl(context.page, /Wer so fragt/);
+  }),
+  createQueueScene('moderation-suspend', ({ page, texts }) => pressControl(page, texts.moderation.suspend.label)),
+  {
+    name: 'moderation-notice',
+    login: 'marc',
+    async open({ page, texts }) {
+      await pressControl(page, new RegExp(`^${texts.notifications.title}`));
+      await pressControl(page, /ausgeblendet|hidden/);
+    },
+  },
+  {
+    name: 'moderation-suspended',
+    login: 'yuna',
+    open: ({ page, texts }) => page.getByText(texts.moderation.suspended.title).waitFor(),
+  },
+  {
+    // The listing is in the queue already, so this report adds no case to the other scenes.
+    name: 'moderation-report-sent',
+    login: 'noah',
+    async open({ page, texts }) {
+      await pressControl(page, texts.market.tab, 'tab');
+      await pressControl(page, texts.common.allInstitutions, 'tab');
+      await pressControl(page, texts.market.categories.tech);
+      await pressControl(page, REPORTED_LISTING);
+      await pressControl(page, texts.moderation.report.titles.listing);
+      await pressControl(page, texts.moderation.reasons.fraud, 'radio');
+      await pressControl(page, texts.moderation.report.submit);
+      await page.getByText(texts.moderation.report.sentTitle).waitFor();
+    },
+  },
+];

@@ -1,0 +1,222 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { createAccount } from '@lichthof/dev/seed/actors';
+import { deleteAccount, eraseMemberData } from '@lichthof/functions/accountData/deleteAccount';
+import { deleteContent } from '@lichthof/functions/content/deleteContent';
+import { createComment, markCommentHelpful } from '@lichthof/functions/feed/comments';
+import { readMedia } from '@lichthof/functions/media/getMedia';
+import { withdrawApplication } from '@lichthof/functions/projects/decisions';
+import { createModerationScenario, EXPLANATION, OFFENDING_TEXT } from '@test/backend/moderationScenario';
+import { resolveReport, revertMeasure } from './decisions';
+import { setRole } from './setRole';
+
+const DENIED = { code: 'permission-denied' };
+
+describe('decisions', () => {
+  it('are refused to a member', async () => {
+    const { services, reporter, openCase } = await createModerationScenario();
+    const { caseId } = await openCase('user');
+    await expect(resolveReport(services, reporter, { reportId: caseId, action: 'dismiss' })).rejects.toMatchObject(
+      DENIED,
+    );
+    await expect(revertMeasure(services, reporter, { caseId, measure: 'hide' })).rejects.toMatchObject(DENIED);
+  });
+
+  it('close every report of the case and tell each reporter the outcome', async () => {
+    const { openCase, reportTarget, createMember, decideCase, readCollection, readNotices, reporter } =
+      await createModerationScenario();
+    const { target, caseId } = await openCase('project');
+    const secondReporter = await createMember('Mira Schneider');
+    await reportTarget(target, secondReporter);
+    await decideCase(caseId, 'hide');
+    expect(await readCollection('reports')).toMatchObject([{ state: 'actioned' }, { state: 'actioned' }]);
+    for (const actor of [reporter, secondReporter])
+      expect(await readNotices(actor)).toMatchObject([{ type: 'reportResolved', action: 'hide' }]);
+  });
+
+  it('give the affected member the explanation and the contact, and not the reporter', async () => {
+    const { services, openCase, decideCase, readNotices, offender, reporter } = await createModerationScenario();
+    await decideCase((await openCase('project')).caseId, 'hide');
+    const notices = await readNotices(offender);
+    expect(notices).toMatchObject([
+      { type: 'contentHidden', explanation: EXPLANATION, contactEmail: services.site.operator.email },
+    ]);
+    expect(JSON.stringify(notices)).not.toMatch(new RegExp(`${reporter.userId}|Lena`));
+  });
+
+  it('tell the owner nothing about a dismissal', async () => {
+    const { openCase, decideCase, readNotices, offender } = await createModerationScenario();
+    await decideCase((await openCase('user')).caseId, 'dismiss');
+    expect(await readNotices(offender)).toEqual([]);
+  });
+
+  it('are logged with their moderator', async () => {
+    const { openCase, decideCase, revertCase, readCollection, moderator } = await createModerationScenario();
+    const { caseId } = await openCase('project');
+    await decideCase(caseId, 'suspend', { alsoHide: true });
+    await revertCase(caseId, 'hide');
+    expect(await readCollection('moderationLog')).toMatchObject(
+      ['hide', 'restore', 'suspend'].map((action) => ({ action, moderatorId: moderator.userId })),
+    );
+  });
+
+  it('change nothing when repeated, even after a reversal', async () => {
+    const { openCase, decideCase, revertCase, readCollection, advanceTime } = await createModerationScenario();
+    const { caseId } = await openCase('comment');
+    const readState = () =>
+      Promise.all(['posts', 'comments', 'moderationCases', 'moderationLog', 'notifications'].map(readCollection));
+    await decideCase(caseId, 'hide');
+    await revertCase(caseId, 'hide');
+    const expectedState = await readState();
+    advanceTime(1000);
+    await revertCase(caseId, 'hide');
+    await decideCase(caseId, 'hide');
+    expect(await readState()).toEqual(expectedState);
+  });
+
+  it('can uphold a report whose item and owner are gone', async () => {
+    const { services, offender, openCase, decideCase, readDocument } = await createModerationScenario();
+    const { caseId } = await openCase('project');
+    await deleteAccount(services, offender, {});
+    await eraseMemberData(services, offender.userId);
+    await decideCase(caseId, 'suspend', { alsoHide: true });
+    expect(await readDocument(`moderationCases/${caseId}`)).toMatchObject({ state: 'actioned', activeMeasures: [] });
+  });
+});
+
+describe('hiding', () => {
+  it.each([
+    ['post', 'posts'],
+    ['comment', 'comments'],
+    ['listing', 'listings'],
+    ['project', 'projects'],
+    ['application', 'applications'],
+    ['poll', 'polls'],
+    ['message', 'messages'],
+    ['conversation', 'conversations'],
+  ] as const)('hides and restores a %s', async (targetType, collection) => {
+    const { openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
+    const { target, caseId } = await openCase(targetType);
+    await decideCase(caseId, 'hide');
+    expect(await readDocument(`${collection}/${target.targetId}`)).toMatchObject({ hidden: true });
+    await revertCase(caseId, 'hide');
+    expect(await readDocument(`${collection}/${target.targetId}`)).toMatchObject({ hidden: false });
+  });
+
+  it('withholds the files of the item until it is restored', async () => {
+    const { services, reporter, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
+    const { target, caseId } = await openCase('post');
+    const [key] = (await readDocument(`posts/${target.targetId}`))!.attachmentKeys;
+    const readPhoto = () => readMedia(services, reporter.userId, { key, size: 'original' });
+    await decideCase(caseId, 'hide');
+    await expect(readPhoto()).rejects.toMatchObject(DENIED);
+    await revertCase(caseId, 'hide');
+    expect((await readPhoto()).contentType).toBe('image/jpeg');
+  });
+
+  it('withholds the images of a hidden group', async () => {
+    const { services, reporter, createTarget, reportTarget, decideCase, readDocument } =
+      await createModerationScenario();
+    const { conversationId, imageKey } = (await readDocument(`messages/${(await createTarget('message')).targetId}`))!;
+    await decideCase(await reportTarget({ targetType: 'conversation', targetId: conversationId }), 'hide');
+    await expect(readMedia(services, reporter.userId, { key: imageKey, size: 'original' })).rejects.toMatchObject(
+      DENIED,
+    );
+  });
+
+  it('takes a comment out of the count and the helpful mark until it is restored', async () => {
+    const { services, reporter, openCase, decideCase, revertCase, readCollection } = await createModerationScenario();
+    const { target, caseId } = await openCase('comment');
+    const [post] = await readCollection('posts');
+    await markCommentHelpful(services, reporter, { postId: post!.id, commentId: target.targetId });
+    await decideCase(caseId, 'hide');
+    expect(await readCollection('posts')).toMatchObject([{ commentCount: 0, helpfulCommentId: null }]);
+    await revertCase(caseId, 'hide');
+    expect(await readCollection('posts')).toMatchObject([{ commentCount: 1, helpfulCommentId: target.targetId }]);
+  });
+
+  it('does not count the deletion of a hidden comment again', async () => {
+    const { services, offender, openCase, decideCase, readCollection } = await createModerationScenario();
+    const { target, caseId } = await openCase('comment');
+    await decideCase(caseId, 'hide');
+    await deleteContent(services, offender, target);
+    expect(await readCollection('posts')).toMatchObject([{ commentCount: 0 }]);
+  });
+
+  it('does not count the withdrawal of a hidden application again', async () => {
+    const { services, offender, openCase, decideCase, readCollection } = await createModerationScenario();
+    const { target, caseId } = await openCase('application');
+    await decideCase(caseId, 'hide');
+    await withdrawApplication(services, offender, { applicationId: target.targetId });
+    expect(await readCollection('projects')).toMatchObject([{ pendingCount: 0 }]);
+  });
+
+  it('clears the chat preview of a message until it is restored', async () => {
+    const { openCase, decideCase, revertCase, readCollection } = await createModerationScenario();
+    const { caseId } = await openCase('message');
+    await decideCase(caseId, 'hide');
+    expect(await readCollection('conversations')).toMatchObject([{ lastMessage: { text: null, hasImage: false } }]);
+    await revertCase(caseId, 'hide');
+    expect(await readCollection('conversations')).toMatchObject([
+      { lastMessage: { text: OFFENDING_TEXT, hasImage: true } },
+    ]);
+  });
+
+  it('clears the title in notifications until the item is restored', async () => {
+    const { reporter, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
+    const { target, caseId } = await openCase('conversation');
+    const path = `notifications/addedToGroup_${target.targetId}_${reporter.userId}`;
+    await decideCase(caseId, 'hide');
+    expect(await readDocument(path)).toMatchObject({ title: null });
+    await revertCase(caseId, 'hide');
+    expect(await readDocument(path)).toMatchObject({ title: OFFENDING_TEXT });
+  });
+});
+
+describe('suspension', () => {
+  it('ends access to functions until it is lifted', async () => {
+    const { services, offender, openCase, decideCase, revertCase } = await createModerationScenario();
+    const { target, caseId } = await openCase('post');
+    const writeComment = () =>
+      createComment(services, offender, { id: randomUUID(), postId: target.targetId, body: 'Again' });
+    await decideCase(caseId, 'suspend');
+    await expect(writeComment()).rejects.toMatchObject(DENIED);
+    await revertCase(caseId, 'suspend');
+    expect(await writeComment()).toEqual({ status: 'ok' });
+  });
+
+  it('lasts while another case suspends the member', async () => {
+    const { offender, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
+    const [first, second] = [await openCase('project'), await openCase('user')];
+    await decideCase(first.caseId, 'suspend');
+    await decideCase(second.caseId, 'suspend');
+    expect(await revertCase(first.caseId, 'suspend')).toMatchObject({ isStillSuspended: true });
+    expect(await readDocument(`users/${offender.userId}`)).toMatchObject({
+      status: 'suspended',
+      suspensions: [{ caseId: second.caseId }],
+    });
+  });
+
+  it('frees the address of a deleted account when it is lifted', async () => {
+    const { services, offender, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
+    const { email } = (await readDocument(`users/${offender.userId}`))!;
+    const { caseId } = await openCase('user');
+    await decideCase(caseId, 'suspend');
+    await deleteAccount(services, offender, {});
+    await revertCase(caseId, 'suspend');
+    expect((await createAccount(services, email)).userId).not.toBe(offender.userId);
+  });
+});
+
+describe('setRole', () => {
+  it('changes the role of the account with that address', async () => {
+    const { services, moderator, readDocument } = await createModerationScenario();
+    await setRole(services.firestore, 'kim@lmu.de', 'member');
+    expect(await readDocument(`users/${moderator.userId}`)).toMatchObject({ role: 'member' });
+  });
+
+  it('refuses an address without an account', async () => {
+    const { services } = await createModerationScenario();
+    expect(await setRole(services.firestore, 'nobody@lmu.de', 'moderator')).toBe(false);
+  });
+});
