@@ -110,15 +110,15 @@ export async function createModerationScenario() {
     moderator,
     createTarget,
     reportTarget,
-    async openCase(targetType: TargetType) {
+    openCase: async (targetType: TargetType) => {
       const target = await createTarget(targetType);
       return { target, caseId: await reportTarget(target) };
     },
-    async decideCase(reportId: string, action: string, fields: object = {}) {
+    decideCase: async (reportId: string, action: string, fields: object = {}) => {
       await requireOk(resolveReport(services, moderator, { reportId, action, explanation: EXPLANATION, ...fields }));
       await completeActions();
     },
-    async revertCase(caseId: string, measure: string) {
+    revertCase: async (caseId: string, measure: string) => {
       const result = await requireOk(revertMeasure(services, moderator, { caseId, measure }));
       await completeActions();
       return result;
