@@ -43,6 +43,14 @@ export const TEST_LOGINS = {
     semester: 2,
   },
   noah: { email: 'noah.klein@tum.de', displayName: 'Noah Klein', program: 'Industrial Design', semester: 6 },
+  marc: {
+    email: 'marc.lindner@campus.tu-berlin.de',
+    displayName: 'Marc Lindner',
+    program: 'Wirtschaftsinformatik',
+    semester: 9,
+  },
+  // The seed suspends this account.
+  yuna: { email: 'yuna.roth@campus.tu-berlin.de', displayName: 'Yuna Roth', program: 'Chemie', semester: 4 },
   moderator: { email: 'moderation@tu-berlin.de', displayName: 'Kim Berger', program: 'Moderation', role: 'moderator' },
 } satisfies Record<string, TestLogin>;
 

@@ -140,6 +140,20 @@ service cloud.firestore {
       allow delete: if isActive() && isUser(blockId.split('_')[0]);
     }
 
+    // Moderation
+
+    match /reports/{reportId} {
+      allow read: if isModerator();
+    }
+
+    match /moderationCases/{caseId} {
+      allow read: if isModerator();
+    }
+
+    match /moderationLog/{entryId} {
+      allow read: if isModerator();
+    }
+
     // Polls
 
     function canReadPoll(poll) {

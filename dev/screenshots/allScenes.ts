@@ -4,6 +4,7 @@ import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { CHAT_SCENES } from './scenes/chatScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
 import { MARKET_SCENES } from './scenes/marketScenes';
+import { MODERATION_SCENES } from './scenes/moderationScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
 import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
@@ -16,6 +17,7 @@ export const ALL_SCENES: Scene[] = [
   ...FEED_SCENES,
   ...CHAT_SCENES,
   ...MARKET_SCENES,
+  ...MODERATION_SCENES,
   ...POLL_SCENES,
   ...PROFILE_SCENES,
   ...PROJECT_SCENES,

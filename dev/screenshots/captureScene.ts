@@ -20,7 +20,11 @@ async function signIn(page: Page, login: TestLoginName): Promise<void> {
   const picker = page.getByTestId('account-picker');
   await picker.getByText('Dev').click();
   await picker.getByText(TEST_LOGINS[login].displayName).click();
-  await page.getByRole('tab', { name: 'Feed' }).waitFor();
+  // A suspended account has no tabs.
+  await page
+    .getByRole('tab', { name: 'Feed' })
+    .or(page.getByRole('heading', { name: /gesperrt|suspended/ }))
+    .waitFor();
   await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
 }
 

@@ -8,6 +8,7 @@ import { seedChats } from './seedChats';
 import { backdateServices, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
 import { seedMarket } from './seedMarket';
+import { seedModeration } from './seedModeration';
 import { seedPolls } from './seedPolls';
 import { seedNotifications } from './seedNotifications';
 import { seedProjects } from './seedProjects';
@@ -32,6 +33,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   await seedAccountData(context);
   await seedPolls(context);
   await seedProjects(context);
+  await seedModeration(context);
   await seedNotifications(context);
   return context;
 }

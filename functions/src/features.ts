@@ -8,6 +8,7 @@ import { diagnosticsFeature } from './diagnostics/feature';
 import { feedFeature } from './feed/feature';
 import { marketFeature } from './market/feature';
 import { mediaFeature } from './media/feature';
+import { moderationFeature } from './moderation/feature';
 import { notificationsFeature } from './notifications/feature';
 import { projectsFeature } from './projects/feature';
 import { pollsFeature } from './polls/feature';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   feedFeature,
   marketFeature,
   mediaFeature,
+  moderationFeature,
   notificationsFeature,
   projectsFeature,
   pollsFeature,

@@ -7,6 +7,7 @@ import { common } from './texts/common';
 import { feed } from './texts/feed';
 import { market } from './texts/market';
 import { media } from './texts/media';
+import { moderation } from './texts/moderation';
 import { notifications } from './texts/notifications';
 import { polls } from './texts/polls';
 import { profile } from './texts/profile';
@@ -25,6 +26,7 @@ export const SECTIONS = {
   feed,
   market,
   media,
+  moderation,
   notifications,
   polls,
   profile,

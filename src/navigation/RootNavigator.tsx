@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { ToastHost } from '@/components/app/ToastHost';
+import { ModerationSheetHost } from '@/components/moderation/ModerationSheetHost';
 import { AccountContext, useSessionSync } from '@/queries/accounts/session';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/stores/session';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactNode {
             </Stack.Group>
           </Stack.Navigator>
           <OverlayHost />
+          {accountState === 'member' && <ModerationSheetHost />}
           {accountState === 'member' && <MemberTasks />}
         </Portal.Host>
         <ToastHost />

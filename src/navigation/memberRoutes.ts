@@ -5,6 +5,7 @@ import { CHAT_ROUTES, type ChatParams } from './chatRoutes';
 import { FEED_ROUTES, type FeedParams } from './feedRoutes';
 import { MainTabs, type TabParams } from './MainTabs';
 import { MARKET_ROUTES, type MarketParams } from './marketRoutes';
+import { MODERATION_ROUTES, type ModerationParams } from './moderationRoutes';
 import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
@@ -13,7 +14,16 @@ import { SEARCH_ROUTES, type SearchParams } from './searchRoutes';
 import { SHARING_ROUTES, type SharingParams } from './sharingRoutes';
 
 interface MemberParams
-  extends ChatParams, FeedParams, MarketParams, PollParams, ProfileParams, ProjectParams, SearchParams, SharingParams {
+  extends
+    ChatParams,
+    FeedParams,
+    MarketParams,
+    ModerationParams,
+    PollParams,
+    ProfileParams,
+    ProjectParams,
+    SearchParams,
+    SharingParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   PhotoViewer: { photos: Pick<Attachment, 'key' | 'aspectRatio'>[]; initialIndex: number };
@@ -36,6 +46,7 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
   ...MARKET_ROUTES,
+  ...MODERATION_ROUTES,
   ...POLL_ROUTES,
   ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,

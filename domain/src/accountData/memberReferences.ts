@@ -22,6 +22,7 @@ export const MEMBER_REFERENCES = {
   pushTokens: ['pushTokens', 'userId'],
   ownBlocks: ['blocks', 'userId'],
   receivedBlocks: ['blocks', 'blockedId'],
+  reports: ['reports', 'reporterId'],
   media: ['media', 'ownerId'],
 } satisfies Record<string, MemberReference>;
 

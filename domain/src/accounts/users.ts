@@ -30,6 +30,12 @@ export interface Profile {
   institution: InstitutionSummary;
 }
 
+/** A moderator's decision that suspends an account. */
+export interface Suspension {
+  caseId: string;
+  explanation: string;
+}
+
 /** The document `users/{uid}`. Only its owner reads it, and only the server writes it. */
 export interface User extends Profile {
   authUid: string;
@@ -37,6 +43,8 @@ export interface User extends Profile {
   institutionId: string;
   role: 'member' | 'moderator';
   status: 'pending' | 'active' | 'suspended' | 'deleted';
+  /** Absent until the first suspension. */
+  suspensions?: Suspension[];
   /** Null until profile setup; `displayName` and `program` are empty until then. */
   termsAcceptedAtMs: number | null;
   termsVersion: string | null;

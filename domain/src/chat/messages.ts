@@ -54,7 +54,11 @@ export const DELETED_MESSAGE_FIELDS = {
   isDeleted: true,
 } satisfies Partial<Message>;
 
-export function getMessagePreview({ id, senderId, sender, text, imageKey, isDeleted }: Message): MessagePreview {
+/** A hidden message has the preview of a deleted one. */
+export function getMessagePreview(message: Message): MessagePreview {
+  const { id, senderId, sender, text, imageKey, isDeleted } = message.hidden
+    ? { ...message, ...DELETED_MESSAGE_FIELDS }
+    : message;
   return {
     id,
     senderId,

@@ -27,6 +27,8 @@ export interface Comment {
   author: Profile;
   body: string;
   hidden: boolean;
+  /** Whether the comment had the helpful mark when it was hidden. */
+  wasHelpful?: boolean;
   createdAtMs: number;
   editedAtMs: number | null;
 }

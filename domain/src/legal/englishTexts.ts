@@ -59,6 +59,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Signed-in members can find your content by its words and you by your display name (Art. 6(1)(b) GDPR). You can switch off being found by name in Settings. Our server uses what you type only to answer the search; the list of recent searches stays on your phone.',
         },
         {
+          heading: 'Reports and moderation',
+          text: 'When a member reports something, we store their account id, the reason and their details, and a copy of the item with its files and the name and institution of its author. Only moderators see this; they have no other access to private chats. The author is not told who reported. The report and the copy stay even if the item or either account is deleted, and we delete them six months after the decision. We keep the decision, its explanation and the ids of the item, the affected account and the moderator, so that it can be reviewed and reversed (Art. 6(1)(c) and (f) GDPR).',
+        },
+        {
           heading: 'On your phone',
           text: 'The app stores your session, drafts and recently loaded content so that it works offline. Signing out erases all of it.',
         },
@@ -101,7 +105,7 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
         },
         {
           heading: 'Violations',
-          text: `If you break these rules, we may hide content or suspend your account. Send notices and objections to ${email}.`,
+          text: `You can report any content or member in the app. A person on our team reviews each report; we use no automated moderation. If you break these rules, we may hide content or suspend your account. We then tell you why, and we tell the reporter the outcome. While suspended, you can still export your data and delete your account. Send notices and objections to ${email}; if an objection is justified, we reverse the decision. Your right to go to court is unaffected.`,
         },
         {
           heading: 'Liability',

@@ -59,6 +59,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Angemeldete Mitglieder finden deine Inhalte über deren Wörter und dich über deinen Anzeigenamen (Art. 6 Abs. 1 lit. b DSGVO). In den Einstellungen kannst du abschalten, dass du per Name auffindbar bist. Unser Server nutzt deine Eingabe nur, um die Suche zu beantworten; die Liste deiner letzten Suchen bleibt auf deinem Gerät.',
         },
         {
+          heading: 'Meldungen und Moderation',
+          text: 'Meldet ein Mitglied etwas, speichern wir die Kennung seines Kontos, den Grund und die Details sowie eine Kopie des Inhalts mit seinen Dateien und mit Name und Hochschule der Person, von der er stammt. Das sieht nur die Moderation; weiteren Zugriff auf private Chats hat sie nicht. Die betroffene Person erfährt nicht, wer gemeldet hat. Meldung und Kopie bleiben auch erhalten, wenn der Inhalt oder eines der Konten gelöscht wird; wir löschen sie sechs Monate nach der Entscheidung. Die Entscheidung, ihre Begründung und die Kennungen des Inhalts, des betroffenen Kontos und der moderierenden Person bewahren wir auf, damit sie sich prüfen und zurücknehmen lässt (Art. 6 Abs. 1 lit. c und f DSGVO).',
+        },
+        {
           heading: 'Auf deinem Handy',
           text: 'Die App speichert deine Sitzung, Entwürfe und zuletzt geladene Inhalte, damit sie offline funktioniert. Beim Abmelden wird all das gelöscht.',
         },
@@ -101,7 +105,7 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
         },
         {
           heading: 'Verstöße',
-          text: `Bei Verstößen können wir Inhalte ausblenden oder dein Konto sperren. Hinweise und Widersprüche nehmen wir unter ${email} entgegen.`,
+          text: `Du kannst jeden Inhalt und jedes Mitglied in der App melden. Jede Meldung prüft ein Mensch aus unserem Team; wir moderieren nicht automatisiert. Bei Verstößen können wir Inhalte ausblenden oder dein Konto sperren. Dann nennen wir dir den Grund und teilen der meldenden Person das Ergebnis mit. Auch während einer Sperre kannst du deine Daten exportieren und dein Konto löschen. Hinweise und Widersprüche nehmen wir unter ${email} entgegen; ist ein Widerspruch berechtigt, nehmen wir die Entscheidung zurück. Der Rechtsweg bleibt dir offen.`,
         },
         {
           heading: 'Haftung',

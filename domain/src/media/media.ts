@@ -24,13 +24,15 @@ export interface Attachment {
 }
 
 /** Who may download a file besides its owner. */
-export type MediaAudience = { type: 'owner' } | { type: 'members' } | { type: 'conversation'; conversationId: string };
+export type MediaAudience =
+  { type: 'owner' } | { type: 'members' } | { type: 'moderators' } | { type: 'conversation'; conversationId: string };
 
 /** The document `media/{key}`. Deleting it deletes the stored files. */
 export interface Media extends Omit<Attachment, 'key'> {
   id: string;
-  ownerId: string;
-  kind: UploadKind | 'pollResult';
+  /** Null for evidence, which must outlast every account. */
+  ownerId: string | null;
+  kind: UploadKind | 'pollResult' | 'evidence';
   /** The path of the one document that uses the file; null until then. */
   attachedTo: string | null;
   audience: MediaAudience;

@@ -1,19 +1,20 @@
 import { z } from 'zod/v3';
 import { idSchema } from '@lichthof/domain/core/ids';
 import { DAY_MS } from '@lichthof/domain/core/time';
+import type { NoticeParams } from '@lichthof/domain/moderation/notices';
 import type { PushCategory } from './settings';
 
 export const NOTIFICATION_LIFETIME_MS = 90 * DAY_MS;
 
 export const notificationTargetSchema = z.object({
-  type: z.enum(['post', 'conversation', 'listing', 'project', 'poll']),
+  type: z.enum(['post', 'conversation', 'listing', 'project', 'poll', 'moderationNotice']),
   id: idSchema,
 });
 /** The item that a tap opens. */
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 /** The parameters of each type. The compiler then requires a category, both texts and an icon for it. */
-export interface NotificationParams {
+export interface NotificationParams extends NoticeParams {
   commentAdded: { actorName: string };
   commentMarkedHelpful: { actorName: string };
   addedToGroup: { actorName: string };
@@ -65,8 +66,8 @@ export function compareInboxEntries(a: InboxEntry, b: InboxEntry): number {
   return Number(isUnread(b)) - Number(isUnread(a)) || b.createdAtMs - a.createdAtMs;
 }
 
-/** The toggle in Settings that controls the push of each type. The inbox receives every type. */
-export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory> = {
+/** The toggle in Settings that controls the push of each type. Null has no toggle. The inbox receives every type. */
+export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null> = {
   commentAdded: 'comments',
   commentMarkedHelpful: 'comments',
   addedToGroup: 'messages',
@@ -80,4 +81,9 @@ export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory> = {
   applicationDeclined: 'projectsAndPolls',
   applicationWithdrawn: 'projectsAndPolls',
   pollClosed: 'projectsAndPolls',
+  contentHidden: null,
+  contentRestored: null,
+  accountSuspended: null,
+  suspensionLifted: null,
+  reportResolved: null,
 };

@@ -1,6 +1,7 @@
 import type { Locale } from '@lichthof/domain/core/locale';
 import { formatCents } from '@lichthof/domain/core/money';
 import { truncateText } from '@lichthof/domain/core/text';
+import { ENGLISH_NOTICE_TEMPLATES, GERMAN_NOTICE_TEMPLATES } from '@lichthof/domain/moderation/notices';
 import type { NotificationEvent, NotificationParams, NotificationType } from './notifications';
 
 const SHOWN_TITLE_MAX_LENGTH = 60;
@@ -17,6 +18,7 @@ type Templates = {
 };
 
 const de: Templates = {
+  ...GERMAN_NOTICE_TEMPLATES,
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `hat deinen Beitrag ${subject} kommentiert.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,
@@ -66,6 +68,7 @@ const de: Templates = {
 };
 
 const en: Templates = {
+  ...ENGLISH_NOTICE_TEMPLATES,
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `commented on your post ${subject}.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,

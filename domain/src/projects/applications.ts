@@ -51,6 +51,11 @@ export function getApplicationProjectId(applicationId: string): string {
   return applicationId.replace(/_.*/, '');
 }
 
+/** Returns how much `applications` add to their project's `pendingCount`, which leaves out hidden ones. */
+export function countPending(applications: Pick<Application, 'state' | 'hidden'>[]): number {
+  return applications.filter(({ state, hidden }) => state === 'pending' && !hidden).length;
+}
+
 type Vacancy = Pick<Project, 'status' | 'openRoles' | 'acceptedCount'>;
 
 /** Returns the fields of `project` that an acceptance changes. Filling the last role closes the project. */

@@ -1,3 +1,4 @@
+import { moderationData } from '@lichthof/functions/moderation/accountData';
 import type { DataModule } from './dataModule';
 import { accountsData } from './modules/accounts';
 import { blockingData } from './modules/blocking';
@@ -21,6 +22,7 @@ export const DATA_MODULES: DataModule[] = [
   pollsData,
   chatData,
   blockingData,
+  moderationData,
   notificationsData,
   mediaData,
 ];

@@ -9,6 +9,7 @@ const ACCESS_CHECKS = {
   /** An active account, before or after profile setup. */
   active: (user) => user.status === 'active',
   member: (user) => user.status === 'active' && hasCompletedProfile(user),
+  moderator: (user) => user.status === 'active' && user.role === 'moderator',
 } satisfies Record<string, (user: User) => boolean>;
 
 export type AccessLevel = keyof typeof ACCESS_CHECKS;

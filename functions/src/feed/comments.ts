@@ -133,7 +133,8 @@ export const deleteComment: ContentDeleter = ({ firestore }, user, commentId) =>
     deleteWithTombstone(transaction, commentRef);
     transaction.delete(getNotificationRef(firestore, getCommentNotificationId('commentAdded', commentId)));
     transaction.delete(getNotificationRef(firestore, getCommentNotificationId('commentMarkedHelpful', commentId)));
-    if (!post) return;
+    // Hiding has already taken a comment out of its post.
+    if (!post || comment.hidden) return;
     transaction.update(postRef, {
       commentCount: FieldValue.increment(-1),
       helpfulCommentId: post.helpfulCommentId === commentId ? null : post.helpfulCommentId,

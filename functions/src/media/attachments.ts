@@ -11,7 +11,7 @@ interface AttachmentChange {
   audience?: MediaAudience;
 }
 
-function toAttachment({ id, contentType, fileName, byteCount, aspectRatio }: Media): Attachment {
+export function toAttachment({ id, contentType, fileName, byteCount, aspectRatio }: Media): Attachment {
   return { key: id, contentType, fileName, byteCount, aspectRatio };
 }
 

@@ -1,6 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod/v3';
+import type { User } from '@lichthof/domain/accounts/users';
 import { idSchema } from '@lichthof/domain/core/ids';
 import { isImage, type Media, type MediaSize } from '@lichthof/domain/media/media';
 import { authenticateRequest, authorizeUser } from '@lichthof/functions/core/access';
@@ -15,11 +16,12 @@ const downloadSchema = z.object({ key: idSchema, size: z.enum(['original', 'thum
 // Counts in memory, per instance: a Firestore counter would add a read and a write to every image.
 const downloadLimiter = new RateLimiterMemory({ points: 1200, duration: 60 });
 
-async function isInAudience({ firestore }: Services, userId: string, { audience }: Media): Promise<boolean> {
+async function isInAudience({ firestore }: Services, user: User, { audience }: Media): Promise<boolean> {
+  if (audience.type === 'moderators') return user.role === 'moderator';
   if (audience.type !== 'conversation') return audience.type === 'members';
   const conversation = await firestore.collection('conversations').doc(audience.conversationId).get();
   const memberIds: string[] = conversation.get('memberIds') ?? [];
-  return memberIds.includes(userId);
+  return memberIds.includes(user.id) && conversation.get('hidden') !== true;
 }
 
 export async function readMedia(
@@ -27,13 +29,13 @@ export async function readMedia(
   userId: string,
   { key, size }: { key: string; size: MediaSize },
 ): Promise<{ contentType: string; bytes: Buffer }> {
-  const [, snapshot] = await Promise.all([
+  const [user, snapshot] = await Promise.all([
     authorizeUser(services, userId, 'active'),
     getMediaRef(services.firestore, key).get(),
   ]);
   const media = snapshot.data();
   if (!media) throw new HttpsError('not-found', `Media ${key} does not exist.`);
-  const canRead = media.ownerId === userId || (!media.hidden && (await isInAudience(services, userId, media)));
+  const canRead = media.ownerId === userId || (!media.hidden && (await isInAudience(services, user, media)));
   if (!canRead) throw new HttpsError('permission-denied', `User ${userId} may not read media ${key}.`);
 
   const isThumbnail = size === 'thumbnail' && isImage(media);

@@ -25,7 +25,8 @@ export interface PushEvent {
   eventId: string;
   /** Neither the actor nor a member who has blocked the actor receives the push. */
   actorId: string | null;
-  category: PushCategory;
+  /** Null if no toggle controls the push. */
+  category: PushCategory | null;
   target: NotificationTarget;
   notificationId?: string;
   getText: (locale: Locale) => NotificationText;
@@ -43,7 +44,8 @@ async function preparePushes({ firestore }: Services, userId: string, event: Pus
     actorId !== null && hasBlocked(firestore, userId, actorId),
   ]);
   const { locale, disabledPushCategories } = resolveSettings(settings.data());
-  if (user.data()?.status !== 'active' || isActorBlocked || disabledPushCategories.includes(category)) return [];
+  const isDisabled = category !== null && disabledPushCategories.includes(category);
+  if (user.data()?.status !== 'active' || isActorBlocked || isDisabled) return [];
 
   const { title, body } = getText(locale);
   return devices.map(({ platform, token }) => ({

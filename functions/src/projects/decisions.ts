@@ -2,6 +2,7 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import {
   checkDecision,
+  countPending,
   decisionRequestSchema,
   fillRole,
   getApplicationProjectId,
@@ -55,7 +56,10 @@ function defineDecision(decision: Decision, deciderField: 'ownerId' | 'applicant
       if (isAcceptance && (await hasBlockBetween(firestore, user.id, application.applicantId)))
         return { status: 'blocked' };
 
-      const changes = { ...(isAcceptance && fillRole(project)), pendingCount: project.pendingCount - 1 };
+      const changes = {
+        ...(isAcceptance && fillRole(project)),
+        pendingCount: project.pendingCount - countPending([application]),
+      };
       const batch = firestore
         .batch()
         .update(projectSnapshot.ref, changes, { lastUpdateTime: projectSnapshot.updateTime });
@@ -84,7 +88,7 @@ async function declinePage(services: Services, projectId: string): Promise<numbe
   );
   if (applications.length === 0) return 0;
 
-  const changes = { pendingCount: project.pendingCount - applications.length };
+  const changes = { pendingCount: project.pendingCount - countPending(applications) };
   const batch = firestore.batch().update(projectSnapshot.ref, changes, { lastUpdateTime: projectSnapshot.updateTime });
   for (const application of applications) recordDecision(services, batch, application, 'declined');
   await batch.commit();

@@ -15,6 +15,7 @@ import {
 } from '@lichthof/domain/chat/conversations';
 import { useBlockAction } from '@/components/blocking/useBlockAction';
 import { TopBar } from '@/components/layout/TopBar';
+import { createReportAction } from '@/components/moderation/reportAction';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -91,7 +92,7 @@ function DirectHeader({ conversation }: { conversation: DirectConversation }): R
         icon: UserRound,
         onPress: () => navigation.navigate('MemberProfile', { userId: partner.id }),
       }}
-      actions={[useBlockAction(partner)]}
+      actions={[createReportAction({ type: 'user', item: partner }), useBlockAction(partner)]}
     />
   );
 }
@@ -99,6 +100,7 @@ function DirectHeader({ conversation }: { conversation: DirectConversation }): R
 function GroupHeader({ group }: { group: GroupConversation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = group.adminId === useAccount().id;
   return (
     <HeaderBar
       conversation={group}
@@ -108,7 +110,10 @@ function GroupHeader({ group }: { group: GroupConversation }): ReactNode {
         icon: Info,
         onPress: () => navigation.navigate('GroupDetail', { conversationId: group.id }),
       }}
-      actions={[useLeaveGroupAction(group)]}
+      actions={[
+        ...(isAdmin ? [] : [createReportAction({ type: 'conversation', item: group })]),
+        useLeaveGroupAction(group),
+      ]}
     />
   );
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { isFormerMember } from '@lichthof/domain/accountData/formerMember';
 import type { Message } from '@lichthof/domain/chat/messages';
 import { MediaImage } from '@/components/media/MediaImage';
+import { createReportAction } from '@/components/moderation/reportAction';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -46,6 +47,7 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
           icon: UserRound,
           onPress: () => navigation.navigate('MemberProfile', { userId: senderId }),
         },
+        createReportAction({ type: 'message', item: message }),
       ];
 
   return (

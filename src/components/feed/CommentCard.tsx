@@ -9,6 +9,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Comment } from '@lichthof/domain/feed/comments';
 import { AuthorRow } from '@/components/members/AuthorRow';
+import { createReportAction } from '@/components/moderation/reportAction';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -58,6 +59,8 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
       },
       { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
     );
+  } else {
+    actions.push(createReportAction({ type: 'comment', item: comment }));
   }
   const details = joinDetails(
     comment.author.program,
@@ -69,15 +72,14 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
     <Card style={[styles.card, isHelpful && styles.helpfulCard]}>
       <AuthorRow profile={comment.author} details={details}>
         {isHelpful && <Badge icon={Check} label={t('feed.comments.helpful')} tone="primary" />}
-        {actions.length > 0 && (
-          <IconButton
-            icon={Ellipsis}
-            label={t('feed.comments.options')}
-            tone="plain"
-            size={32}
-            onPress={() => showActionMenu({ title: t('feed.comments.title'), actions })}
-          />
-        )}
+
+        <IconButton
+          icon={Ellipsis}
+          label={t('feed.comments.options')}
+          tone="plain"
+          size={32}
+          onPress={() => showActionMenu({ title: t('feed.comments.title'), actions })}
+        />
       </AuthorRow>
       <LinkedText text={comment.body} variant="bodySmall" selectable />
       {isOwnPost && !isOwnComment && !isHelpful && (

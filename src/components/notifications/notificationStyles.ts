@@ -5,10 +5,12 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Rocket from 'lucide-react-native/icons/rocket';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { NotificationType } from '@lichthof/domain/notifications/notifications';
 import type { PushCategory } from '@lichthof/domain/notifications/settings';
+import { ACTION_STYLES } from '@/components/moderation/actionStyles';
 import type { ToneName } from '@/theme/theme';
 
 interface IconStyle {
@@ -37,4 +39,9 @@ export const NOTIFICATION_STYLES: Record<NotificationType, IconStyle> = {
   applicationDeclined: { icon: Rocket, tone: 'neutral' },
   applicationWithdrawn: { icon: Rocket, tone: 'neutral' },
   pollClosed: { icon: ChartPie, tone: 'rose' },
+  contentHidden: ACTION_STYLES.hide,
+  contentRestored: ACTION_STYLES.restore,
+  accountSuspended: ACTION_STYLES.suspend,
+  suspensionLifted: ACTION_STYLES.liftSuspension,
+  reportResolved: { icon: ShieldCheck, tone: 'tonal' },
 };

@@ -10,6 +10,7 @@ const TARGET_ROUTES: Record<
   listing: { name: 'ListingDetail', idParam: 'listingId' },
   project: { name: 'ProjectDetail', idParam: 'projectId' },
   poll: { name: 'PollDetail', idParam: 'pollId' },
+  moderationNotice: { name: 'ModerationNotice', idParam: 'notificationId' },
 };
 
 /** Pushes a new screen, because `navigate` would reuse an open screen of the same name with its state. */

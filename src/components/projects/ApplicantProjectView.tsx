@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { useOpenDirectChat } from '@/components/chat/useOpenDirectChat';
 import { ActionBar } from '@/components/layout/ActionBar';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -59,6 +60,7 @@ export function ApplicantProjectView({ project }: { project: Project }): ReactNo
       <ProjectDetailLayout
         project={project}
         details={joinDetails(project.owner.institution.shortName, formatVacancy(project))}
+        actions={<ReportButton target={{ type: 'project', item: project }} />}
         footer={footer}
       >
         {application && <ApplicationStatusCard application={application} />}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Application } from '@lichthof/domain/projects/applications';
 import { useOpenDirectChat } from '@/components/chat/useOpenDirectChat';
 import { AuthorRow } from '@/components/members/AuthorRow';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -89,6 +90,7 @@ export const ReceivedApplicationCard = memo(function ReceivedApplicationCard(
       <Card>
         <AuthorRow profile={applicant} details={details}>
           <ApplicationStateBadge state={state} />
+          <ReportButton tone="plain" target={{ type: 'application', item: props.application }} />
         </AuthorRow>
       </Card>
     );
@@ -102,6 +104,7 @@ export const ReceivedApplicationCard = memo(function ReceivedApplicationCard(
           label={t('projects.review.message', { name: applicant.displayName })}
           onPress={() => openChat({ userId: applicant.id, contextRef: { type: 'project', id: projectId } })}
         />
+        <ReportButton tone="plain" target={{ type: 'application', item: props.application }} />
       </AuthorRow>
       <LinkedText text={pitch} variant="bodySmall" selectable />
       {/* The key resets the busy state when the list recycles this row. */}

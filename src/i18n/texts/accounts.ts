@@ -50,10 +50,6 @@ const de = {
     termsNotice: 'Mit „Los geht’s“ akzeptierst du die Nutzungsbedingungen.',
     submit: 'Los geht’s',
   },
-  suspended: {
-    title: 'Dein Konto ist gesperrt',
-    message: 'Wenn du das für einen Fehler hältst, schreib an {{email}}.',
-  },
   refusals: {
     unsupported: 'Hochschule nicht unterstützt',
     mailFailed: 'Die E-Mail konnte nicht gesendet werden. Versuch es bitte noch einmal.',
@@ -115,10 +111,6 @@ const en: typeof de = {
     institutionHint: 'Set from your e-mail address.',
     termsNotice: 'By tapping “Let’s go” you accept the terms of use.',
     submit: 'Let’s go',
-  },
-  suspended: {
-    title: 'Your account is suspended',
-    message: 'If you think this is a mistake, write to {{email}}.',
   },
   refusals: {
     unsupported: 'Institution not supported',

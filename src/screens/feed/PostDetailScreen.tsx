@@ -7,6 +7,7 @@ import type { Post } from '@lichthof/domain/feed/posts';
 import { CommentThread } from '@/components/feed/CommentThread';
 import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -56,8 +57,10 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
           quickActions={post && <ShareButton type="post" item={post} />}
           title={t('feed.post.title')}
           trailing={
-            post?.authorId === account.id && (
+            post?.authorId === account.id ? (
               <IconButton icon={Ellipsis} label={t('common.options')} onPress={() => openMenu(post)} />
+            ) : (
+              post && <ReportButton target={{ type: 'post', item: post }} />
             )
           }
         />

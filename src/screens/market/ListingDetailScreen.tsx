@@ -12,6 +12,7 @@ import { BuyerBar, SellerBar } from '@/components/market/ListingActionBars';
 import { ListingArticle } from '@/components/market/ListingArticle';
 import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
 import { useSellerActions } from '@/components/market/useSellerActions';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -43,7 +44,13 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
         <TopBar
           quickActions={<ShareButton type="listing" item={listing} />}
           title={isPastGallery ? t('market.detail.title') : undefined}
-          trailing={isSeller && <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />}
+          trailing={
+            isSeller ? (
+              <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />
+            ) : (
+              <ReportButton target={{ type: 'listing', item: listing }} />
+            )
+          }
         />
         <OfflineBanner />
       </View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Poll } from '@lichthof/domain/polls/polls';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { ClosedPollView } from '@/components/polls/ClosedPollView';
 import { OpenPollView } from '@/components/polls/OpenPollView';
 import { ShareButton } from '@/components/sharing/ShareButton';
@@ -69,8 +70,10 @@ export function PollDetailScreen({ route, navigation }: ScreenProps<'PollDetail'
         quickActions={poll && <ShareButton type="poll" item={poll} />}
         title={t('polls.title')}
         trailing={
-          poll?.creatorId === account.id && (
+          poll?.creatorId === account.id ? (
             <IconButton icon={Ellipsis} label={t('common.options')} onPress={() => openMenu(poll)} />
+          ) : (
+            poll && <ReportButton target={{ type: 'poll', item: poll }} />
           )
         }
       />

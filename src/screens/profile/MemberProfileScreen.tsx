@@ -8,6 +8,7 @@ import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
 import { HeaderGradient } from '@/components/layout/HeaderGradient';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { PROFILE_TABS, type ProfileTabName } from '@/components/profile/profileTabs';
 import { DocumentStatus } from '@/components/status/LoadStatus';
@@ -68,12 +69,14 @@ export function MemberProfileScreen({ route, navigation }: ScreenProps<'MemberPr
         <IconButtonToneContext value="header">
           <TopBar
             trailing={
-              isOwn && (
+              isOwn ? (
                 <IconButton
                   icon={Settings}
                   label={t('settings.title')}
                   onPress={() => navigation.navigate('Settings')}
                 />
+              ) : (
+                profile && <ReportButton target={{ type: 'user', item: profile }} />
               )
             }
           >

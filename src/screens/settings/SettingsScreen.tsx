@@ -10,6 +10,7 @@ import { LEGAL_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { AccountActions } from '@/components/accountData/AccountActions';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { ModerationSettingsRow } from '@/components/moderation/ModerationSettingsRow';
 import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { PushToggles } from '@/components/notifications/PushToggles';
 import { FindableByNameRow } from '@/components/search/FindableByNameRow';
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <TopBar title={t('settings.title')} />
       <ScreenScrollView>
         <AccountCard />
+        <ModerationSettingsRow />
         <SectionHeader title={t('notifications.title')} />
         <PushPermissionCard />
         <PushToggles />

@@ -22,6 +22,7 @@ export const notificationsData: DataModule = {
       'target',
       'title',
       'amountCents',
+      'explanation',
       'createdAtMs',
       'readAtMs',
     ]),

@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { User } from '@lichthof/domain/accounts/users';
-import type { Application } from '@lichthof/domain/projects/applications';
+import { countPending, type Application } from '@lichthof/domain/projects/applications';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { createContentStep } from '@lichthof/functions/accountData/contentStep';
 import { createConcurrentStep, createExportSection, type DataModule } from '@lichthof/functions/accountData/dataModule';
@@ -18,7 +18,7 @@ function deleteApplication({ firestore }: Services, _user: User, applicationId: 
 
     transaction.delete(applicationRef);
     if (!project.exists) return;
-    if (application.state === 'pending') transaction.update(project.ref, { pendingCount: FieldValue.increment(-1) });
+    if (countPending([application]) > 0) transaction.update(project.ref, { pendingCount: FieldValue.increment(-1) });
     if (application.state === 'accepted') transaction.update(project.ref, { acceptedCount: FieldValue.increment(-1) });
   });
 }
