@@ -8,3 +8,6 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// React's development build captures a stack trace per element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
