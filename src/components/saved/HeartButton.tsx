@@ -1,0 +1,35 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsListingSaved, useSetListingSaved } from '@/queries/saved/savedListings';
+
+interface HeartButtonProps {
+  listingId: string;
+  isSaved: boolean;
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function HeartButton({ listingId, isSaved, size, style }: HeartButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: setSaved } = useSetListingSaved(listingId);
+  return (
+    <IconButton
+      icon={Heart}
+      label={t(isSaved ? 'saved.listings.remove' : 'saved.listings.save')}
+      tone={isSaved ? 'rose' : undefined}
+      isFilled={isSaved}
+      size={size}
+      haptic="selection"
+      onPress={() => setSaved(!isSaved)}
+      style={style}
+    />
+  );
+}
+
+/** The heart of a detail screen, which listens to whether its listing is saved. */
+export function SaveListingButton({ listingId }: { listingId: string }): ReactNode {
+  return <HeartButton listingId={listingId} isSaved={useIsListingSaved(listingId)} />;
+}

@@ -1,0 +1,47 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { getSavedListingsQuery } from '@lichthof/domain/saved/queries';
+import { getSavedListingPath, type SavedListing } from '@lichthof/domain/saved/savedListings';
+import { listenToDocument } from '@/api/firestore';
+import { createSavedListing, deleteSavedListing } from '@/api/saved';
+import { useAccount } from '@/queries/accounts/session';
+import { assertOnline } from '@/queries/core/assertOnline';
+import type { ListState } from '@/queries/core/listState';
+import { useLiveList } from '@/queries/core/useLiveList';
+import { useLiveQuery } from '@/queries/core/useLiveQuery';
+import { useServices } from '@/services/services';
+
+const savedListingKeys = {
+  getListKey: () => ['savedListings', 'list'] as const,
+  getIsSavedKey: (listingId: string) => ['savedListings', 'isSaved', listingId] as const,
+};
+
+export function useSavedListings(): ListState<SavedListing> {
+  return useLiveList({ queryKey: savedListingKeys.getListKey(), spec: getSavedListingsQuery(useAccount().id) });
+}
+
+export function useIsListingSaved(listingId: string): boolean {
+  const { backend } = useServices();
+  const path = getSavedListingPath(useAccount().id, listingId);
+  const isSaved = useLiveQuery<boolean>({
+    queryKey: savedListingKeys.getIsSavedKey(listingId),
+    listen: (observer) =>
+      listenToDocument(backend, path, { ...observer, onValue: (entry) => observer.onValue(entry !== null) }),
+  });
+  return isSaved ?? false;
+}
+
+/** Updates the heart optimistically, because a listener reports a pending write only once it is in sync. */
+export function useSetListingSaved(listingId: string): UseMutationResult<void, Error, boolean> {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  const userId = useAccount().id;
+  const queryKey = savedListingKeys.getIsSavedKey(listingId);
+  return useMutation({
+    mutationFn(isSaved) {
+      assertOnline();
+      return (isSaved ? createSavedListing : deleteSavedListing)(backend, userId, listingId);
+    },
+    onMutate: (isSaved) => queryClient.setQueryData(queryKey, isSaved),
+    onError: (_error, isSaved) => queryClient.setQueryData(queryKey, !isSaved),
+  });
+}
