@@ -92,6 +92,30 @@ service cloud.firestore {
         && isVisible(getFields('listings', resource.data.listingId), 'sellerId');
     }
 
+    // Saved listings and searches
+
+    match /savedListings/{savedId} {
+      function isValidSavedListing(saved) {
+        return saved.keys().hasOnly(['userId', 'listingId', 'savedAt'])
+          && savedId == saved.userId + '_' + saved.listingId
+          && saved.savedAt == request.time
+          && getFields('listings', saved.listingId).hidden == false;
+      }
+
+      // Decided by the id, so that a member can listen to their entry before it exists.
+      allow get, delete: if isActive() && isUser(savedId.split('_')[0]);
+      allow list: if isActive() && isUser(resource.data.userId);
+      allow create, update: if isActive()
+        && isUser(request.resource.data.userId)
+        && isValidSavedListing(request.resource.data);
+    }
+
+    // Only `saveSearch` creates one, because it derives the match key.
+    match /savedSearches/{searchId} {
+      allow read: if isActive() && isUser(resource.data.userId);
+      allow delete: if isActive() && isUser(searchId.split('_')[0]);
+    }
+
     // Projects
 
     match /projects/{projectId} {
@@ -115,9 +139,9 @@ service cloud.firestore {
         && request.resource.data.get('isFindableByName', true) is bool
         && request.resource.data.get('locale', 'de') in ['de', 'en']
         && request.resource.data.get('disabledPushCategories', []) is list
-        && request.resource.data.get('disabledPushCategories', []).size() <= 4
+        && request.resource.data.get('disabledPushCategories', []).size() <= 5
         && request.resource.data.get('disabledPushCategories', [])
-          .hasOnly(['messages', 'auctions', 'comments', 'projectsAndPolls']);
+          .hasOnly(['messages', 'auctions', 'savedSearches', 'comments', 'projectsAndPolls']);
     }
 
     match /notifications/{notificationId} {

@@ -8,6 +8,7 @@ import { MODERATION_SCENES } from './scenes/moderationScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
 import { PROFILE_SCENES } from './scenes/profileScenes';
 import { PROJECT_SCENES } from './scenes/projectScenes';
+import { SAVED_SCENES } from './scenes/savedScenes';
 import { SEARCH_SCENES } from './scenes/searchScenes';
 import { SHARING_SCENES } from './scenes/sharingScenes';
 
@@ -21,6 +22,7 @@ export const ALL_SCENES: Scene[] = [
   ...POLL_SCENES,
   ...PROFILE_SCENES,
   ...PROJECT_SCENES,
+  ...SAVED_SCENES,
   ...SEARCH_SCENES,
   ...SHARING_SCENES,
 ];

@@ -12,6 +12,7 @@ import { seedModeration } from './seedModeration';
 import { seedPolls } from './seedPolls';
 import { seedNotifications } from './seedNotifications';
 import { seedProjects } from './seedProjects';
+import { seedSaved } from './seedSaved';
 
 const MEMBERSHIP_AGE_MINUTES = 30 * 24 * 60;
 
@@ -29,6 +30,7 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   const context: SeedContext = { services, members: Object.fromEntries(memberEntries) };
   await seedFeed(context);
   await seedMarket(context);
+  await seedSaved(context);
   await seedChats(context);
   await seedAccountData(context);
   await seedPolls(context);

@@ -12,6 +12,7 @@ import { moderationFeature } from './moderation/feature';
 import { notificationsFeature } from './notifications/feature';
 import { projectsFeature } from './projects/feature';
 import { pollsFeature } from './polls/feature';
+import { savedFeature } from './saved/feature';
 import { searchFeature } from './search/feature';
 import { siteFeature } from './site/feature';
 
@@ -29,6 +30,7 @@ export const FEATURES: Feature[] = [
   notificationsFeature,
   projectsFeature,
   pollsFeature,
+  savedFeature,
   searchFeature,
   siteFeature,
 ];

@@ -12,6 +12,7 @@ import { notifications } from './texts/notifications';
 import { polls } from './texts/polls';
 import { profile } from './texts/profile';
 import { projects } from './texts/projects';
+import { saved } from './texts/saved';
 import { search } from './texts/search';
 import { settings } from './texts/settings';
 import { sharing } from './texts/sharing';
@@ -31,6 +32,7 @@ export const SECTIONS = {
   polls,
   profile,
   projects,
+  saved,
   search,
   settings,
   sharing,

@@ -10,6 +10,7 @@ import { POLL_ROUTES, type PollParams } from './pollRoutes';
 import { PROFILE_ROUTES, type ProfileParams } from './profileRoutes';
 import { PROJECT_ROUTES, type ProjectParams } from './projectRoutes';
 import type { Routes } from './routeTypes';
+import { SAVED_ROUTES, type SavedParams } from './savedRoutes';
 import { SEARCH_ROUTES, type SearchParams } from './searchRoutes';
 import { SHARING_ROUTES, type SharingParams } from './sharingRoutes';
 
@@ -22,6 +23,7 @@ interface MemberParams
     PollParams,
     ProfileParams,
     ProjectParams,
+    SavedParams,
     SearchParams,
     SharingParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -50,6 +52,7 @@ export const MEMBER_ROUTES: Routes<MemberParams> = {
   ...POLL_ROUTES,
   ...PROFILE_ROUTES,
   ...PROJECT_ROUTES,
+  ...SAVED_ROUTES,
   ...SEARCH_ROUTES,
   ...SHARING_ROUTES,
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { getBlockId } from '@lichthof/domain/core/ids';
 import { DAY_MS } from '@lichthof/domain/core/time';
+import { getSavedListingPath } from '@lichthof/domain/saved/savedListings';
 import { createMember, requireOk, uploadBytes, type Actor } from '@lichthof/dev/seed/actors';
 import { deleteAccount, eraseMemberData } from '@lichthof/functions/accountData/deleteAccount';
 import { serializeAccountData } from '@lichthof/functions/accountData/exportAccountData';
@@ -122,9 +123,13 @@ async function seedFeed({ services, member, other, call, createItem, createPost,
   await createItem(member, 'createComment', { postId: await createPost(other), body: `Write to ${email}` });
 }
 
-async function seedMarket({ member, other, createAuction, placeBid }: AccountDataBackend) {
+async function seedMarket({ services, member, other, call, createAuction, placeBid }: AccountDataBackend) {
   await placeBid(other, await createAuction(member, `Lamp of ${MEMBER_LOGIN.displayName}`), 1000);
-  await placeBid(member, await createAuction(other), 1000);
+  const { userId } = member;
+  const listingId = await createAuction(other);
+  await placeBid(member, listingId, 1000);
+  await services.firestore.doc(getSavedListingPath(userId, listingId)).set({ userId, listingId, savedAt: new Date() });
+  await call(member, 'saveSearch', { query: MEMBER_LOGIN.displayName, filter: {} });
 }
 
 async function seedProjects({ member, other, call, createProject, applyToProject }: AccountDataBackend) {

@@ -9,6 +9,8 @@ export const MEMBER_REFERENCES = {
   listings: ['listings', 'sellerId'],
   bids: ['bids', 'bidderId'],
   auctionsWithBids: ['listings', 'bidderIds', 'array-contains'],
+  savedListings: ['savedListings', 'userId'],
+  savedSearches: ['savedSearches', 'userId'],
   projects: ['projects', 'ownerId'],
   applications: ['applications', 'applicantId'],
   polls: ['polls', 'creatorId'],

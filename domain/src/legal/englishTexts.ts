@@ -39,6 +39,10 @@ export function getEnglishLegalDocuments({ name, address, email }: Operator): Le
           text: 'Signed-in members see your listings with their photos and the city that you choose, and your bids with your profile, amount and time. We store both until the listing is deleted (Art. 6(1)(b) GDPR). We process no payment data.',
         },
         {
+          heading: 'Saved listings, saved searches and links',
+          text: 'We store the listings and searches that you save until you remove them, and compare new listings with those searches to notify you (Art. 6(1)(b) GDPR). Other members see neither, and sellers do not learn who saved their listing. The web page of a shared link shows no content.',
+        },
+        {
           heading: 'Projects',
           text: 'Signed-in members see your projects and how many applications they have. Only the owner of a project sees your application with your profile; once you are accepted, the members of the team chat see you too. We store applications, withdrawn ones included, until the project is deleted (Art. 6(1)(b) GDPR).',
         },

@@ -39,6 +39,10 @@ export function getGermanLegalDocuments({ name, address, email }: Operator): Leg
           text: 'Angemeldete Mitglieder sehen deine Inserate mit Fotos und der Stadt, die du wählst, sowie deine Gebote mit Profil, Betrag und Uhrzeit. Beides speichern wir, bis das Inserat gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO). Zahlungsdaten verarbeiten wir nicht.',
         },
         {
+          heading: 'Merkliste und Links',
+          text: 'Gemerkte Inserate und gespeicherte Suchen speichern wir, bis du sie entfernst. Neue Inserate gleichen wir mit diesen Suchen ab, um dich zu benachrichtigen (Art. 6 Abs. 1 lit. b DSGVO). Andere Mitglieder sehen beides nicht, auch nicht die Person, deren Inserat du dir merkst. Die Webseite eines geteilten Links zeigt keine Inhalte.',
+        },
+        {
           heading: 'Projekte',
           text: 'Angemeldete Mitglieder sehen deine Projekte und die Zahl ihrer Bewerbungen. Deine Bewerbung samt Profil sieht nur, wer das Projekt leitet; nach einer Zusage sehen dich auch die Mitglieder des Team-Chats. Wir speichern Bewerbungen, auch zurückgezogene, bis das Projekt gelöscht wird (Art. 6 Abs. 1 lit. b DSGVO).',
         },

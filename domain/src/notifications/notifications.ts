@@ -24,6 +24,7 @@ export interface NotificationParams extends NoticeParams {
   auctionSold: { amountCents: number };
   auctionUnsold: object;
   auctionWithdrawn: object;
+  savedSearchMatched: { query: string };
   applicationReceived: { actorName: string };
   applicationAccepted: object;
   applicationDeclined: object;
@@ -76,6 +77,7 @@ export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null
   auctionSold: 'auctions',
   auctionUnsold: 'auctions',
   auctionWithdrawn: 'auctions',
+  savedSearchMatched: 'savedSearches',
   applicationReceived: 'projectsAndPolls',
   applicationAccepted: 'projectsAndPolls',
   applicationDeclined: 'projectsAndPolls',

@@ -45,6 +45,10 @@ const de: Templates = {
     title: 'Auktion zurückgezogen.',
     body: `Dein Gebot auf das Inserat ${subject} gilt nicht mehr.`,
   }),
+  savedSearchMatched: (subject, { query }) => ({
+    title: 'Neu im Markt!',
+    body: `Das Inserat ${subject} passt zu deiner Suche „${truncateText(query, SHOWN_TITLE_MAX_LENGTH)}“.`,
+  }),
   applicationReceived: (subject, { actorName }) => ({
     title: actorName,
     body: `bewirbt sich für dein Projekt ${subject}.`,
@@ -91,6 +95,10 @@ const en: Templates = {
   auctionWithdrawn: (subject) => ({
     title: 'Auction withdrawn.',
     body: `Your bid on the item ${subject} no longer counts.`,
+  }),
+  savedSearchMatched: (subject, { query }) => ({
+    title: 'New on the market!',
+    body: `The listing ${subject} matches your search “${truncateText(query, SHOWN_TITLE_MAX_LENGTH)}”.`,
   }),
   applicationReceived: (subject, { actorName }) => ({ title: actorName, body: `applied to your project ${subject}.` }),
   applicationAccepted: (subject) => ({

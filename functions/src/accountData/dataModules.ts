@@ -9,6 +9,7 @@ import { mediaData } from './modules/media';
 import { notificationsData } from './modules/notifications';
 import { pollsData } from './modules/polls';
 import { projectsData } from './modules/projects';
+import { savedData } from './modules/saved';
 
 /**
  * In the order of deletion. The market is early, because its auctions are running. Chat precedes blocking, because it
@@ -21,6 +22,7 @@ export const DATA_MODULES: DataModule[] = [
   projectsData,
   pollsData,
   chatData,
+  savedData,
   blockingData,
   moderationData,
   notificationsData,

@@ -1,5 +1,5 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '@lichthof/domain/market/listings';
 import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
@@ -11,18 +11,24 @@ import { ListingCard } from './ListingCard';
 const COLUMN_COUNT = 2;
 const COLUMN_GAP = 12;
 
-function renderCell({ item, index }: ListRenderItemInfo<Listing>): ReactElement {
-  return (
-    <View style={index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell}>
-      <ListingCard listing={item} />
-    </View>
-  );
+interface GridProps<Item> {
+  numColumns: number;
+  renderItem: ListRenderItem<Item>;
 }
 
-/** The FlashList props that lay out listings in two columns. */
-export const LISTING_GRID_PROPS = { numColumns: COLUMN_COUNT, renderItem: renderCell };
+/** Returns the FlashList props that lay out cards in two columns. */
+export function createGridProps<Item>(renderCard: (item: Item) => ReactNode): GridProps<Item> {
+  return {
+    numColumns: COLUMN_COUNT,
+    renderItem: ({ item, index }) => (
+      <View style={index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell}>{renderCard(item)}</View>
+    ),
+  };
+}
 
-function CardSkeleton(): ReactNode {
+export const LISTING_GRID_PROPS = createGridProps<Listing>((listing) => <ListingCard listing={listing} />);
+
+export function ListingCardSkeleton(): ReactNode {
   return (
     <Card style={styles.skeletonCard}>
       <SkeletonBar height={120} radius={RADII.inset} />
@@ -40,8 +46,8 @@ export function ListingGridSkeleton(): ReactNode {
     <Skeleton>
       {Array.from({ length: 3 }, (_, index) => (
         <Row key={index} gap={COLUMN_GAP}>
-          <CardSkeleton />
-          <CardSkeleton />
+          <ListingCardSkeleton />
+          <ListingCardSkeleton />
         </Row>
       ))}
     </Skeleton>

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MARKET_SORTS } from '@lichthof/domain/market/filters';
 import { CityPickerSheet, InstitutionPickerSheet } from '@/components/institutions/InstitutionPickers';
+import { OpenSavedButton } from '@/components/saved/OpenSavedButton';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -115,12 +116,15 @@ export function MarketToolbar(): ReactNode {
         <SortButton />
         <LocationButton />
       </Row>
-      <ToolbarButton
-        icon={Package}
-        label={t('market.own.title')}
-        color="primary"
-        onPress={() => navigation.navigate('OwnMarket')}
-      />
+      <Row gap={12}>
+        <ToolbarButton
+          icon={Package}
+          label={t('market.own.title')}
+          color="primary"
+          onPress={() => navigation.navigate('OwnMarket')}
+        />
+        <OpenSavedButton />
+      </Row>
     </Row>
   );
 }

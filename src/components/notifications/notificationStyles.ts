@@ -5,6 +5,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Rocket from 'lucide-react-native/icons/rocket';
+import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
@@ -21,6 +22,7 @@ interface IconStyle {
 export const CATEGORY_STYLES: Record<PushCategory, IconStyle> = {
   messages: { icon: MessageCircle, tone: 'tonal' },
   auctions: { icon: Gavel, tone: 'amber' },
+  savedSearches: { icon: Search, tone: 'rose' },
   comments: { icon: MessageSquare, tone: 'blue' },
   projectsAndPolls: { icon: Rocket, tone: 'teal' },
 };
@@ -34,6 +36,7 @@ export const NOTIFICATION_STYLES: Record<NotificationType, IconStyle> = {
   auctionSold: { icon: Gavel, tone: 'tonal' },
   auctionUnsold: { icon: Gavel, tone: 'neutral' },
   auctionWithdrawn: { icon: Gavel, tone: 'neutral' },
+  savedSearchMatched: { icon: Search, tone: 'rose' },
   applicationReceived: { icon: Rocket, tone: 'teal' },
   applicationAccepted: { icon: Rocket, tone: 'tonal' },
   applicationDeclined: { icon: Rocket, tone: 'neutral' },

@@ -20,6 +20,8 @@ interface IconButtonProps {
   size?: number;
   haptic?: Haptic;
   isDisabled?: boolean;
+  /** Fills the outline of the icon. */
+  isFilled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -41,7 +43,7 @@ function getColors(
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon: Glyph, label, onPress, tone, size = 40, haptic, isDisabled, style, children } = props;
+  const { icon: Glyph, label, onPress, tone, size = 40, haptic, isDisabled, isFilled, style, children } = props;
   const { fill, foreground, outline } = getColors(useTheme(), tone ?? use(IconButtonToneContext));
   return (
     <Touchable
@@ -56,7 +58,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
         style,
       ]}
     >
-      <Glyph size={size < 32 ? 14 : 20} color={foreground} />
+      <Glyph size={size < 32 ? 14 : 20} color={foreground} fill={isFilled ? foreground : 'none'} />
       {children}
     </Touchable>
   );

@@ -12,6 +12,7 @@ const de = {
   categories: {
     messages: 'Nachrichten',
     auctions: 'Gebote und Auktionen',
+    savedSearches: 'Gespeicherte Suchen',
     comments: 'Kommentare',
     projectsAndPolls: 'Projekte und Umfragen',
   },
@@ -34,6 +35,7 @@ const en: typeof de = {
   categories: {
     messages: 'Messages',
     auctions: 'Bids and auctions',
+    savedSearches: 'Saved searches',
     comments: 'Comments',
     projectsAndPolls: 'Projects and polls',
   },

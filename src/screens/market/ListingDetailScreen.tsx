@@ -13,6 +13,7 @@ import { ListingArticle } from '@/components/market/ListingArticle';
 import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
 import { useSellerActions } from '@/components/market/useSellerActions';
 import { ReportButton } from '@/components/moderation/ReportButton';
+import { SaveListingButton } from '@/components/saved/HeartButton';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -42,7 +43,12 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
       {isFocused && <StatusBar style={isDark && isPastGallery ? 'light' : 'dark'} />}
       <View style={[styles.header, { paddingTop: insets.top }, isPastGallery && styles.opaqueHeader]}>
         <TopBar
-          quickActions={<ShareButton type="listing" item={listing} />}
+          quickActions={
+            <>
+              {!isSeller && <SaveListingButton listingId={listing.id} />}
+              <ShareButton type="listing" item={listing} />
+            </>
+          }
           title={isPastGallery ? t('market.detail.title') : undefined}
           trailing={
             isSeller ? (

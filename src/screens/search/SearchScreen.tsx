@@ -8,6 +8,7 @@ import type { SearchType } from '@lichthof/domain/search/search';
 import { getQueryTerms } from '@lichthof/domain/search/tokens';
 import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { SaveSearchButton } from '@/components/saved/SaveSearchButton';
 import { ListingFilterChips } from '@/components/search/ListingFilterChips';
 import { toListingFilter, useMarketSelection, type ListingSelection } from '@/components/search/listingSelection';
 import { RecentSearches } from '@/components/search/RecentSearches';
@@ -26,9 +27,11 @@ const QUOTED_QUERY_MAX_LENGTH = 30;
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const marketSelection = useMarketSelection();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(route.params.query ?? '');
   const [scope, setScope] = useState(route.params.scope);
-  const [selection, setSelection] = useState<ListingSelection>(scope === 'listing' ? marketSelection : {});
+  const [selection, setSelection] = useState<ListingSelection>(
+    route.params.selection ?? (scope === 'listing' ? marketSelection : {}),
+  );
   const filter = scope === 'listing' ? toListingFilter(selection) : {};
   const results = useSearchResults(query, scope, filter);
   const hasTerms = getQueryTerms(query).length > 0;
@@ -58,7 +61,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
       <KeyboardLayout>
         <TopBar trailing={null}>
           <SearchField
-            autoFocus
+            autoFocus={route.params.query === undefined}
             value={query}
             onChangeText={setQuery}
             onSubmitEditing={rememberQuery}
@@ -70,6 +73,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         {scope === 'listing' && (
           <View style={styles.filters}>
             <ListingFilterChips selection={selection} onChange={setSelection} />
+            {hasTerms && <SaveSearchButton query={query} filter={filter} />}
           </View>
         )}
         <OfflineBanner detail={t('search.offline')} />
@@ -96,6 +100,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  filters: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 2 * GUTTER },
 });
