@@ -10,6 +10,7 @@ import {
   type DirectChat,
 } from '@test/app/chatActions';
 import { readPhoneStorage, startSignedInApp, waitUntilStored } from '@test/app/phone';
+import { openSettingsScreen } from '@test/app/profileActions';
 import { createMember, findStoredIds, writeStoredFields } from '@test/http/httpClient';
 
 let chat: DirectChat;
@@ -75,7 +76,7 @@ it('warns of unsent messages at sign-out and erases them', async () => {
   await writeMessage('Never delivered');
   await waitUntilStored('Never delivered');
   await pressControl('Back');
-  await pressControl('Settings');
+  await openSettingsScreen();
   await pressControl('Sign out');
   await screen.findByText(/You have unsent content/);
   await pressControl('Sign out');
