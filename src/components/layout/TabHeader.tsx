@@ -80,6 +80,8 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
               color="onHeader"
               role="heading"
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
               maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
