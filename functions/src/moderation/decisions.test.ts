@@ -7,6 +7,8 @@ import { createComment, markCommentHelpful } from '@lichthof/functions/feed/comm
 import { readMedia } from '@lichthof/functions/media/getMedia';
 import { withdrawApplication } from '@lichthof/functions/projects/decisions';
 import { createModerationScenario, EXPLANATION, OFFENDING_TEXT } from '@test/backend/moderationScenario';
+import { applyToProject } from '@lichthof/functions/projects/applyToProject';
+import { syncApplications } from '@lichthof/functions/projects/triggers';
 import { resolveReport, revertMeasure } from './decisions';
 import { setRole } from './setRole';
 
@@ -149,6 +151,21 @@ describe('hiding', () => {
     await decideCase(caseId, 'hide');
     await withdrawApplication(services, offender, { applicationId: target.targetId });
     expect(await readCollection('projects')).toMatchObject([{ pendingCount: 0 }]);
+  });
+
+  it('clears the title of a project in its applications until it is restored', async () => {
+    const { services, reporter, openCase, decideCase, revertCase, readCollection } = await createModerationScenario();
+    const { target, caseId } = await openCase('project');
+    await applyToProject(services, reporter, {
+      projectId: target.targetId,
+      pitch: 'I have built a charge controller.',
+    });
+    await decideCase(caseId, 'hide');
+    await syncApplications(services, target.targetId);
+    expect(await readCollection('applications')).toMatchObject([{ project: { title: '' } }]);
+    await revertCase(caseId, 'hide');
+    await syncApplications(services, target.targetId);
+    expect(await readCollection('applications')).toMatchObject([{ project: { title: OFFENDING_TEXT } }]);
   });
 
   it('clears the chat preview of a message until it is restored', async () => {

@@ -66,7 +66,8 @@ export async function setTargetHidden(
   if (target.type === 'message') await updateConversation(firestore, transaction, { ...target.item, hidden });
   if (target.type === 'application') await updateProject(firestore, transaction, { ...target.item, hidden });
 
-  transaction.update(itemRef, { hidden });
+  // The new version makes `onProjectUpdated` rewrite the summary that each application embeds.
+  transaction.update(itemRef, target.type === 'project' ? { hidden, version: target.item.version + 1 } : { hidden });
   for (const key of getTargetContent(target).mediaKeys) transaction.update(getMediaRef(firestore, key), { hidden });
   return true;
 }
