@@ -1,9 +1,13 @@
+import { openURL } from 'expo-linking';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/stores/toast';
 
 interface StatementCardProps {
   /** Each part is left out if it is empty. */
@@ -41,9 +45,19 @@ export function StatementCard({ excerpt = '', explanation = '', contactEmail = '
       )}
       {contactEmail !== '' && (
         <StatementPart label={t('moderation.statement.objection')}>
-          <LinkedText text={t('moderation.statement.contact', { email: contactEmail })} selectable />
+          <Text>{t('moderation.statement.contact')}</Text>
+          <Button
+            isSmall
+            tone="tonal"
+            icon={Mail}
+            label={contactEmail}
+            onPress={() => void openURL(`mailto:${contactEmail}`).catch(() => showToast(t('common.linkFailed')))}
+            style={styles.contact}
+          />
         </StatementPart>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ contact: { marginTop: 8 } });
