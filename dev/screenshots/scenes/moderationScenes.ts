@@ -73,12 +73,11 @@ export const MODERATION_SCENES: Scene[] = [
     open: ({ page, texts }) => page.getByText(texts.moderation.suspended.title).waitFor(),
   },
   {
-    // The listing is in the queue already, so this report adds no case to the other scenes.
+    // Jonas has reported the listing already, so this report changes no other scene.
     name: 'moderation-report-sent',
-    login: 'noah',
+    login: 'jonas',
     async open({ page, texts }) {
       await pressControl(page, texts.market.tab, 'tab');
-      await pressControl(page, texts.common.allInstitutions, 'tab');
       await pressControl(page, texts.market.categories.tech);
       await pressControl(page, REPORTED_LISTING);
       await pressControl(page, texts.moderation.report.titles.listing);

@@ -103,7 +103,7 @@ const de = {
   statement: {
     item: 'Betroffener Inhalt',
     objection: 'Widerspruch',
-    contact: 'Wenn du das für einen Fehler hältst, schreib uns.',
+    contact: 'Hältst du das für falsch? Schreib uns.',
   },
   suspended: {
     title: 'Dein Konto ist gesperrt',
@@ -214,7 +214,7 @@ const en: typeof de = {
   statement: {
     item: 'Affected content',
     objection: 'Objection',
-    contact: 'If you think this is a mistake, write to us.',
+    contact: 'Think this is a mistake? Write to us.',
   },
   suspended: {
     title: 'Your account is suspended',
