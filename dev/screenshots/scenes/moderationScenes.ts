@@ -8,11 +8,18 @@ import {
 } from '@lichthof/dev/screenshots/scene';
 
 const REPORTED_LISTING = /Laptop, neu/;
+const SHEET_OPENING_TIME_MS = 1500;
 
 async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.market.tab, 'tab');
   await pressControl(page, /Architektenlampe/);
   await pressControl(page, texts.moderation.report.titles.listing);
+}
+
+/** Playwright scrolls to a control outside the viewport, which would displace a sheet that is still opening. */
+async function chooseReason({ page, texts }: SceneContext): Promise<void> {
+  await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+  await pressControl(page, texts.moderation.reasons.fraud, 'radio');
 }
 
 async function openQueue(context: SceneContext): Promise<void> {
@@ -43,7 +50,7 @@ export const MODERATION_SCENES: Scene[] = [
     login: 'lena',
     async open(context) {
       await openReportSheet(context);
-      await pressControl(context.page, context.texts.moderation.reasons.fraud, 'radio');
+      await chooseReason(context);
     },
   },
   createQueueScene('moderation-queue'),
@@ -76,12 +83,13 @@ export const MODERATION_SCENES: Scene[] = [
     // Jonas has reported the listing already, so this report changes no other scene.
     name: 'moderation-report-sent',
     login: 'jonas',
-    async open({ page, texts }) {
+    async open(context) {
+      const { page, texts } = context;
       await pressControl(page, texts.market.tab, 'tab');
       await pressControl(page, texts.market.categories.tech);
       await pressControl(page, REPORTED_LISTING);
       await pressControl(page, texts.moderation.report.titles.listing);
-      await pressControl(page, texts.moderation.reasons.fraud, 'radio');
+      await chooseReason(context);
       await pressControl(page, texts.moderation.report.submit);
       await page.getByText(texts.moderation.report.sentTitle).waitFor();
     },
