@@ -45,7 +45,7 @@ export interface Project extends ProjectFields {
   acceptedCount: number;
   /** Null until the first accepted applicant has been added to the team chat. */
   teamChatId: string | null;
-  /** Increases with each edit. It identifies the applications whose `ProjectSummary` is outdated. */
+  /** Increases with each edit, hiding and restoring. It identifies the applications whose `ProjectSummary` is outdated. */
   version: number;
   hidden: boolean;
   createdAtMs: number;
@@ -55,8 +55,9 @@ export interface Project extends ProjectFields {
 /** The copy that an application embeds, so that a list of applications is one query. */
 export type ProjectSummary = Pick<Project, 'id' | 'title' | 'skills'>;
 
-export function getProjectSummary({ id, title, skills }: ProjectSummary): ProjectSummary {
-  return { id, title, skills };
+/** The summary of a hidden project has an empty title and no skills. */
+export function getProjectSummary({ id, title, skills, hidden }: Project): ProjectSummary {
+  return hidden ? { id, title: '', skills: [] } : { id, title, skills };
 }
 
 /** The prefix makes the id invalid for `createGroup`, so no member can create this conversation first. */

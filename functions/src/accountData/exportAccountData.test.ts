@@ -23,6 +23,11 @@ it('holds the account, with times in ISO 8601', async () => {
 
 it('fills every section for a member who used every feature', async () => {
   await seedEveryFeature(backend);
+  await backend.createItem(backend.member, 'createReport', {
+    targetType: 'user',
+    targetId: backend.other.userId,
+    reason: 'spam',
+  });
   const sections = Object.entries<unknown[]>(await readExport());
   expect(sections.filter(([, records]) => records.length === 0)).toEqual([]);
 });

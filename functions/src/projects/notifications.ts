@@ -7,7 +7,7 @@ export function getStateNotification(application: Application, nowMs: number): N
   const fields = {
     id: `application_${id}_${state}`,
     target: { type: 'project', id: project.id },
-    title: project.title,
+    title: project.title || null,
     createdAtMs: nowMs,
   } as const;
   const toOwner = { ...fields, userId: ownerId, actorId: applicantId, actorName: applicant.displayName };
