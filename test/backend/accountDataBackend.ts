@@ -164,6 +164,10 @@ async function seedChats({
   await call(member, 'leaveGroup', { conversationId: leftGroupId });
 }
 
+async function seedReports({ member, other, createItem, createPost }: AccountDataBackend) {
+  await createItem(member, 'createReport', { targetType: 'post', targetId: await createPost(other), reason: 'spam' });
+}
+
 async function seedSettings({ services, member, third, call, storeBlock }: AccountDataBackend) {
   await services.auth.createUser({ uid: member.userId });
   await services.firestore.doc(`settings/${member.userId}`).set({ locale: 'en' });
@@ -174,7 +178,7 @@ async function seedSettings({ services, member, third, call, storeBlock }: Accou
 /** Lets `member` use every feature, with the name and address in every text and file that deletion removes. */
 export function seedEveryFeature(backend: AccountDataBackend) {
   return runWithTriggers(backend.services, async () => {
-    for (const seedFeature of [seedFeed, seedMarket, seedProjects, seedPolls, seedChats, seedSettings])
+    for (const seedFeature of [seedFeed, seedMarket, seedProjects, seedPolls, seedChats, seedReports, seedSettings])
       await seedFeature(backend);
   });
 }

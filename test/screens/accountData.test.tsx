@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '@test/app/actions';
 import { createDirectChat, openChatList } from '@test/app/chatActions';
 import { createPost } from '@test/app/feedActions';
@@ -62,14 +62,22 @@ it('signs out and erases a phone when the account is deleted on another one', as
   await waitFor(async () => expect(await readPhoneStorage()).not.toContain('Post before deletion'));
 });
 
-it('shows the chat with a deleted account without a name and without a composer', async () => {
-  const { lena, tarek } = await createDirectChat();
-  await tarek.call('deleteAccount', {});
-  await startSignedInApp(lena);
+describe('the chat with a deleted account', () => {
+  beforeEach(async () => {
+    const { lena, tarek } = await createDirectChat();
+    await tarek.call('deleteAccount', {});
+    await startSignedInApp(lena);
+    await openChatList();
+    await pressControl(/^Former member · Hello Lena/);
+    await screen.findByText('This account has been deleted. You can no longer reply here.');
+  });
 
-  await openChatList();
-  await pressControl(/^Former member · Hello Lena/);
+  it('has no composer', () => {
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
 
-  expect(await screen.findByText('This account has been deleted. You can no longer reply here.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  it('still offers to report a message', async () => {
+    fireEvent(await screen.findByText('Hello Lena'), 'longPress');
+    expect(await screen.findByRole('button', { name: 'Report message' })).toBeOnTheScreen();
+  });
 });

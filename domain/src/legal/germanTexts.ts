@@ -3,7 +3,7 @@ import type { LegalDocuments, Operator } from './types';
 const DELETED_DATA =
   'Wir löschen deine Adresse, dein Profil, deine Beiträge, Kommentare, Inserate, Gebote, Projekte, Bewerbungen, Dateien, Mitteilungen, Gerätekennungen, Einstellungen, Merklisten und Blockierungen. Deine laufenden Auktionen enden ohne Zuschlag. Dein Zugang endet sofort, die Löschung ist in der Regel nach einer halben Stunde abgeschlossen.';
 const RETAINED_DATA =
-  'Der Text deiner Nachrichten bleibt in den Chats, deine Umfragen und die Zählung deiner Stimmen bleiben ebenfalls, jeweils ohne dein Profil. Lösch eine Nachricht oder Umfrage vorher, wenn sie nicht bleiben soll. Meldungen und ihre Belege bleiben bis sechs Monate nach der Entscheidung bei der Moderation. War dein Konto gesperrt, behalten wir einen Hashwert deiner Adresse, damit sie sich nicht neu registrieren kann, bis ein Widerspruch Erfolg hat (Art. 6 Abs. 1 lit. f DSGVO).';
+  'Der Text deiner Nachrichten bleibt in den Chats, deine Umfragen und die Zählung deiner Stimmen bleiben ebenfalls, jeweils ohne dein Profil. Lösch eine Nachricht oder Umfrage vorher, wenn sie nicht bleiben soll. Meldungen und ihre Belege bleiben bis sechs Monate nach der Entscheidung bei der Moderation; die Entscheidung selbst bleibt mit der zufälligen Kennung deines Kontos gespeichert. War dein Konto gesperrt, behalten wir einen Hashwert deiner Adresse, damit sie sich nicht neu registrieren kann, bis ein Widerspruch Erfolg hat (Art. 6 Abs. 1 lit. f DSGVO).';
 
 export function getGermanLegalDocuments({ name, address, email }: Operator): LegalDocuments {
   return {

@@ -85,6 +85,25 @@ describe('an account that used every feature', () => {
     expect(await findPersonalData()).toEqual([]);
   });
 
+  it('leaves its name only in the evidence of a report', async () => {
+    const post = (await backend.readCollection('posts')).find(({ authorId }) => authorId === backend.member.userId)!;
+    const reportId = await backend.createItem(backend.other, 'createReport', {
+      targetType: 'post',
+      targetId: post.id,
+      reason: 'harassment',
+    });
+    const [{ key }] = (await backend.readDocument(`reports/${reportId}`))!.evidence.files;
+
+    await runWithTriggers(backend.services, requestDeletion);
+
+    expect((await findPersonalData()).sort()).toEqual([
+      `media/${key}`,
+      `moderationCases/${reportId}`,
+      `original/${key}`,
+      `reports/${reportId}`,
+    ]);
+  });
+
   it('leaves only the files of other members', async () => {
     const otherKeys = (await backend.readCollection('media'))
       .filter(({ ownerId }) => ownerId === backend.other.userId)
@@ -110,10 +129,11 @@ describe('an account that used every feature', () => {
 
     await runWithTriggers(services, runFinalPass);
 
-    // The id of a direct chat consists of the two user ids.
+    expect(await findPersonalData()).toEqual([]);
+    // The id of a direct chat consists of the two user ids, and a report keeps the id of its reporter.
     const chatPaths = await findStoredTexts(services, [conversationId]);
-    const remainingPaths = await findStoredTexts(services, [...PERSONAL_TEXTS, member.userId]);
-    expect(remainingPaths.filter((path) => !chatPaths.includes(path))).toEqual(
+    const idPaths = await findStoredTexts(services, [member.userId]);
+    expect(idPaths.filter((path) => !chatPaths.includes(path) && !/^(reports|reportedTargets)\//.test(path))).toEqual(
       [],
     );
   });

@@ -86,6 +86,20 @@ describe('projects', () => {
     expect(await backend.readDocument(`projects/${projectId}`)).toMatchObject({ pendingCount: 0, openRoles: 2 });
   });
 
+  it('does not subtract a hidden application from the count twice', async () => {
+    const projectId = await backend.createProject(backend.other);
+    const applicationId = await backend.applyToProject(backend.member, projectId);
+    const reportId = await backend.createItem(backend.other, 'createReport', {
+      targetType: 'application',
+      targetId: applicationId,
+      reason: 'spam',
+    });
+    await backend.services.firestore.doc(`users/${backend.third.userId}`).update({ role: 'moderator' });
+    await backend.call(backend.third, 'resolveReport', { reportId, action: 'hide', explanation: 'Spam' });
+    await backend.deleteMember();
+    expect(await backend.readDocument(`projects/${projectId}`)).toMatchObject({ pendingCount: 0 });
+  });
+
   it('takes an accepted member out of the team and keeps the number of open roles', async () => {
     const projectId = await backend.createProject(backend.other);
     await backend.call(backend.other, 'acceptApplication', {
