@@ -58,7 +58,9 @@ export async function runWithTriggers(services: Services, action: () => Promise<
   const invocations = [...new Set([...before.keys(), ...after.keys()])].flatMap((documentPath) => {
     const event = getEvent(before.get(documentPath), after.get(documentPath));
     if (event === null) return [];
-    const triggers = TRIGGERS.filter((trigger) => trigger.collection === path.dirname(documentPath) && [event, 'written'].includes(trigger.event));
+    const triggers = TRIGGERS.filter(
+      (trigger) => trigger.collection === path.dirname(documentPath) && [event, 'written'].includes(trigger.event),
+    );
     return triggers.map((trigger) => ({ trigger, documentId: path.basename(documentPath) }));
   });
   if (invocations.length === 0) return;

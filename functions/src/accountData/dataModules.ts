@@ -1,4 +1,3 @@
-import { moderationData } from '@lichthof/functions/moderation/accountData';
 import type { DataModule } from './dataModule';
 import { accountsData } from './modules/accounts';
 import { blockingData } from './modules/blocking';
@@ -6,6 +5,7 @@ import { chatData } from './modules/chat';
 import { feedData } from './modules/feed';
 import { marketData } from './modules/market';
 import { mediaData } from './modules/media';
+import { moderationData } from './modules/moderation';
 import { notificationsData } from './modules/notifications';
 import { pollsData } from './modules/polls';
 import { projectsData } from './modules/projects';
