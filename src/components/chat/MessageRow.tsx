@@ -39,16 +39,13 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
     });
   }
 
-  const actions: MenuAction[] = isOwn
-    ? [{ label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion }]
-    : [
-        {
-          label: t('chat.room.viewProfile'),
-          icon: UserRound,
-          onPress: () => navigation.navigate('MemberProfile', { userId: senderId }),
-        },
-        createReportAction({ type: 'message', item: message }),
-      ];
+  function getActions(): MenuAction[] {
+    if (isOwn) return [{ label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion }];
+    const reportAction = createReportAction({ type: 'message', item: message });
+    if (isFormerMember(senderId)) return [reportAction];
+    const openProfile = (): void => navigation.navigate('MemberProfile', { userId: senderId });
+    return [{ label: t('chat.room.viewProfile'), icon: UserRound, onPress: openProfile }, reportAction];
+  }
 
   return (
     <MessageBubble
@@ -56,7 +53,7 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
       text={text}
       photo={imageKey !== null && <MediaImage mediaKey={imageKey} style={getPhotoStyle(imageAspectRatio)} />}
       contextRef={contextRef}
-      actions={isFormerMember(senderId) ? [] : actions}
+      actions={getActions()}
       onPhotoPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: 0 })}
     />
   );
