@@ -9,7 +9,7 @@ const { positionals: filters } = parseArgs({ allowPositionals: true });
 
 runScript(() =>
   superviseProcesses(async (supervisor) => {
-    await startTemporaryBackend(supervisor);
+    await startTemporaryBackend(supervisor, 'sequential');
     const failedRunners = await runTestRunners({
       vitest: ['run', '--project', 'domain', '--project', 'backend', ...filters],
       jest: filters,

@@ -56,21 +56,29 @@ async function startMailServer(
   });
 }
 
-/** Starts the emulators and maildev. A persistent backend also keeps its data and reloads changed code and rules. */
+/**
+ * - `persistent` keeps its data and reloads changed code and rules.
+ * - `sequential` serves every function from one process, which spares a short run one cold start per function.
+ * - `parallel` has a process per function. Only in this mode and the first can triggers be suspended and resumed.
+ */
+type BackendMode = 'persistent' | 'sequential' | 'parallel';
+
+/** Starts the emulators and maildev. */
 export async function startBackend(
   supervisor: ProcessSupervisor,
   settings: BackendSettings,
-  { isPersistent }: { isPersistent: boolean },
+  mode: BackendMode,
 ): Promise<void> {
   const environment = await prepareCliEnvironment(settings);
   await assertPrerequisites(environment);
-  const projectDirectory = await writeEmulatorProject(settings, isPersistent);
+  const projectDirectory = await writeEmulatorProject(settings, mode === 'persistent');
   const exportDirectory = path.join(settings.dataDirectory, 'export');
   await mkdir(exportDirectory, { recursive: true });
-  // With an inspector, one process serves every function in turn. That spares a short run one cold start per function.
-  const modeOptions = isPersistent
-    ? ['--import', exportDirectory, '--export-on-exit']
-    : ['--inspect-functions', String(settings.ports.inspector)];
+  const modeOptions = {
+    persistent: ['--import', exportDirectory, '--export-on-exit'],
+    sequential: ['--inspect-functions', String(settings.ports.inspector)],
+    parallel: [],
+  }[mode];
   const logPath = path.join(settings.dataDirectory, 'emulators.log');
 
   await Promise.all([
@@ -100,14 +108,17 @@ export async function startBackend(
 }
 
 /** Starts an empty backend on free ports. Its data is deleted at shutdown; after a failed start, its logs remain. */
-export async function startTemporaryBackend(supervisor: ProcessSupervisor): Promise<BackendSettings> {
+export async function startTemporaryBackend(
+  supervisor: ProcessSupervisor,
+  mode: 'sequential' | 'parallel',
+): Promise<BackendSettings> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'lichthof-'));
   const settings = { host: '127.0.0.1', ports: await findFreePorts(), dataDirectory, appLinkPrefix: 'lichthof://' };
   let hasStarted = false;
   supervisor.addCleanup(async () => {
     if (hasStarted) await rm(dataDirectory, { recursive: true, force: true });
   });
-  await startBackend(supervisor, settings, { isPersistent: false });
+  await startBackend(supervisor, settings, mode);
   hasStarted = true;
   return settings;
 }

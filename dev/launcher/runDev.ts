@@ -65,7 +65,7 @@ runScript(() =>
     await assertPortsFree(options['backend-only'] ? backendPorts : { ...backendPorts, metro });
 
     console.log('Starting the emulators …');
-    await startBackend(supervisor, settings, { isPersistent: true });
+    await startBackend(supervisor, settings, 'persistent');
     const services = createDevServices(settings);
     if (!(await isSeeded(services))) {
       console.log('Seeding the campus …');

@@ -46,7 +46,7 @@ async function findChromium(): Promise<string> {
 }
 
 async function startSeededApp(supervisor: ProcessSupervisor): Promise<Ports> {
-  const settings = await startTemporaryBackend(supervisor);
+  const settings = await startTemporaryBackend(supervisor, 'sequential');
   await Promise.all([seedCampus(createDevServices(settings)), startMetro(supervisor, settings)]);
   return settings.ports;
 }
