@@ -7,7 +7,8 @@ import { useIsListingSaved, useSetListingSaved } from '@/queries/saved/savedList
 
 interface HeartButtonProps {
   listingId: string;
-  isSaved: boolean;
+  /** Undefined disables the button, because the effect of a press is not known yet. */
+  isSaved: boolean | undefined;
   size?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +22,7 @@ export function HeartButton({ listingId, isSaved, size, style }: HeartButtonProp
       label={t(isSaved ? 'saved.listings.remove' : 'saved.listings.save')}
       tone={isSaved ? 'rose' : undefined}
       isFilled={isSaved}
+      isDisabled={isSaved === undefined}
       size={size}
       haptic="selection"
       onPress={() => setSaved(!isSaved)}

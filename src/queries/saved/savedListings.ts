@@ -19,15 +19,15 @@ export function useSavedListings(): ListState<SavedListing> {
   return useLiveList({ queryKey: savedListingKeys.getListKey(), spec: getSavedListingsQuery(useAccount().id) });
 }
 
-export function useIsListingSaved(listingId: string): boolean {
+/** Returns undefined until the state is known. */
+export function useIsListingSaved(listingId: string): boolean | undefined {
   const { backend } = useServices();
   const path = getSavedListingPath(useAccount().id, listingId);
-  const isSaved = useLiveQuery<boolean>({
+  return useLiveQuery<boolean>({
     queryKey: savedListingKeys.getIsSavedKey(listingId),
     listen: (observer) =>
       listenToDocument(backend, path, { ...observer, onValue: (entry) => observer.onValue(entry !== null) }),
   });
-  return isSaved ?? false;
 }
 
 /** Updates the heart optimistically, because a listener reports a pending write only once it is in sync. */
