@@ -3,18 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Listing } from '@lichthof/domain/market/listings';
-import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { SectionedScreen } from '@/components/layout/SectionedScreen';
 import { LISTING_GRID_PROPS, ListingGridSkeleton } from '@/components/market/ListingGrid';
-import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ListState } from '@/queries/core/listState';
 import { useBidderAuctions } from '@/queries/market/auctions';
 import { useOwnListings } from '@/queries/market/listings';
@@ -73,24 +69,13 @@ function OwnBids(): ReactNode {
 
 export function OwnMarketScreen(): ReactNode {
   const { t } = useTranslation();
-  const [section, setSection] = useState<'listings' | 'bids'>('listings');
   return (
-    <Screen>
-      <TopBar title={t('market.own.title')} />
-      <OfflineBanner />
-      <View style={styles.sections}>
-        <SegmentedControl
-          value={section}
-          onChange={setSection}
-          segments={[
-            { value: 'listings', label: t('market.own.listings') },
-            { value: 'bids', label: t('market.own.bids') },
-          ]}
-        />
-      </View>
-      {section === 'listings' ? <OwnListings /> : <OwnBids />}
-    </Screen>
+    <SectionedScreen
+      title={t('market.own.title')}
+      sections={[
+        { value: 'listings', label: t('market.own.listings'), content: <OwnListings /> },
+        { value: 'bids', label: t('market.own.bids'), content: <OwnBids /> },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ sections: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 } });
