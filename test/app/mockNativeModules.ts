@@ -24,7 +24,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: () => viewport,
     measureFirstChildLayout: () => viewport,
-    measureItemLayout: () => ({ ...viewport, height: 100 }),
+    measureItemLayout: () => ({ ...viewport, height: mockState.listRowHeight }),
   };
 });
 

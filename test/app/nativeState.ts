@@ -7,6 +7,8 @@ export const nativeState = {
   networkListeners: new Set<(state: Partial<NetInfoState>) => void>(),
   languageCode: 'en',
   isPhotoAccessGranted: true,
+  /** The measured height of every list row. */
+  listRowHeight: 100,
   /** What the next photo or document picker returns. */
   pickedFiles: [] as { uri: string; name: string }[],
   sharedFileNames: [] as string[],
@@ -18,6 +20,7 @@ export function resetNativeState() {
     isOnline: true,
     languageCode: 'en',
     isPhotoAccessGranted: true,
+    listRowHeight: 100,
     pickedFiles: [],
     sharedFileNames: [],
   });
