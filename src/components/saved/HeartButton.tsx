@@ -31,7 +31,7 @@ export function HeartButton({ listingId, isSaved, size, style }: HeartButtonProp
   );
 }
 
-/** The heart of a detail screen, which listens to whether its listing is saved. */
+/** The heart of a detail screen, which looks up whether its listing is saved. */
 export function SaveListingButton({ listingId }: { listingId: string }): ReactNode {
   return <HeartButton listingId={listingId} isSaved={useIsListingSaved(listingId)} />;
 }
