@@ -1,7 +1,15 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { createStyles, useTheme } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
+
+/** Makes the return key of a single-line input focus the following input, with the keyboard kept open. */
+export const NEXT_FIELD_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} satisfies TextInputProps;
 
 /** A themed text input without a frame. */
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {

@@ -20,7 +20,7 @@ interface StepperFieldProps {
 
 export function StepperField({ label, value, valueLabel, min, max, onChange }: StepperFieldProps): ReactNode {
   const { t } = useTranslation();
-  const buttonProps = { tone: 'surface', haptic: 'selection', style: styles.button } as const;
+  const buttonProps = { tone: 'surface', haptic: 'selection', shapeStyle: styles.button } as const;
   const buttons = (
     <Row>
       <IconButton

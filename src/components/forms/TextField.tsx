@@ -68,7 +68,7 @@ export function TextField({
   );
 }
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'ref'> {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'ref'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -7,8 +7,11 @@ import { Avatar } from '@/components/members/Avatar';
 import { CountBadge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
+import { getTargetStyle } from '@/components/ui/touchTarget';
 import { useAccount } from '@/queries/accounts/session';
 import { useUnreadNotifications } from '@/queries/notifications/inbox';
+
+const AVATAR_SIZE = 40;
 
 /** The buttons at the end of every tab's title row. */
 export function HeaderActions(): ReactNode {
@@ -25,15 +28,16 @@ export function HeaderActions(): ReactNode {
       </IconButton>
       <Touchable
         aria-label={t('profile.own')}
-        hitSlop={2}
+        style={styles.avatarTarget}
         onPress={() => navigation.navigate('MemberProfile', { userId: account.id })}
       >
-        <Avatar profile={account} size={40} />
+        <Avatar profile={account} size={AVATAR_SIZE} />
       </Touchable>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  avatarTarget: getTargetStyle({ width: AVATAR_SIZE, height: AVATAR_SIZE }),
   count: { position: 'absolute', top: -4, right: -4, minWidth: 17, minHeight: 17, paddingHorizontal: 4 },
 });

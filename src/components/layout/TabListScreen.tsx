@@ -105,6 +105,7 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
           haptic="impact"
           onPress={createAction.onPress}
           style={[styles.createButton, { bottom: tabBarClearance }]}
+          shapeStyle={styles.createButtonShape}
         />
       )}
     </Screen>
@@ -114,5 +115,6 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
 const useStyles = createStyles(({ shadows }) => ({
   listHeader: { paddingBottom: 12, gap: 12 },
   bareListHeader: { paddingBottom: 0 },
-  createButton: { position: 'absolute', right: GUTTER, borderRadius: RADII.bubble, boxShadow: shadows.createButton },
+  createButton: { position: 'absolute', right: GUTTER },
+  createButtonShape: { borderRadius: RADII.bubble, boxShadow: shadows.createButton },
 }));

@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII, useTheme, type ToneName } from '@/theme/theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { getTargetStyle } from './touchTarget';
 
 const MAX_SHOWN_COUNT = 99;
+const TAG_HEIGHT = 28;
 
 interface BadgeProps {
   label: string;
@@ -27,6 +30,14 @@ export function Badge({ label, tone = 'tonal', icon: Glyph, style }: BadgeProps)
 
 export function Tag({ tone = 'neutral', ...props }: Omit<BadgeProps, 'style'>): ReactNode {
   return <Badge {...props} tone={tone} style={styles.tag} />;
+}
+
+export function TagButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.tagTarget}>
+      <Tag label={label} />
+    </Touchable>
+  );
 }
 
 /** Shows a positive `count`, and nothing for 0. */
@@ -56,7 +67,8 @@ const styles = StyleSheet.create({
     gap: 4,
     borderRadius: RADII.round,
   },
-  tag: { minHeight: 28, paddingHorizontal: 10, borderRadius: RADII.tag },
+  tagTarget: { ...getTargetStyle({ height: TAG_HEIGHT }), maxWidth: '100%' },
+  tag: { minHeight: TAG_HEIGHT, justifyContent: 'center', paddingHorizontal: 10, borderRadius: RADII.tag },
   count: {
     minWidth: 20,
     minHeight: 20,

@@ -6,6 +6,9 @@ import { RADII, useTheme, type ToneName } from '@/theme/theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { getTargetStyle, MIN_TARGET_SIZE } from './touchTarget';
+
+const SMALL_HEIGHT = 40;
 
 interface ButtonProps {
   label: string;
@@ -15,11 +18,24 @@ interface ButtonProps {
   isSmall?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Positions the button in its parent. */
   style?: StyleProp<ViewStyle>;
+  /** Overrides the radius or padding of the visible shape. */
+  shapeStyle?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, icon: Glyph, tone = 'primary', isSmall, isBusy = false, isDisabled = false, style } = props;
+  const {
+    label,
+    onPress,
+    icon: Glyph,
+    tone = 'primary',
+    isSmall,
+    isBusy = false,
+    isDisabled = false,
+    style,
+    shapeStyle,
+  } = props;
   const { colors, tones } = useTheme();
   const { fill, foreground } = isDisabled ? { fill: colors.skeleton, foreground: colors.textTertiary } : tones[tone];
   return (
@@ -27,21 +43,22 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      hitSlop={isSmall ? 2 : 0}
       onPress={onPress}
-      style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
+      style={[isSmall && styles.smallTarget, style]}
     >
-      <Row style={[styles.content, isBusy && styles.hidden]}>
-        {Glyph && <Glyph size={isSmall ? 16 : 20} color={foreground} />}
-        <Text variant={isSmall ? 'label' : 'bodyStrong'} isCentered style={{ color: foreground }}>
-          {label}
-        </Text>
-      </Row>
-      {isBusy && (
-        <View style={styles.spinner}>
-          <ActivityIndicator size={20} color={foreground} />
-        </View>
-      )}
+      <View style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, shapeStyle]}>
+        <Row style={[styles.content, isBusy && styles.hidden]}>
+          {Glyph && <Glyph size={isSmall ? 16 : 20} color={foreground} />}
+          <Text variant={isSmall ? 'label' : 'bodyStrong'} isCentered style={{ color: foreground }}>
+            {label}
+          </Text>
+        </Row>
+        {isBusy && (
+          <View style={styles.spinner}>
+            <ActivityIndicator size={20} color={foreground} />
+          </View>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -63,15 +80,17 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     minHeight: 52,
     paddingHorizontal: 18,
     paddingVertical: 8,
     borderRadius: RADII.card,
     justifyContent: 'center',
   },
-  small: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADII.inset },
+  smallTarget: getTargetStyle({ height: SMALL_HEIGHT }),
+  small: { minHeight: SMALL_HEIGHT, paddingHorizontal: 12, borderRadius: RADII.inset },
   content: { justifyContent: 'center' },
   hidden: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  textButton: { minHeight: 44, minWidth: 44, justifyContent: 'center' },
+  textButton: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
 });

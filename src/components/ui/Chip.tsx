@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, RADII, useTheme, type ToneName } from '@/theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { getTargetStyle } from './touchTarget';
+
+const CHIP_HEIGHT = 36;
 
 interface ChipProps {
   label: string;
@@ -27,15 +30,16 @@ export function Chip(props: ChipProps): ReactNode {
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       haptic="selection"
-      hitSlop={4}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: fill, borderColor: tone || isSelected ? fill : colors.border }]}
+      style={styles.target}
     >
-      {Glyph && <Glyph size={16} color={foreground} />}
-      <Text variant="label" style={{ color: foreground }}>
-        {label}
-      </Text>
-      {TrailingGlyph && <TrailingGlyph size={16} color={foreground} />}
+      <View style={[styles.chip, { backgroundColor: fill, borderColor: tone || isSelected ? fill : colors.border }]}>
+        {Glyph && <Glyph size={16} color={foreground} />}
+        <Text variant="label" style={{ color: foreground }}>
+          {label}
+        </Text>
+        {TrailingGlyph && <TrailingGlyph size={16} color={foreground} />}
+      </View>
     </Touchable>
   );
 }
@@ -56,9 +60,9 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  target: { ...getTargetStyle({ height: CHIP_HEIGHT }), maxWidth: '100%' },
   chip: {
-    minHeight: 36,
-    maxWidth: '100%',
+    minHeight: CHIP_HEIGHT,
     paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',

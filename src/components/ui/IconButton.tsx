@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Haptic } from '@/services/haptics';
 import { useTheme, type Theme, type ToneName } from '@/theme/theme';
 import { Touchable } from './Touchable';
-
-const MIN_TARGET_SIZE = 44;
+import { getTargetStyle } from './touchTarget';
 
 type IconButtonTone = ToneName | 'plain' | 'header' | 'photo';
 
@@ -22,7 +21,10 @@ interface IconButtonProps {
   isDisabled?: boolean;
   /** Fills the outline of the icon. */
   isFilled?: boolean;
+  /** Positions the button in its parent. */
   style?: StyleProp<ViewStyle>;
+  /** Overrides the radius or shadow of the visible shape. */
+  shapeStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -43,7 +45,19 @@ function getColors(
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon: Glyph, label, onPress, tone, size = 40, haptic, isDisabled, isFilled, style, children } = props;
+  const {
+    icon: Glyph,
+    label,
+    onPress,
+    tone,
+    size = 40,
+    haptic,
+    isDisabled,
+    isFilled,
+    style,
+    shapeStyle,
+    children,
+  } = props;
   const { fill, foreground, outline } = getColors(useTheme(), tone ?? use(IconButtonToneContext));
   return (
     <Touchable
@@ -51,15 +65,18 @@ export function IconButton(props: IconButtonProps): ReactNode {
       onPress={onPress}
       haptic={haptic}
       disabled={isDisabled}
-      hitSlop={Math.max(0, (MIN_TARGET_SIZE - size) / 2)}
-      style={[
-        { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
-        { backgroundColor: fill, borderColor: outline, borderWidth: outline ? 1 : 0, opacity: isDisabled ? 0.45 : 1 },
-        style,
-      ]}
+      style={[getTargetStyle({ width: size, height: size }), style]}
     >
-      <Glyph size={size < 32 ? 14 : 20} color={foreground} fill={isFilled ? foreground : 'none'} />
-      {children}
+      <View
+        style={[
+          { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
+          { backgroundColor: fill, borderColor: outline, borderWidth: outline ? 1 : 0, opacity: isDisabled ? 0.45 : 1 },
+          shapeStyle,
+        ]}
+      >
+        <Glyph size={size < 32 ? 14 : 20} color={foreground} fill={isFilled ? foreground : 'none'} />
+        {children}
+      </View>
     </Touchable>
   );
 }

@@ -7,6 +7,10 @@ import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { getTargetStyle } from './touchTarget';
+
+const SEGMENT_HEIGHT = 38;
+const HEADER_SEGMENT_HEIGHT = 30;
 
 interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string; icon?: LucideIcon; count?: number }[];
@@ -39,19 +43,22 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="tab"
             aria-selected={isSelected}
             haptic="selection"
-            hitSlop={{ top: 7, bottom: 7 }}
             onPress={() => onChange(segment.value)}
-            style={[
-              styles.segment,
-              isOnHeader && styles.headerSegment,
-              isSelected && (isRaised ? styles.selectedRaisedSegment : selectedStyle),
-            ]}
+            style={[styles.target, getTargetStyle({ height: isOnHeader ? HEADER_SEGMENT_HEIGHT : SEGMENT_HEIGHT })]}
           >
-            {segment.icon && <Icon icon={segment.icon} size={16} color={getColor(isSelected)} />}
-            <Text variant="label" color={getColor(isSelected)} isCentered>
-              {segment.label}
-            </Text>
-            <CountBadge count={segment.count ?? 0} />
+            <View
+              style={[
+                styles.segment,
+                isOnHeader && styles.headerSegment,
+                isSelected && (isRaised ? styles.selectedRaisedSegment : selectedStyle),
+              ]}
+            >
+              {segment.icon && <Icon icon={segment.icon} size={16} color={getColor(isSelected)} />}
+              <Text variant="label" color={getColor(isSelected)} isCentered>
+                {segment.label}
+              </Text>
+              <CountBadge count={segment.count ?? 0} />
+            </View>
           </Touchable>
         );
       })}
@@ -68,10 +75,10 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   },
   headerTrack: { borderRadius: RADII.bubble, backgroundColor: colors.headerTrack },
   raisedTrack: { padding: 5, backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
+  target: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
-    minHeight: 38,
+    minHeight: SEGMENT_HEIGHT,
     paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,7 +88,7 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
     borderRadius: 11,
     borderColor: 'transparent',
   },
-  headerSegment: { minHeight: 30, borderRadius: 15 },
+  headerSegment: { minHeight: HEADER_SEGMENT_HEIGHT, borderRadius: 15 },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
   selectedRaisedSegment: { backgroundColor: colors.primaryContainer },
   selectedHeaderSegment: { borderColor: colors.headerControlOutline, backgroundColor: colors.headerControl },

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createStyles } from '@/theme/theme';
 import { Touchable } from './Touchable';
+import { getTargetStyle } from './touchTarget';
 
+const TRACK_SIZE = { width: 48, height: 28 };
 const THUMB_TRAVEL = 20;
 
 interface SwitchProps {
@@ -22,17 +25,19 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
       aria-label={label}
       aria-checked={value}
       haptic="selection"
-      hitSlop={8}
       onPress={() => onChange(!value)}
-      style={[styles.track, value && styles.activeTrack]}
+      style={styles.target}
     >
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { width: 48, height: 28, padding: 3, borderRadius: 14, backgroundColor: colors.borderStrong },
+  target: getTargetStyle(TRACK_SIZE),
+  track: { ...TRACK_SIZE, padding: 3, borderRadius: 14, backgroundColor: colors.borderStrong },
   activeTrack: { backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.surface },
 }));

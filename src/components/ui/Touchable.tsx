@@ -6,7 +6,7 @@ import { playHaptic, type Haptic } from '@/services/haptics';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_TIMING = { duration: 100, easing: Easing.out(Easing.quad) };
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'hitSlop'> {
   onPress?: () => void;
   haptic?: Haptic;
   style?: StyleProp<ViewStyle>;
