@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getTargetStyle } from '@/components/ui/touchTarget';
 import { getLocale } from '@/i18n/i18n';
 import { usePreferencesStore } from '@/stores/preferences';
 import { createStyles, RADII } from '@/theme/theme';
@@ -31,11 +32,13 @@ export function WelcomeHero(): ReactNode {
           <Text variant="title2" color="onHeader" style={styles.brand}>
             Lichthof
           </Text>
-          <Touchable hitSlop={6} onPress={switchLanguage} style={styles.languageButton}>
-            <Icon icon={Languages} size={16} color="onHeader" />
-            <Text variant="captionStrong" color="onHeader">
-              {t('accounts.welcome.otherLanguage')}
-            </Text>
+          <Touchable onPress={switchLanguage} style={getTargetStyle({ height: 32 })}>
+            <View style={styles.languageButton}>
+              <Icon icon={Languages} size={16} color="onHeader" />
+              <Text variant="captionStrong" color="onHeader">
+                {t('accounts.welcome.otherLanguage')}
+              </Text>
+            </View>
           </Touchable>
         </Row>
         <Text variant="display" color="onHeader" role="heading" maxFontSizeMultiplier={1.4}>

@@ -130,6 +130,7 @@ export function MessageList({ conversationId, isGroup }: { conversationId: strin
           size={44}
           onPress={() => listRef.current?.scrollToEnd({ animated: true })}
           style={styles.latestButton}
+          shapeStyle={styles.latestButtonShape}
         />
       )}
     </View>
@@ -140,5 +141,6 @@ const useStyles = createStyles(({ shadows }) => ({
   container: { flex: 1 },
   content: { paddingHorizontal: GUTTER },
   ownSkeleton: { alignItems: 'flex-end' },
-  latestButton: { position: 'absolute', right: GUTTER, bottom: 12, boxShadow: shadows.raised },
+  latestButton: { position: 'absolute', right: GUTTER, bottom: 12 },
+  latestButtonShape: { boxShadow: shadows.raised },
 }));

@@ -13,6 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getTargetStyle } from '@/components/ui/touchTarget';
 import { RADII } from '@/theme/theme';
 import { PostAuthorRow } from './PostAuthorRow';
 import { PostTags } from './PostTags';
@@ -61,7 +62,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
         <PostPreview post={post} />
       </Touchable>
       <Row wraps gap={6}>
-        <Touchable hitSlop={{ top: 8, bottom: 8 }} onPress={openPost} style={styles.comments}>
+        <Touchable onPress={openPost} style={styles.comments}>
           <Icon icon={MessageSquare} size={16} color="textSecondary" />
           <Text variant="caption" color="textSecondary">
             {t('feed.comments.count', { count: post.commentCount })}
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
   singlePhoto: { height: 184 },
   firstPhoto: { flex: 1.6 },
   comments: {
-    minHeight: 28,
+    ...getTargetStyle({ height: 28 }),
     maxWidth: '100%',
     marginRight: 6,
     flexDirection: 'row',

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseTags, tagsSchema } from '@lichthof/domain/core/tags';
-import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
 import { POST_BODY_MAX_LENGTH, postFieldsSchema, type PostFields } from '@lichthof/domain/feed/posts';
-import { FormTextField } from '@/components/forms/TextField';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { TitleAndBodyFields } from '@/components/forms/TitleAndBodyFields';
 import { TokenField } from '@/components/forms/TokenField';
+import { useValuesListener } from '@/components/forms/useValuesListener';
 import { FormLayout } from '@/components/layout/FormLayout';
-import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { ErrorText } from '@/components/ui/Notice';
 import { useUploader, type FormFile } from '@/queries/media/uploads';
 import type { PostContent } from '@/stores/postDrafts';
 import { PostAttachmentsField } from './PostAttachmentsField';
@@ -47,11 +46,7 @@ export function PostForm({
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const { value: tags, onChange: setTags } = useController({ control, name: 'tags' }).field;
 
-  const reportFields = useEffectEvent((fields: PostFields) => onChange({ fields: { ...fields }, files }));
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => reportFields(values) }),
-    [subscribe],
-  );
+  useValuesListener(subscribe, (fields) => onChange({ fields, files }));
 
   function changeFiles(nextFiles: FormFile[]): void {
     setFiles(nextFiles);
@@ -65,29 +60,26 @@ export function PostForm({
   }
 
   const footer = (
-    <>
-      <ErrorText message={fileError ?? submitError} />
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={() => void handleSubmit(submitFields)()} />
-    </>
+    <FormFooter
+      label={submitLabel}
+      error={fileError ?? submitError}
+      isBusy={isSubmitting}
+      onSubmit={() => handleSubmit(submitFields)()}
+    />
   );
 
   return (
     <FormLayout footer={footer}>
       <PostTypePicker value={type} onChange={setType} />
-      <FormTextField
+      <TitleAndBodyFields
         control={control}
-        name="title"
-        label={t('feed.form.title')}
-        placeholder={t('feed.form.titlePlaceholder')}
-        characterLimit={TITLE_MAX_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="body"
-        label={t('feed.form.body')}
-        placeholder={t('feed.form.bodyPlaceholder')}
-        characterLimit={POST_BODY_MAX_LENGTH}
-        multiline
+        title={{ name: 'title', label: t('feed.form.title'), placeholder: t('feed.form.titlePlaceholder') }}
+        body={{
+          name: 'body',
+          label: t('feed.form.body'),
+          placeholder: t('feed.form.bodyPlaceholder'),
+          characterLimit: POST_BODY_MAX_LENGTH,
+        }}
       />
       <PostAttachmentsField files={files} onChange={changeFiles} />
       <Column gap={8}>

@@ -35,7 +35,7 @@ export function BidAmountInput({
   const label = t('market.bid.amount');
   const amountCents = parseAmountCents(text) ?? 0;
   const width = Math.max(text.length, 1) * DIGIT_WIDTH_RATIO * TYPOGRAPHY.display.fontSize;
-  const buttonProps = { tone: 'neutral', size: 48, haptic: 'selection', style: styles.stepButton } as const;
+  const buttonProps = { tone: 'neutral', size: 48, haptic: 'selection', shapeStyle: styles.stepButton } as const;
 
   function stepAmount(stepCents: number): void {
     onChange(formatAmountInput(Math.min(Math.max(amountCents + stepCents, minimumCents), AMOUNT_MAX_CENTS)));
@@ -58,7 +58,6 @@ export function BidAmountInput({
           keyboardType="decimal-pad"
           selectTextOnFocus
           allowFontScaling={false}
-          hitSlop={24}
           style={[styles.input, { width }]}
         />
         <Text variant="display" allowFontScaling={false} aria-hidden style={styles.currency}>
@@ -88,6 +87,6 @@ const useStyles = createStyles(({ colors }) => ({
   invalidFrame: { borderColor: colors.error, boxShadow: `0 0 0 4px ${colors.errorContainer}` },
   stepButton: { borderRadius: RADII.field },
   amount: { justifyContent: 'center' },
-  input: { ...TYPOGRAPHY.display, minHeight: 48, flexShrink: 1, textAlign: 'right' },
+  input: { ...TYPOGRAPHY.display, minWidth: 44, minHeight: 48, flexShrink: 1, textAlign: 'right' },
   currency: { flexShrink: 0 },
 }));

@@ -102,6 +102,7 @@ export function BidSheet({ auction, onClose }: { auction: Auction; onClose: () =
             isSmall
             onPress={() => changeText(formatAmountInput(amountCents))}
             style={styles.quickBid}
+            shapeStyle={styles.quickBidShape}
           />
         ))}
       </Row>
@@ -115,6 +116,7 @@ export function BidSheet({ auction, onClose }: { auction: Auction; onClose: () =
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  quickBid: { flexGrow: 1, minHeight: 44, borderRadius: RADII.round },
+  quickBid: { flexGrow: 1 },
+  quickBidShape: { minHeight: 44, borderRadius: RADII.round },
   divider: { height: 1, marginVertical: 4, backgroundColor: colors.border },
 }));

@@ -50,6 +50,7 @@ function ChatButton({ listing, partnerId, label, isPrimary }: ChatButtonProps): 
       isBusy={isPending}
       onPress={() => openChat({ userId: partnerId, contextRef: { type: 'listing', id: listing.id } })}
       style={styles.button}
+      shapeStyle={styles.buttonShape}
     />
   );
 }
@@ -71,6 +72,7 @@ function BidderBar({ auction }: { auction: Auction }): ReactNode {
         isDisabled={isDue || disabledReason !== undefined}
         onPress={() => setIsSheetOpen(true)}
         style={styles.wideButton}
+        shapeStyle={styles.buttonShape}
       />
       {isSheetOpen && <BidSheet auction={auction} onClose={() => setIsSheetOpen(false)} />}
     </ButtonBar>
@@ -100,6 +102,7 @@ export function BuyerBar({ listing }: { listing: Listing }): ReactNode {
           icon={ArrowLeftRight}
           onPress={() => setIsSheetOpen(true)}
           style={styles.wideButton}
+          shapeStyle={styles.buttonShape}
         />
       )}
       {isOpenSwap && isSheetOpen && <SwapSheet listing={listing} onClose={() => setIsSheetOpen(false)} />}
@@ -129,6 +132,7 @@ export function SellerBar({ listing, actions }: { listing: Listing; actions: Sel
           isBusy={isBusy}
           onPress={onPress}
           style={styles.button}
+          shapeStyle={styles.buttonShape}
         />
       ))}
       {winnerId !== null && (
@@ -139,6 +143,7 @@ export function SellerBar({ listing, actions }: { listing: Listing; actions: Sel
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 12 },
-  wideButton: { flexGrow: 2, paddingHorizontal: 12 },
+  button: { flexGrow: 1 },
+  wideButton: { flexGrow: 2 },
+  buttonShape: { paddingHorizontal: 12 },
 });

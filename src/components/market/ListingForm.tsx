@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDeadlineMs } from '@lichthof/domain/core/deadline';
 import { isValidAuctionEnd } from '@lichthof/domain/market/auctions';
 import { listingFieldsSchema, type ListingFields } from '@lichthof/domain/market/listingForm';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { useValuesListener } from '@/components/forms/useValuesListener';
 import { FormLayout } from '@/components/layout/FormLayout';
 import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Notice';
 import { useServerClock } from '@/queries/core/serverClock';
 import { useUploader, type FormFile } from '@/queries/media/uploads';
 import { playHaptic } from '@/services/haptics';
@@ -55,11 +56,7 @@ export function ListingForm(props: ListingFormProps): ReactNode {
   });
   const mode = useWatch({ control, name: 'mode' });
 
-  const reportFields = useEffectEvent((fields: ListingFields) => onChange({ fields: { ...fields }, files: photos }));
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => reportFields(values) }),
-    [subscribe],
-  );
+  useValuesListener(subscribe, (fields) => onChange({ fields, files: photos }));
 
   function changePhotos(files: FormFile[]): void {
     setPhotos(files);
@@ -88,14 +85,12 @@ export function ListingForm(props: ListingFormProps): ReactNode {
   const photoError = formState.isSubmitted ? getPhotoError() : undefined;
   const hasErrors = photoError !== undefined || Object.keys(formState.errors).length > 0;
   const footer = (
-    <>
-      <ErrorText message={hasErrors ? t('market.form.checkInput') : submitError} />
-      <Button
-        label={submitLabel ?? t(mode === 'auction' ? 'market.form.startAuction' : 'market.form.publish')}
-        isBusy={isSubmitting}
-        onPress={() => submitForm(onSubmit)}
-      />
-    </>
+    <FormFooter
+      label={submitLabel ?? t(mode === 'auction' ? 'market.form.startAuction' : 'market.form.publish')}
+      error={hasErrors ? t('market.form.checkInput') : submitError}
+      isBusy={isSubmitting}
+      onSubmit={() => submitForm(onSubmit)}
+    />
   );
 
   return (

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
 import type { ListingFields } from '@lichthof/domain/market/listingForm';
 import {
   LISTING_CATEGORIES,
@@ -10,7 +9,7 @@ import {
   LISTING_DESCRIPTION_MAX_LENGTH,
 } from '@lichthof/domain/market/listings';
 import { SelectField } from '@/components/forms/SelectField';
-import { FormTextField } from '@/components/forms/TextField';
+import { TitleAndBodyFields } from '@/components/forms/TitleAndBodyFields';
 import { CityPickerSheet } from '@/components/institutions/InstitutionPickers';
 import { Row } from '@/components/ui/Layout';
 import { getValidationMessage } from '@/i18n/errorMessages';
@@ -82,21 +81,16 @@ export function ListingItemFields({ control }: ListingControlProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <FormTextField
+      <TitleAndBodyFields
         control={control}
-        name="title"
-        label={t('market.form.title')}
-        placeholder={t('market.form.titlePlaceholder')}
-        characterLimit={TITLE_MAX_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('market.form.description')}
-        placeholder={t('market.form.descriptionPlaceholder')}
-        characterLimit={LISTING_DESCRIPTION_MAX_LENGTH}
-        multiline
-        style={styles.description}
+        title={{ name: 'title', label: t('market.form.title'), placeholder: t('market.form.titlePlaceholder') }}
+        body={{
+          name: 'description',
+          label: t('market.form.description'),
+          placeholder: t('market.form.descriptionPlaceholder'),
+          characterLimit: LISTING_DESCRIPTION_MAX_LENGTH,
+          style: styles.description,
+        }}
       />
       <FieldPair first={<CategoryField control={control} />} second={<ConditionField control={control} />} />
       <CityField control={control} />

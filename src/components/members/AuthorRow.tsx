@@ -5,6 +5,7 @@ import type { Profile } from '@lichthof/domain/accounts/users';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getTargetStyle } from '@/components/ui/touchTarget';
 import { useAccount } from '@/queries/accounts/session';
 import { Avatar } from './Avatar';
 
@@ -25,7 +26,6 @@ export function AuthorRow({ profile, details, children }: AuthorRowProps): React
     <Row>
       <Touchable
         role="link"
-        hitSlop={4}
         onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
         style={styles.member}
       >
@@ -44,4 +44,6 @@ export function AuthorRow({ profile, details, children }: AuthorRowProps): React
   );
 }
 
-const styles = StyleSheet.create({ member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 } });
+const styles = StyleSheet.create({
+  member: { ...getTargetStyle({ height: 36 }), flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

@@ -44,6 +44,7 @@ function ResultActions({ poll, onVerify }: { poll: ClosedPoll; onVerify: () => v
           icon={ShieldCheck}
           tone="tonal"
           style={styles.action}
+          shapeStyle={styles.actionShape}
           onPress={onVerify}
         />
         {isCreator && (
@@ -53,6 +54,7 @@ function ResultActions({ poll, onVerify }: { poll: ClosedPoll; onVerify: () => v
             isDisabled={!canExport}
             isBusy={isPending}
             style={styles.action}
+            shapeStyle={styles.actionShape}
             onPress={exportPdf}
           />
         )}
@@ -89,4 +91,4 @@ export function ClosedPollView({ poll, ownVote }: { poll: ClosedPoll; ownVote: O
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 }, actionShape: { paddingHorizontal: 12 } });

@@ -85,7 +85,7 @@ export function HashCard({ resultHash, isMatch, onLayout }: HashCardProps): Reac
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  copyButton: { marginVertical: -10, marginRight: -10 },
+  copyButton: { marginVertical: -12, marginRight: -12 },
   hash: { padding: 8, justifyContent: 'center', borderRadius: RADII.inset, backgroundColor: colors.surfaceMuted },
   hashGroup: {
     minWidth: '25%',

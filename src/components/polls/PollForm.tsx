@@ -12,10 +12,10 @@ import {
   type PollFields,
 } from '@lichthof/domain/polls/polls';
 import { DeadlineField } from '@/components/forms/DeadlineField';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/TextField';
 import { FormLayout } from '@/components/layout/FormLayout';
-import { Button } from '@/components/ui/Button';
-import { ErrorText, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { getErrorMessage, getRefusalMessage } from '@/i18n/errorMessages';
 import { useServerClock } from '@/queries/core/serverClock';
 import { pollFormSchema, type PollFormValues } from './pollFormSchema';
@@ -67,14 +67,12 @@ export function PollForm({
   }
 
   const footer = (
-    <>
-      <ErrorText message={submitError && getErrorMessage(submitError)} />
-      <Button
-        label={t(mode === 'create' ? 'polls.form.publish' : 'common.save')}
-        isBusy={isSubmitting}
-        onPress={() => void handleSubmit(submitValues)()}
-      />
-    </>
+    <FormFooter
+      label={t(mode === 'create' ? 'polls.form.publish' : 'common.save')}
+      error={submitError && getErrorMessage(submitError)}
+      isBusy={isSubmitting}
+      onSubmit={handleSubmit(submitValues)}
+    />
   );
 
   return (

@@ -2,21 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
 import {
   PROJECT_DESCRIPTION_MAX_LENGTH,
   projectFieldsSchema,
   type ProjectFields,
 } from '@lichthof/domain/projects/projects';
 import { parseSkills, skillsSchema } from '@lichthof/domain/projects/skills';
-import { FormTextField } from '@/components/forms/TextField';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { TitleAndBodyFields } from '@/components/forms/TitleAndBodyFields';
 import { TokenField } from '@/components/forms/TokenField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { FormLayout } from '@/components/layout/FormLayout';
-import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { ErrorText } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { OpenRolesField } from './OpenRolesField';
 
@@ -43,28 +41,25 @@ export function ProjectForm(props: ProjectFormProps): ReactNode {
   const submitForm = handleSubmit((fields) => onSubmit(fields, leaveForm));
 
   const footer = (
-    <>
-      <ErrorText message={submitError && getErrorMessage(submitError)} />
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={() => void submitForm()} />
-    </>
+    <FormFooter
+      label={submitLabel}
+      error={submitError && getErrorMessage(submitError)}
+      isBusy={isSubmitting}
+      onSubmit={submitForm}
+    />
   );
 
   return (
     <FormLayout footer={footer}>
-      <FormTextField
+      <TitleAndBodyFields
         control={control}
-        name="title"
-        label={t('projects.form.title')}
-        placeholder={t('projects.form.titlePlaceholder')}
-        characterLimit={TITLE_MAX_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('projects.form.description')}
-        placeholder={t('projects.form.descriptionPlaceholder')}
-        characterLimit={PROJECT_DESCRIPTION_MAX_LENGTH}
-        multiline
+        title={{ name: 'title', label: t('projects.form.title'), placeholder: t('projects.form.titlePlaceholder') }}
+        body={{
+          name: 'description',
+          label: t('projects.form.description'),
+          placeholder: t('projects.form.descriptionPlaceholder'),
+          characterLimit: PROJECT_DESCRIPTION_MAX_LENGTH,
+        }}
       />
       <Column gap={12}>
         <SectionHeader title={t('projects.form.team')} />

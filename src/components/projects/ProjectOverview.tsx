@@ -6,12 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { AuthorRow } from '@/components/members/AuthorRow';
-import { Tag } from '@/components/ui/Badge';
+import { TagButton } from '@/components/ui/Badge';
 import { Card, SectionHeader } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatAge, joinDetails } from '@/i18n/format';
 
 /** Each skill opens the project list filtered by it. */
@@ -20,15 +19,13 @@ function SkillLinks({ skills }: { skills: string[] }): ReactNode {
   return (
     <Row wraps>
       {skills.map((skill) => (
-        <Touchable
+        <TagButton
           key={skill}
-          hitSlop={{ top: 8, bottom: 8 }}
+          label={skill}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Projects', params: { scope: 'discover', skill } }, { pop: true })
           }
-        >
-          <Tag label={skill} />
-        </Touchable>
+        />
       ))}
     </Row>
   );

@@ -58,5 +58,5 @@ export function SavedSearchRow({ search }: { search: SavedSearch }): ReactNode {
 
 const styles = StyleSheet.create({
   link: { flex: 1, minHeight: 64, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  deleteButton: { marginRight: -8 },
+  deleteButton: { marginRight: -10 },
 });

@@ -51,5 +51,5 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 
 const styles = StyleSheet.create({
   query: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  remove: { marginRight: -8 },
+  remove: { marginRight: -10 },
 });
