@@ -6,3 +6,8 @@ export async function hasBlocked(firestore: Firestore, userId: string, blockedId
   const block = await firestore.collection('blocks').doc(getBlockId(userId, blockedId)).get();
   return block.exists;
 }
+
+export async function hasBlockBetween(firestore: Firestore, userIdA: string, userIdB: string): Promise<boolean> {
+  const blocks = await Promise.all([hasBlocked(firestore, userIdA, userIdB), hasBlocked(firestore, userIdB, userIdA)]);
+  return blocks.includes(true);
+}

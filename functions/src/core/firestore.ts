@@ -50,12 +50,13 @@ export async function fetchItems<Item>(firestore: Firestore, spec: QuerySpec, ma
 export async function* readPages<Item>(
   firestore: Firestore,
   spec: QuerySpec,
+  pageSize = BACKLOG_PAGE_SIZE,
 ): AsyncGenerator<QueryDocumentSnapshot<Item>[]> {
-  const query = buildQuery<Item>(firestore, spec, BACKLOG_PAGE_SIZE);
+  const query = buildQuery<Item>(firestore, spec, pageSize);
   let page = await query.get();
   while (!page.empty) {
     yield page.docs;
-    if (page.size < BACKLOG_PAGE_SIZE) return;
+    if (page.size < pageSize) return;
     page = await query.startAfter(page.docs.at(-1)).get();
   }
 }
@@ -78,6 +79,17 @@ export function deleteAll(firestore: Firestore, spec: QuerySpec): Promise<void> 
 
 export function hasErrorCode(error: unknown, code: GrpcStatus): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
+}
+
+/** Returns false, and changes nothing, if the document exists. */
+export async function createIfMissing<Item>(ref: DocumentReference<Item>, item: Item): Promise<boolean> {
+  try {
+    await ref.create(item);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    throw error;
+  }
 }
 
 /** A `catch` handler for a write whose target may have been deleted or changed since it was read. */

@@ -6,9 +6,9 @@ import { closeAuctionRequestSchema, type Bid, type CloseAuctionResult } from '@l
 import type { Auction, Listing } from '@lichthof/domain/market/listings';
 import { getBidHistoryQuery, getDueAuctionsQuery, getPendingChatsQuery } from '@lichthof/domain/market/queries';
 import type { NotificationEvent } from '@lichthof/domain/notifications/notifications';
+import { isActiveMember } from '@lichthof/functions/accounts/lookups';
 import { ensureDirectConversation } from '@lichthof/functions/chat/directConversations';
-import { isActiveMember } from '@lichthof/functions/chat/membership';
-import { buildQuery, forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
+import { forEachPage, ignoreStaleTarget, readPages } from '@lichthof/functions/core/firestore';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { retryOnConflict } from '@lichthof/functions/core/retryOnConflict';
 import { addNotification } from '@lichthof/functions/notifications/inbox';
@@ -19,9 +19,8 @@ import { getListingRef } from './references';
 /** Returns the highest bid of a member who is still active. A hidden auction has no winner. */
 async function findWinningBid(firestore: Firestore, auction: Auction): Promise<Bid | null> {
   if (auction.hidden || auction.bidCount === 0) return null;
-  const query = buildQuery<Bid>(firestore, getBidHistoryQuery(auction), PAGE_SIZE);
-  for (let page = await query.get(); !page.empty; page = await query.startAfter(page.docs.at(-1)).get()) {
-    for (const bid of page.docs.map((document) => document.data())) {
+  for await (const documents of readPages<Bid>(firestore, getBidHistoryQuery(auction), PAGE_SIZE)) {
+    for (const bid of documents.map((document) => document.data())) {
       if (await isActiveMember(firestore, bid.bidderId)) return bid;
     }
   }

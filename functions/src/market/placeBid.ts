@@ -1,7 +1,7 @@
 import { getPublicProfile, type User } from '@lichthof/domain/accounts/users';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import { bidRequestSchema, evaluateBid, type BidRequest, type PlaceBidResult } from '@lichthof/domain/market/auctions';
-import { hasBlockBetween } from '@lichthof/functions/chat/membership';
+import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
 import { isRepeatedRequest } from '@lichthof/functions/core/idempotency';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { retryOnConflict } from '@lichthof/functions/core/retryOnConflict';

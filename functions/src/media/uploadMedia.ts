@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { unescape } from 'node:querystring';
 import { z } from 'zod/v3';
 import { truncateText } from '@lichthof/domain/core/text';
@@ -6,8 +5,8 @@ import { FILE_NAME_HEADER, uploadKindSchema } from '@lichthof/domain/media/media
 import { assertAccess, authenticateRequest } from '@lichthof/functions/core/access';
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { defineOperation } from '@lichthof/functions/core/operation';
-import { processUpload, THUMBNAIL_CONTENT_TYPE, type UploadRefusal } from './processUpload';
-import { getFilePath, getMediaRef } from './references';
+import { processUpload, type UploadRefusal } from './processUpload';
+import { storeMedia } from './storeMedia';
 
 const FILE_NAME_MAX_LENGTH = 120;
 
@@ -29,32 +28,23 @@ const uploadSchema = z.object({
 
 export const storeUpload = defineOperation(
   { schema: uploadSchema, rateLimit: 'uploads', access: 'active' },
-  async ({ firestore, fileStore, clock }, user, request): Promise<{ status: 'ok'; key: string } | UploadRefusal> => {
+  async (services, user, request): Promise<{ status: 'ok'; key: string } | UploadRefusal> => {
     if (request.kind !== 'avatar') assertAccess(user, 'member');
     const upload = await processUpload(request.bytes, request.kind);
     if (upload.status !== 'ok') return upload;
 
-    const key = randomUUID();
     const { contentType, aspectRatio, original, thumbnail } = upload;
-    // The document is written first, so the purge job also finds the files of an interrupted upload.
-    await getMediaRef(firestore, key).create({
-      id: key,
+    const key = await storeMedia(services, {
       ownerId: user.id,
       kind: request.kind,
       contentType,
       // The name of a photo is never shown and may reveal when or where it was taken.
       fileName: thumbnail ? 'photo.jpg' : request.fileName || 'document.pdf',
-      byteCount: original.length,
       aspectRatio,
-      attachedTo: null,
       audience: { type: 'owner' },
-      hidden: false,
-      createdAtMs: clock.getTimeMs(),
+      original,
+      thumbnail,
     });
-    await Promise.all([
-      fileStore.put(getFilePath(key, 'original'), original, contentType),
-      thumbnail && fileStore.put(getFilePath(key, 'thumbnail'), thumbnail, THUMBNAIL_CONTENT_TYPE),
-    ]);
     return { status: 'ok', key };
   },
 );

@@ -1,43 +1,36 @@
-import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
-import type { Attachment } from '@lichthof/domain/media/media';
+import { isImage, type Attachment } from '@lichthof/domain/media/media';
 import { getCaseReportsQuery, getExpiredCasesQuery } from '@lichthof/domain/moderation/queries';
 import type { Evidence, Report } from '@lichthof/domain/moderation/reports';
 import { getTargetContent, type ReportTarget } from '@lichthof/domain/moderation/targets';
 import { getProfileRef } from '@lichthof/functions/accounts/references';
 import { forEachPage } from '@lichthof/functions/core/firestore';
 import { toAttachment } from '@lichthof/functions/media/attachments';
-import { THUMBNAIL_CONTENT_TYPE } from '@lichthof/functions/media/processUpload';
 import { getFilePath, getMediaRef } from '@lichthof/functions/media/references';
+import { storeMedia } from '@lichthof/functions/media/storeMedia';
 import type { Services } from '@lichthof/functions/services/services';
 import { getCaseRef } from './references';
 
-/** Returns null if the file was deleted meanwhile. The copy is unattached, so it is purged unless a report attaches it. */
-async function copyFile({ firestore, fileStore, clock }: Services, sourceKey: string): Promise<Attachment | null> {
-  const [snapshot, original, thumbnail] = await Promise.all([
-    getMediaRef(firestore, sourceKey).get(),
+/** Returns null if the file was deleted meanwhile. */
+async function copyFile(services: Services, sourceKey: string): Promise<Attachment | null> {
+  const { firestore, fileStore } = services;
+  const source = (await getMediaRef(firestore, sourceKey).get()).data();
+  if (!source) return null;
+  const [original, thumbnail] = await Promise.all([
     fileStore.get(getFilePath(sourceKey, 'original')),
-    fileStore.get(getFilePath(sourceKey, 'thumbnail')),
+    isImage(source) ? fileStore.get(getFilePath(sourceKey, 'thumbnail')) : null,
   ]);
-  const source = snapshot.data();
-  if (!source || !original) return null;
+  if (!original) return null;
 
-  const key = randomUUID();
-  await getMediaRef(firestore, key).create({
+  const key = await storeMedia(services, {
     ...source,
-    id: key,
     ownerId: null,
     kind: 'evidence',
-    attachedTo: null,
     audience: { type: 'moderators' },
-    hidden: false,
-    createdAtMs: clock.getTimeMs(),
+    original,
+    thumbnail,
   });
-  await Promise.all([
-    fileStore.put(getFilePath(key, 'original'), original, source.contentType),
-    thumbnail && fileStore.put(getFilePath(key, 'thumbnail'), thumbnail, THUMBNAIL_CONTENT_TYPE),
-  ]);
   return { ...toAttachment(source), key };
 }
 

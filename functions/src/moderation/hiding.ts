@@ -2,12 +2,11 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getMessagePreview, type Message } from '@lichthof/domain/chat/messages';
 import type { Comment } from '@lichthof/domain/feed/comments';
 import { getTargetContent, type TargetRef } from '@lichthof/domain/moderation/targets';
-import { getTargetNotificationsQuery } from '@lichthof/domain/notifications/queries';
 import type { Application } from '@lichthof/domain/projects/applications';
 import { getConversationRef } from '@lichthof/functions/chat/references';
-import { forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
 import { getCommentRef, getPostRef } from '@lichthof/functions/feed/references';
 import { getMediaRef } from '@lichthof/functions/media/references';
+import { redactNotifications, updateTargetSummary } from '@lichthof/functions/notifications/inbox';
 import { getProjectRef } from '@lichthof/functions/projects/references';
 import { getTargetItemRef, parseTarget } from './targets';
 
@@ -78,12 +77,10 @@ export async function syncNotifications(firestore: Firestore, targetRef: TargetR
   const target = parseTarget(targetRef.targetType, snapshot);
   if (!target || target.type === 'user') return;
   const { title, coverKey } = getTargetContent(target);
-  const changes = target.item.hidden
-    ? { title: null, imageKey: null }
-    : { title, imageKey: target.type === 'listing' ? coverKey : null };
-  await forEachPage(firestore, getTargetNotificationsQuery({ type: target.type, id: target.item.id }), (entries) =>
-    Promise.all(entries.map(({ ref }) => ref.update(changes).catch(ignoreStaleTarget))),
-  );
+  const notificationTarget = { type: target.type, id: target.item.id };
+  const imageKey = target.type === 'listing' ? coverKey : null;
+  if (target.item.hidden) await redactNotifications(firestore, notificationTarget);
+  else await updateTargetSummary(firestore, notificationTarget, { title, imageKey });
   // If the item was hidden or restored meanwhile, this run may have overwritten the changes of the newer run.
   if ((await snapshot.ref.get()).get('hidden') === !target.item.hidden) await syncNotifications(firestore, targetRef);
 }

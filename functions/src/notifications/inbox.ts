@@ -1,4 +1,4 @@
-import { GrpcStatus, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import {
   NOTIFICATION_LIFETIME_MS,
   PUSH_CATEGORY_BY_TYPE,
@@ -8,7 +8,7 @@ import {
 import { getTargetNotificationsQuery } from '@lichthof/domain/notifications/queries';
 import { formatNotification } from '@lichthof/domain/notifications/texts';
 import { hasBlocked } from '@lichthof/functions/blocking/blocks';
-import { forEachPage, hasErrorCode, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
+import { createIfMissing, forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
 import type { Services } from '@lichthof/functions/services/services';
 import { getNotificationRef } from './references';
 import { sendPush } from './sendPush';
@@ -35,11 +35,7 @@ export function addNotification(firestore: Firestore, writer: Writer, notificati
 /** The variant of `addNotification` for triggers and jobs. A repeated call leaves the entry and its read state alone. */
 export async function createNotification(firestore: Firestore, notification: NewNotification): Promise<void> {
   if (notification.actorId === notification.userId) return;
-  try {
-    await getNotificationRef(firestore, notification.id).create(toInboxEntry(notification));
-  } catch (error) {
-    if (!hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) throw error;
-  }
+  await createIfMissing(getNotificationRef(firestore, notification.id), toInboxEntry(notification));
 }
 
 /** Pushes a new inbox entry, or deletes it if the recipient has blocked its actor. */
@@ -62,9 +58,18 @@ export async function deliverNotification(services: Services, notificationId: st
   });
 }
 
-/** Removes the title and photo of a deleted item from the notifications that point to it. */
-export function redactNotifications(firestore: Firestore, target: { type: string; id: string }): Promise<void> {
+/** Replaces the title and photo that the notifications about `target` have copied from it. */
+export function updateTargetSummary(
+  firestore: Firestore,
+  target: { type: string; id: string },
+  summary: Pick<InboxEntry, 'title' | 'imageKey'>,
+): Promise<void> {
   return forEachPage(firestore, getTargetNotificationsQuery(target), (notifications) =>
-    Promise.all(notifications.map(({ ref }) => ref.update({ title: null, imageKey: null }).catch(ignoreStaleTarget))),
+    Promise.all(notifications.map(({ ref }) => ref.update(summary).catch(ignoreStaleTarget))),
   );
+}
+
+/** Removes the title and photo of a deleted or hidden item from the notifications that point to it. */
+export function redactNotifications(firestore: Firestore, target: { type: string; id: string }): Promise<void> {
+  return updateTargetSummary(firestore, target, { title: null, imageKey: null });
 }

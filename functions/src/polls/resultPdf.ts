@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { resolveSettings } from '@lichthof/domain/notifications/settings';
 import type { ClosedPoll, Poll } from '@lichthof/domain/polls/polls';
 import { getResultFile } from '@lichthof/domain/polls/results';
-import { getFilePath, getMediaRef } from '@lichthof/functions/media/references';
+import { getMediaRef } from '@lichthof/functions/media/references';
+import { storeMedia } from '@lichthof/functions/media/storeMedia';
 import { getSettingsRef } from '@lichthof/functions/notifications/references';
 import type { Services } from '@lichthof/functions/services/services';
 import { getPollRef } from './references';
@@ -13,31 +13,18 @@ function isPdfPending(poll: Poll | undefined): poll is ClosedPoll {
 }
 
 /** Stores the PDF as an unattached file that only `ownerId` can download, and returns its key. */
-async function uploadPdf(
-  { firestore, fileStore, clock, site }: Services,
-  poll: ClosedPoll,
-  ownerId: string,
-): Promise<string> {
-  const { locale } = resolveSettings((await getSettingsRef(firestore, ownerId).get()).data());
+async function uploadPdf(services: Services, poll: ClosedPoll, ownerId: string): Promise<string> {
+  const { locale } = resolveSettings((await getSettingsRef(services.firestore, ownerId).get()).data());
   const { renderResultPdf } = await import('./pdf/renderResultPdf');
-  const bytes = await renderResultPdf(poll, locale, site.publicOrigin);
-  const key = randomUUID();
-  const file = getResultFile(poll);
-  // The document is written first, so the purge job also finds the file of an interrupted run.
-  await getMediaRef(firestore, key).create({
-    ...file,
-    id: key,
+  return storeMedia(services, {
+    ...getResultFile(poll),
     ownerId,
     kind: 'pollResult',
-    byteCount: bytes.length,
     aspectRatio: null,
-    attachedTo: null,
     audience: { type: 'owner' },
-    hidden: false,
-    createdAtMs: clock.getTimeMs(),
+    original: await renderResultPdf(poll, locale, services.site.publicOrigin),
+    thumbnail: null,
   });
-  await fileStore.put(getFilePath(key, 'original'), bytes, file.contentType);
-  return key;
 }
 
 /** Attaches the file `pdfKey`, or deletes it if the poll was deleted or another run finished first. */

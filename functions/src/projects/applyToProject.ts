@@ -7,7 +7,7 @@ import {
   type ApplyResult,
 } from '@lichthof/domain/projects/applications';
 import { getProjectSummary } from '@lichthof/domain/projects/projects';
-import { hasBlockBetween } from '@lichthof/functions/chat/membership';
+import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
 import { hasErrorCode } from '@lichthof/functions/core/firestore';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { addNotification } from '@lichthof/functions/notifications/inbox';

@@ -11,7 +11,7 @@ import {
   type DecisionResult,
 } from '@lichthof/domain/projects/applications';
 import { getAllPendingApplicationsQuery } from '@lichthof/domain/projects/queries';
-import { hasBlockBetween } from '@lichthof/functions/chat/membership';
+import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
 import { assertOwner } from '@lichthof/functions/core/access';
 import { fetchItems } from '@lichthof/functions/core/firestore';
 import { defineOperation, type Operation } from '@lichthof/functions/core/operation';

@@ -4,7 +4,7 @@ import { getCandidateSearchesQuery } from '@lichthof/domain/saved/queries';
 import { getListingMatchKeys, matchesListing, type SavedSearch } from '@lichthof/domain/saved/savedSearches';
 import { getListingText } from '@lichthof/domain/search/searchableText';
 import { getDocumentTokens } from '@lichthof/domain/search/tokens';
-import { hasBlocked } from '@lichthof/functions/blocking/blocks';
+import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
 import { readPages } from '@lichthof/functions/core/firestore';
 import { getListingRef } from '@lichthof/functions/market/references';
 import { createNotification } from '@lichthof/functions/notifications/inbox';
@@ -30,11 +30,7 @@ async function notifyMember(
   listing: Listing,
   { userId, query }: SavedSearch,
 ): Promise<void> {
-  const blocks = await Promise.all([
-    hasBlocked(firestore, userId, listing.sellerId),
-    hasBlocked(firestore, listing.sellerId, userId),
-  ]);
-  if (blocks.includes(true)) return;
+  if (await hasBlockBetween(firestore, userId, listing.sellerId)) return;
   // `createNotification` skips the seller, who is the actor, and an id that exists.
   await createNotification(firestore, {
     id: `savedSearchMatched_${listing.id}_${userId}`,

@@ -4,10 +4,10 @@ import { PUBLIC_DOCUMENT_IDS } from '@lichthof/domain/legal/types';
 import { RESULT_CHECK_PATH } from '@lichthof/domain/polls/results';
 import type { HttpHandler } from '@lichthof/functions/core/feature';
 import { html } from '@lichthof/functions/core/html';
-import { createSharePageRenderer } from '@lichthof/functions/sharing/sharePage';
 import { createLegalPageRenderer } from './legalPage';
 import { renderDocument, type PageRenderer } from './page';
 import { renderPollCheckPage } from './pollCheckPage';
+import { createSharePageRenderer } from './sharePage';
 import { renderSignInPage } from './signInPage';
 import { WELL_KNOWN_FILES } from './wellKnownFiles';
 

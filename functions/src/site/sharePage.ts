@@ -1,6 +1,6 @@
 import { getSharePath, parseSharePath } from '@lichthof/domain/sharing/shareLinks';
 import { html } from '@lichthof/functions/core/html';
-import type { PageRenderer } from '@lichthof/functions/site/page';
+import type { PageRenderer } from './page';
 
 const TEXTS = {
   de: {
