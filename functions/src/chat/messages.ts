@@ -11,6 +11,7 @@ import {
 } from '@lichthof/domain/chat/messages';
 import { getAllMessagesQuery, getConversationReadPositionsQuery } from '@lichthof/domain/chat/queries';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
+import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
 import type { ContentDeleter } from '@lichthof/functions/content/contentDefinition';
 import { assertOwner } from '@lichthof/functions/core/access';
 import { deleteAll, forEachPage, hasErrorCode } from '@lichthof/functions/core/firestore';
@@ -19,7 +20,7 @@ import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteAttachments, replaceAttachments } from '@lichthof/functions/media/attachments';
 import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
-import { assertConversationMember, hasBlockBetween } from './membership';
+import { assertConversationMember } from './membership';
 import { getConversationRef, getMessageRef } from './references';
 
 function getImageKeys({ imageKey }: Pick<Message, 'imageKey'>): string[] {
