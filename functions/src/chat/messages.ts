@@ -1,7 +1,8 @@
 import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod/v3';
 import { isChatWithFormerMember } from '@lichthof/domain/accountData/formerMember';
-import { getPublicProfile } from '@lichthof/domain/accounts/users';
-import { getDirectPartnerId } from '@lichthof/domain/chat/conversations';
+import { getPublicProfile, type User } from '@lichthof/domain/accounts/users';
+import { getDirectPartnerId, type Conversation } from '@lichthof/domain/chat/conversations';
 import {
   DELETED_MESSAGE_FIELDS,
   getMessagePreview,
@@ -11,7 +12,7 @@ import {
 } from '@lichthof/domain/chat/messages';
 import { getAllMessagesQuery, getConversationReadPositionsQuery } from '@lichthof/domain/chat/queries';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
-import { hasBlockBetween } from '@lichthof/functions/blocking/blocks';
+import { getMutualBlockRefs } from '@lichthof/functions/blocking/blocks';
 import type { ContentDeleter } from '@lichthof/functions/content/contentDefinition';
 import { assertOwner } from '@lichthof/functions/core/access';
 import { deleteAll, forEachPage, hasErrorCode } from '@lichthof/functions/core/firestore';
@@ -22,6 +23,8 @@ import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
 import { assertConversationMember } from './membership';
 import { getConversationRef, getMessageRef } from './references';
+
+const REPEATED_RESULT: SendMessageResult = { status: 'ok', message: null };
 
 function getImageKeys({ imageKey }: Pick<Message, 'imageKey'>): string[] {
   return imageKey === null ? [] : [imageKey];
@@ -57,41 +60,55 @@ async function storeMessage(
   return { status: 'ok', message };
 }
 
+async function attemptSend(
+  { firestore, clock }: Services,
+  user: User,
+  request: z.output<typeof sendMessageRequestSchema>,
+): Promise<SendMessageResult> {
+  const partnerId = getDirectPartnerId(request.conversationId, user.id);
+  const [conversationSnapshot, ...blockSnapshots] = await firestore.getAll(
+    getConversationRef(firestore, request.conversationId),
+    ...(partnerId === undefined ? [] : getMutualBlockRefs(firestore, user.id, partnerId)),
+  );
+  const conversation = conversationSnapshot?.data() as Conversation | undefined;
+  if (!conversation || conversation.hidden) return { status: 'notFound' };
+  assertConversationMember(user, conversation);
+  if (isChatWithFormerMember(conversation)) return { status: 'notFound' };
+  if (blockSnapshots.some(({ exists }) => exists)) return { status: 'blocked' };
+
+  return firestore.runTransaction((transaction) =>
+    storeMessage(firestore, transaction, {
+      id: request.id,
+      conversationId: conversation.id,
+      senderId: user.id,
+      sender: getPublicProfile(user),
+      text: request.text || null,
+      imageKey: request.imageKey ?? null,
+      contextRef: request.contextRef ?? null,
+      isDeleted: false,
+      hidden: false,
+      // Sorts after the previous message even if another instance's clock is ahead.
+      sentAtMs: Math.max(clock.getTimeMs(), (conversation.lastMessageAtMs ?? 0) + 1),
+    }),
+  );
+}
+
+/**
+ * A repeated request fails at `create`, because a deleted message keeps its document.
+ * Only a failed attempt therefore checks for a repeat, which spares every new message two reads.
+ */
 export const sendMessage = defineOperation(
   { schema: sendMessageRequestSchema, rateLimit: 'messages' },
-  async ({ firestore, clock }, user, request): Promise<SendMessageResult> => {
-    const partnerId = getDirectPartnerId(request.conversationId, user.id);
-    const [isRepeated, conversationSnapshot, isBlocked] = await Promise.all([
-      isRepeatedRequest(firestore, getMessageRef(firestore, request.id), 'senderId', user.id),
-      getConversationRef(firestore, request.conversationId).get(),
-      partnerId !== undefined && hasBlockBetween(firestore, user.id, partnerId),
-    ]);
-    const conversation = conversationSnapshot.data();
-    if (isRepeated) return { status: 'ok', message: null };
-    if (!conversation || conversation.hidden) return { status: 'notFound' };
-    assertConversationMember(user, conversation);
-    if (isChatWithFormerMember(conversation)) return { status: 'notFound' };
-    if (isBlocked) return { status: 'blocked' };
-
+  async (services, user, request): Promise<SendMessageResult> => {
+    const { firestore } = services;
+    const isRepeated = (): Promise<boolean> =>
+      isRepeatedRequest(firestore, getMessageRef(firestore, request.id), 'senderId', user.id);
     try {
-      return await firestore.runTransaction((transaction) =>
-        storeMessage(firestore, transaction, {
-          id: request.id,
-          conversationId: conversation.id,
-          senderId: user.id,
-          sender: getPublicProfile(user),
-          text: request.text || null,
-          imageKey: request.imageKey ?? null,
-          contextRef: request.contextRef ?? null,
-          isDeleted: false,
-          hidden: false,
-          // Sorts after the previous message even if another instance's clock is ahead.
-          sentAtMs: Math.max(clock.getTimeMs(), (conversation.lastMessageAtMs ?? 0) + 1),
-        }),
-      );
+      const result = await attemptSend(services, user, request);
+      return result.status !== 'ok' && (await isRepeated()) ? REPEATED_RESULT : result;
     } catch (error) {
+      if (await isRepeated()) return REPEATED_RESULT;
       if (hasErrorCode(error, GrpcStatus.NOT_FOUND)) return { status: 'notFound' };
-      if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return { status: 'ok', message: null };
       throw error;
     }
   },
