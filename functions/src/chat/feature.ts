@@ -1,4 +1,4 @@
-import type { Feature } from '@lichthof/functions/core/feature';
+import { LOW_LATENCY_OPTIONS, type Feature } from '@lichthof/functions/core/feature';
 import { openDirectConversation } from './directConversations';
 import { createGroup, leaveGroup, updateGroup } from './groups';
 import { deleteConversationData, sendMessage } from './messages';
@@ -10,4 +10,5 @@ export const chatFeature: Feature = {
     onMessageCreated: { collection: 'messages', event: 'created', run: pushMessage },
     onConversationDeleted: { collection: 'conversations', event: 'deleted', run: deleteConversationData },
   },
+  runtimeOptions: { sendMessage: LOW_LATENCY_OPTIONS },
 };

@@ -25,7 +25,12 @@ export interface RuntimeOptions {
   memory?: MemoryOption;
   concurrency?: number;
   timeoutSeconds?: number;
+  /** Applies the deployment's minimum instance count, which avoids cold starts. */
+  isKeptWarm?: boolean;
 }
+
+/** For a function that a member waits for in real time, and that many members call at once. */
+export const LOW_LATENCY_OPTIONS: RuntimeOptions = { memory: '512MiB', concurrency: 80, isKeptWarm: true };
 
 /** The Cloud Functions of one feature. Each key is a deployed function name. */
 export interface Feature {

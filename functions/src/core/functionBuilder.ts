@@ -16,6 +16,11 @@ import type { Operation } from './operation';
 
 type NamedFunction = [name: string, cloudFunction: unknown];
 
+/** `minInstances` applies only to the functions that are kept warm. */
+export type DeploymentOptions = Pick<GlobalOptions, 'secrets' | 'minInstances'>;
+
+type FunctionOptions = Omit<RuntimeOptions, 'isKeptWarm'> & Pick<GlobalOptions, 'minInstances'>;
+
 type TriggerConstructor = (
   options: DocumentOptions,
   handler: (event: { document: string }) => Promise<void>,
@@ -37,7 +42,7 @@ function getIpAddress(request: Request): string {
 /** Wraps the handlers of a feature in the Firebase SDK's function types. */
 export function createFunctionBuilder(
   createServices: () => Services,
-  secrets: GlobalOptions['secrets'],
+  { secrets = [], minInstances = 0 }: DeploymentOptions,
 ): { buildFeature: (feature: Feature) => NamedFunction[] } {
   // Each function is a Cloud Run service, and the sum of their maxInstances counts against the regional CPU quota.
   const commonOptions = { region: FUNCTIONS_REGION, secrets, maxInstances: 10 };
@@ -45,13 +50,13 @@ export function createFunctionBuilder(
   let services: Services | undefined;
   const getServices = (): Services => (services ??= createServices());
 
-  function buildCallable(operation: Operation<OperationResult>, options?: RuntimeOptions): unknown {
+  function buildCallable(operation: Operation<OperationResult>, options: FunctionOptions): unknown {
     return onCall({ ...commonOptions, ...options }, ({ auth, rawRequest, data }) =>
       operation(getServices(), { userId: auth?.uid, ipAddress: getIpAddress(rawRequest) }, data),
     );
   }
 
-  function buildHttpFunction(handler: HttpHandler, options?: RuntimeOptions): unknown {
+  function buildHttpFunction(handler: HttpHandler, options: FunctionOptions): unknown {
     return onRequest({ ...commonOptions, ...options }, async (request, response) => {
       try {
         await handler(getServices(), request, response);
@@ -62,26 +67,28 @@ export function createFunctionBuilder(
     });
   }
 
-  function buildTrigger(trigger: DocumentTrigger, options?: RuntimeOptions): unknown {
+  function buildTrigger(trigger: DocumentTrigger, options: FunctionOptions): unknown {
     const document = `${trigger.collection}/{documentId}`;
     return TRIGGER_CONSTRUCTORS[trigger.event]({ ...backgroundOptions, ...options, document, retry: true }, (event) =>
       trigger.run(getServices(), path.basename(event.document)),
     );
   }
 
-  function buildScheduledFunction(job: ScheduledJob, options?: RuntimeOptions): unknown {
+  function buildScheduledFunction(job: ScheduledJob, options: FunctionOptions): unknown {
     return onSchedule({ ...backgroundOptions, ...options, schedule: job.schedule }, () => job.run(getServices()));
   }
 
   function buildFeature(feature: Feature): NamedFunction[] {
+    function getOptions(name: string): FunctionOptions {
+      const { isKeptWarm, ...options } = feature.runtimeOptions?.[name] ?? {};
+      return isKeptWarm ? { ...options, minInstances } : options;
+    }
+
     function buildAll<Definition>(
       definitions: Record<string, Definition> | undefined,
-      build: (definition: Definition, options?: RuntimeOptions) => unknown,
+      build: (definition: Definition, options: FunctionOptions) => unknown,
     ): NamedFunction[] {
-      return Object.entries(definitions ?? {}).map(([name, definition]) => [
-        name,
-        build(definition, feature.runtimeOptions?.[name]),
-      ]);
+      return Object.entries(definitions ?? {}).map(([name, definition]) => [name, build(definition, getOptions(name))]);
     }
 
     return [

@@ -1,4 +1,4 @@
-import type { Feature } from '@lichthof/functions/core/feature';
+import { LOW_LATENCY_OPTIONS, type Feature } from '@lichthof/functions/core/feature';
 import { closeDuePolls, closePoll } from './closePoll';
 import { createPoll, updatePoll } from './polls';
 import { castVote, deletePollVotes } from './votes';
@@ -7,6 +7,10 @@ export const pollsFeature: Feature = {
   operations: { createPoll, updatePoll, castVote, closePoll },
   triggers: { onPollDeleted: { collection: 'polls', event: 'deleted', run: deletePollVotes } },
   scheduledJobs: { closeDuePolls: { schedule: 'every 1 minutes', run: closeDuePolls } },
-  // Both render PDFs, which loads up to 12 MB of fonts.
-  runtimeOptions: { closePoll: { memory: '1GiB' }, closeDuePolls: { memory: '1GiB' } },
+  runtimeOptions: {
+    castVote: LOW_LATENCY_OPTIONS,
+    // Both render PDFs, which loads up to 12 MB of fonts.
+    closePoll: { memory: '1GiB' },
+    closeDuePolls: { memory: '1GiB' },
+  },
 };

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
+import { defineBoolean, defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { BUNDLE_ID } from '@lichthof/domain/core/appIdentity';
 import { RATE_LIMITS } from '@lichthof/domain/core/rateLimits';
 import { createApnsPushSender } from './apnsPushSender';
@@ -23,11 +23,12 @@ const appleTeamId = defineString('LICHTHOF_APPLE_TEAM_ID');
 const androidCertificateFingerprint = defineString('LICHTHOF_ANDROID_CERTIFICATE_SHA256');
 const apnsKeyId = defineString('LICHTHOF_APNS_KEY_ID');
 const usesApnsSandbox = defineBoolean('LICHTHOF_APNS_SANDBOX');
+const minInstances = defineInt('LICHTHOF_MIN_INSTANCES', { default: 0 });
 const apnsKey = defineSecret('LICHTHOF_APNS_KEY');
 const s3SecretAccessKey = defineSecret('LICHTHOF_S3_SECRET_ACCESS_KEY');
 const smtpUrl = defineSecret('LICHTHOF_SMTP_URL');
 
-export const productionSecrets = [apnsKey, s3SecretAccessKey, smtpUrl];
+export const productionOptions = { secrets: [apnsKey, s3SecretAccessKey, smtpUrl], minInstances };
 
 /** Reads parameter values, which exist only while a function runs. */
 export function createProductionServices(): Services {
