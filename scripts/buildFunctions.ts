@@ -3,14 +3,17 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { declaredParams } from 'firebase-functions/params';
-import { productionSecrets } from '@lichthof/functions/services/productionServices';
+import { productionOptions } from '@lichthof/functions/services/productionServices';
 import { prepareFunctionsBundle, PRODUCTION_ENTRY } from './lib/functionsBundle';
 import { ROOT_DIRECTORY } from './lib/paths';
 import { runScript, ScriptError } from './lib/runScript';
 
 runScript(async () => {
-  const secretNames = productionSecrets.map((secret) => secret.name);
+  const secretNames = productionOptions.secrets.map((secret) => secret.name);
   const settingNames = declaredParams.map((parameter) => parameter.name).filter((name) => !secretNames.includes(name));
+  // A non-interactive `firebase deploy` applies no default, so the default is written too.
+  const { minInstances } = productionOptions;
+  process.env[minInstances.name] ||= String(minInstances.options.default);
   const missingNames = settingNames.filter((name) => !process.env[name]?.trim());
   if (missingNames.length > 0) {
     throw new ScriptError(`A deployment needs these settings: ${missingNames.join(', ')}. See .env.example.`);

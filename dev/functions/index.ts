@@ -14,7 +14,7 @@ function getServices(): Services {
 }
 
 export = {
-  ...createFunctions(getServices, []),
+  ...createFunctions(getServices),
 
   // The emulator runs no schedules, so the launcher calls this function on an interval.
   runScheduledJobs: onRequest({ region: FUNCTIONS_REGION }, async (_request, response) => {

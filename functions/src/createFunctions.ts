@@ -1,13 +1,12 @@
-import type { GlobalOptions } from 'firebase-functions/options';
-import { createFunctionBuilder } from './core/functionBuilder';
+import { createFunctionBuilder, type DeploymentOptions } from './core/functionBuilder';
 import { FEATURES } from './features';
 import type { Services } from './services/services';
 
 /** Returns every Cloud Function by its deployed name. `createServices` runs once, at the first invocation. */
 export function createFunctions(
   createServices: () => Services,
-  secrets: GlobalOptions['secrets'],
+  options: DeploymentOptions = {},
 ): Record<string, unknown> {
-  const builder = createFunctionBuilder(createServices, secrets);
+  const builder = createFunctionBuilder(createServices, options);
   return Object.fromEntries(FEATURES.flatMap(builder.buildFeature));
 }

@@ -1,4 +1,4 @@
 import { createFunctions } from './createFunctions';
-import { createProductionServices, productionSecrets } from './services/productionServices';
+import { createProductionServices, productionOptions } from './services/productionServices';
 
-export = createFunctions(createProductionServices, productionSecrets);
+export = createFunctions(createProductionServices, productionOptions);

@@ -95,6 +95,24 @@ describe('sendMessage', () => {
     expect(await readConversation()).toMatchObject({ messageCount: 1, messageCountBySender: { [lena.userId]: 1 } });
   });
 
+  it('accepts the repeat of a message that was sent before a block', async () => {
+    await sendAs(lena);
+    await blockLena();
+    expect(await sendAs(lena)).toEqual({ status: 'ok', message: null });
+  });
+
+  it('does not restore a deleted image message on a repeat', async () => {
+    const imageKey = await backend.uploadPhoto(lena, 'chat');
+    await sendAs(lena, { imageKey });
+    await deleteAs(lena);
+    expect(await sendAs(lena, { imageKey })).toEqual({ status: 'ok', message: null });
+  });
+
+  it("refuses the id of another member's message", async () => {
+    await sendAs(lena);
+    await expect(sendAs(tarek)).rejects.toMatchObject({ code: 'already-exists' });
+  });
+
   it('counts every one of 20 simultaneous messages', async () => {
     await Promise.all(Array.from({ length: 20 }, () => sendAs(lena, { id: randomUUID() })));
     expect((await readConversation())?.messageCount).toBe(20);
