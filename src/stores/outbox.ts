@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import type { ContextRef } from '@lichthof/domain/chat/conversations';
+import { i18n } from '@/i18n/i18n';
 import type { LocalFile } from '@/services/deviceFiles';
 import type { Refusal } from '@/services/refusalError';
 import { createPersistedStore } from './createPersistedStore';
 import { showToast } from './toast';
-import { i18n } from '@/i18n/i18n';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps the value well below Android's 2 MB row limit.
 export const OUTBOX_MAX_LENGTH = 300_000;
@@ -32,7 +32,7 @@ export function queueMessage(content: MessageContent): boolean {
   const message: OutboxMessage = { ...content, id: randomUUID(), deliveryState: 'sending', refusal: null };
   const messages = [...useOutboxStore.getState().messages, message];
   if (JSON.stringify(messages).length > OUTBOX_MAX_LENGTH) {
-    showToast(i18n.t('chat.outboxFull'));
+    showToast(i18n.t('chat.outbox.full'));
     return false;
   }
   useOutboxStore.setState({ messages });

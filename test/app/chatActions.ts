@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { createInstitution, createMember, type TestMember } from '@test/http/httpClient';
-import { fillField, pressControl } from './actions';
+import { createFakeMediaStore, type FakeMediaStore, type FakeMediaStoreMode } from '@lichthof/dev/fakeMediaStore';
+import { createInstitution, createMember, writeStoredFields, type TestMember } from '@test/http/httpClient';
+import { fillField, PHOTO_BYTES, pressControl, setPickedFiles } from './actions';
+import { startSignedInApp } from './phone';
 
 export async function sendMessage(sender: TestMember, conversationId: string, text: string) {
   const id = randomUUID();
@@ -25,6 +27,10 @@ export async function createGroup(admin: TestMember, name: string, members: Test
   return id;
 }
 
+export function storeBlock(blocker: TestMember, blocked: TestMember) {
+  return writeStoredFields(`blocks/${blocker.id}_${blocked.id}`, { userId: blocker.id, blockedId: blocked.id });
+}
+
 export const openChatList = () => pressControl(/Chats/, 'tab');
 
 export async function openChatRoom(title: string) {
@@ -33,7 +39,25 @@ export async function openChatRoom(title: string) {
   await screen.findByLabelText('Message');
 }
 
+/** Starts Lena's app and opens her chat with Tarek. Returns the media store, whose mode a test can change. */
+export async function startInRoom({ lena }: DirectChat, mode: FakeMediaStoreMode = 'working') {
+  const { mediaStore } = await startSignedInApp(lena, {
+    overrideServices: (services) => ({ mediaStore: createFakeMediaStore(services.mediaStore, mode) }),
+  });
+  await openChatRoom('Tarek Haddad');
+  await screen.findByText('Hello Lena');
+  return mediaStore as FakeMediaStore;
+}
+
 export async function writeMessage(text: string) {
   await fillField('Message', text);
+  await pressControl('Send');
+}
+
+export async function sendPhoto(caption: string) {
+  setPickedFiles({ 'bicycle.png': PHOTO_BYTES });
+  await pressControl('Send a photo');
+  await pressControl('Choose a photo');
+  await fillField('Caption', caption);
   await pressControl('Send');
 }

@@ -20,7 +20,7 @@ interface ChatRoomProps {
 }
 
 export function ChatRoom({ conversation, attachedContextRef, onContextClear }: ChatRoomProps): ReactNode {
-  const { id, kind, contextRef } = conversation;
+  const { id, contextRef } = conversation;
   const { t } = useTranslation();
   const styles = useStyles();
   const isClosed = isChatWithFormerMember(conversation);
@@ -36,7 +36,7 @@ export function ChatRoom({ conversation, attachedContextRef, onContextClear }: C
             <ContextCard contextRef={contextRef} />
           </View>
         )}
-        <MessageList conversationId={id} isGroup={kind === 'group'} />
+        <MessageList conversation={conversation} />
         {isClosed ? (
           <ClosedChatNotice />
         ) : (

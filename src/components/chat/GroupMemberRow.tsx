@@ -1,29 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { GroupConversation } from '@lichthof/domain/chat/conversations';
-import { SkeletonBar } from '@/components/status/Skeleton';
-import { Badge } from '@/components/ui/Badge';
+import { ProfileLinkRow } from '@/components/profile/ProfileLinkRow';
+import type { RowPosition } from '@/components/ui/CardRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/queries/accounts/session';
 import { useUpdateGroup } from '@/queries/chat/groups';
-import { useProfile } from '@/queries/profile/profiles';
 import { showConfirmation } from '@/stores/overlays';
-import { MEMBER_ROW_HEIGHT, MemberSummary } from './MemberSummary';
 
-export function GroupMemberRow({ group, userId }: { group: GroupConversation; userId: string }): ReactNode {
+interface GroupMemberRowProps extends RowPosition {
+  group: GroupConversation;
+  userId: string;
+}
+
+export function GroupMemberRow({ group, userId, ...position }: GroupMemberRowProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const accountId = useAccount().id;
-  const profile = useProfile(userId);
   const { mutate: updateGroup } = useUpdateGroup();
-  const name = profile?.displayName ?? t('chat.group.unknownMember');
+  const canRemove = accountId === group.adminId && userId !== accountId;
 
-  function confirmRemoval(): void {
+  function confirmRemoval(name: string): void {
     showConfirmation({
       title: t('chat.group.removeTitle', { name }),
       message: t('chat.group.removeMessage'),
@@ -34,33 +31,20 @@ export function GroupMemberRow({ group, userId }: { group: GroupConversation; us
   }
 
   return (
-    <Row>
-      <Touchable
-        aria-label={name}
-        onPress={() => navigation.navigate('MemberProfile', { userId })}
-        style={styles.member}
-      >
-        {profile ? (
-          <MemberSummary profile={profile}>
-            {userId === group.adminId && <Badge label={t('chat.group.admin')} />}
-          </MemberSummary>
-        ) : (
-          <Row gap={12} style={styles.placeholder}>
-            <SkeletonBar width={48} height={48} />
-            <SkeletonBar width="45%" />
-          </Row>
-        )}
-      </Touchable>
-      {accountId === group.adminId && userId !== accountId && (
-        <IconButton
-          icon={UserMinus}
-          label={t('common.remove', { label: name })}
-          tone="plain"
-          onPress={confirmRemoval}
-        />
-      )}
-    </Row>
+    <ProfileLinkRow
+      {...position}
+      userId={userId}
+      badgeLabel={userId === group.adminId ? t('chat.group.admin') : undefined}
+      renderAction={(name) =>
+        canRemove && (
+          <IconButton
+            icon={UserMinus}
+            label={t('common.remove', { label: name })}
+            tone="plain"
+            onPress={() => confirmRemoval(name)}
+          />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({ member: { flex: 1 }, placeholder: { minHeight: MEMBER_ROW_HEIGHT } });

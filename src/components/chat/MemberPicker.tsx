@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { getQueryTerms } from '@lichthof/domain/search/tokens';
+import { MemberSummary } from '@/components/members/MemberSummary';
 import { SearchField } from '@/components/search/SearchField';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { useListProps } from '@/components/status/useListProps';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { SectionHeader } from '@/components/ui/Card';
@@ -15,8 +17,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMemberCandidates } from '@/queries/search/memberCandidates';
 import { GUTTER } from '@/theme/theme';
-import { CardRowsSkeleton } from './CardRow';
-import { MemberSummary } from './MemberSummary';
 
 interface MemberPickerProps {
   selectedIds: string[];

@@ -1,6 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ImageStyle } from 'react-native';
@@ -12,9 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playHaptic } from '@/services/haptics';
 import { showActionMenu, type MenuAction } from '@/stores/overlays';
-import { showToast } from '@/stores/toast';
 import { createStyles, RADII } from '@/theme/theme';
 import { ContextCard } from './contextCards';
+import { createCopyAction } from './copyAction';
 
 const BUBBLE_MAX_WIDTH = 280;
 const PHOTO_BUBBLE_WIDTH = 232;
@@ -53,16 +51,9 @@ export function MessageBubble({
   const styles = useStyles();
   const colors = BUBBLE_COLORS[variant];
 
-  async function copyText(value: string): Promise<void> {
-    await setStringAsync(value);
-    showToast(t('chat.message.copied'));
-  }
-
   function openMenu(): void {
-    const copyActions = text ? [{ label: t('chat.message.copy'), icon: Copy, onPress: () => void copyText(text) }] : [];
-    if (copyActions.length + actions.length === 0) return;
     playHaptic('selection');
-    showActionMenu({ title: t('chat.message.title'), actions: [...copyActions, ...actions] });
+    showActionMenu({ title: t('chat.message.title'), actions: text ? [createCopyAction(text), ...actions] : actions });
   }
 
   const menuProps = {

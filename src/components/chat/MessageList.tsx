@@ -4,22 +4,23 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
+import type { Conversation } from '@lichthof/domain/chat/conversations';
 import { ScreenScrollView } from '@/components/layout/Screen';
 import { ListStatus, NextPageStatus } from '@/components/status/LoadStatus';
-import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { IconButton } from '@/components/ui/IconButton';
-import { useMessages, useOutboxMessages } from '@/queries/chat/messages';
+import { useMessages } from '@/queries/chat/messages';
+import { useOutboxMessages } from '@/queries/chat/outbox';
 import type { ListState } from '@/queries/core/listState';
-import { createStyles, GUTTER, RADII } from '@/theme/theme';
+import { createStyles, GUTTER } from '@/theme/theme';
 import { MessageRow } from './MessageRow';
+import { MessagesSkeleton } from './MessagesSkeleton';
 import { buildTimeline, type TimelineItem } from './timeline';
 import { UnsentMessageRow } from './UnsentMessageRow';
 
 /** The list follows new messages while it is within this fraction of its height from the end. */
 const FOLLOW_THRESHOLD = 0.5;
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
-const SKELETON_WIDTHS = [180, 120, 220, 150];
 
 const getItemId = (item: TimelineItem): string => item.id;
 const getItemType = (item: TimelineItem): string => item.type;
@@ -42,26 +43,13 @@ function useOlderPageRequest({ nextPageStatus, loadNextPage }: ListState<unknown
   };
 }
 
-function MessagesSkeleton(): ReactNode {
-  const styles = useStyles();
-  return (
-    <Skeleton>
-      {SKELETON_WIDTHS.map((width, index) => (
-        <View key={width} style={index % 2 === 1 && styles.ownSkeleton}>
-          <SkeletonBar width={width} height={40} radius={RADII.bubble} />
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
-
-export function MessageList({ conversationId, isGroup }: { conversationId: string; isGroup: boolean }): ReactNode {
+export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const messages = useMessages(conversationId);
-  const unsentMessages = useOutboxMessages(conversationId);
+  const messages = useMessages(conversation);
+  const unsentMessages = useOutboxMessages(conversation.id);
   const timeline = useMemo(() => buildTimeline(messages.items, unsentMessages), [messages.items, unsentMessages]);
   const requestOlderPage = useOlderPageRequest(messages);
   const lastUnsentMessage = unsentMessages.at(-1);
@@ -77,7 +65,7 @@ export function MessageList({ conversationId, isGroup }: { conversationId: strin
     return (
       <MessageRow
         message={message}
-        isInGroup={isGroup}
+        isInGroup={conversation.kind === 'group'}
         startsDay={startsDay}
         startsCluster={startsCluster}
         endsCluster={endsCluster}
@@ -140,7 +128,6 @@ export function MessageList({ conversationId, isGroup }: { conversationId: strin
 const useStyles = createStyles(({ shadows }) => ({
   container: { flex: 1 },
   content: { paddingHorizontal: GUTTER },
-  ownSkeleton: { alignItems: 'flex-end' },
   latestButton: { position: 'absolute', right: GUTTER, bottom: 12 },
   latestButtonShape: { boxShadow: shadows.raised },
 }));

@@ -7,13 +7,15 @@ import { StyleSheet } from 'react-native';
 import { FormFileImage } from '@/components/media/MediaImage';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ErrorText } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { getRefusalMessage } from '@/i18n/errorMessages';
 import { joinDetails } from '@/i18n/format';
-import { useDiscardMessages } from '@/queries/chat/outboxSender';
+import { useDiscardMessages } from '@/queries/chat/outbox';
 import { retryOutboxMessage, type OutboxMessage } from '@/stores/outbox';
+import { createCopyAction } from './copyAction';
 import { getPhotoStyle, MessageBubble } from './MessageBubble';
 
 export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { message: OutboxMessage }): ReactNode {
@@ -40,7 +42,8 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { me
       ) : (
         <Column gap={8} style={styles.failure}>
           <ErrorText message={joinDetails(t('chat.message.failed'), refusal && getRefusalMessage(refusal))} />
-          <Row wraps>
+          <Row wraps style={styles.actions}>
+            {text ? <IconButton {...createCopyAction(text)} tone="surface" size={36} /> : null}
             <Chip {...discardAction} />
             <Chip label={t('common.retry')} icon={RotateCw} tone="danger" onPress={() => retryOutboxMessage(message)} />
           </Row>
@@ -53,5 +56,6 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { me
 const styles = StyleSheet.create({
   row: { paddingBottom: 8, alignItems: 'flex-end' },
   status: { paddingHorizontal: 4 },
-  failure: { maxWidth: 280, paddingTop: 2, alignItems: 'flex-end' },
+  failure: { maxWidth: '100%', paddingTop: 2, alignItems: 'flex-end' },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -3,7 +3,8 @@ import type { Conversation, MessagePreview } from '@lichthof/domain/chat/convers
 import { normalizeLine } from '@lichthof/domain/core/text';
 import { formatMemberName } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
-import { getMessageDraftKey, useOutboxMessages } from '@/queries/chat/messages';
+import { getMessageDraftKey } from '@/queries/chat/messages';
+import { useOutboxMessages } from '@/queries/chat/outbox';
 import { useIsBlocked } from '@/stores/blocks';
 import { useTextDraft } from '@/stores/textDrafts';
 

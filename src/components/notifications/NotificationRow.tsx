@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { isUnread, type InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { formatNotification } from '@lichthof/domain/notifications/texts';
 import { MediaImage } from '@/components/media/MediaImage';
-import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
-import { Card } from '@/components/ui/Card';
+import { CardRow, type RowPosition } from '@/components/ui/CardRow';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -19,20 +18,12 @@ import { createStyles, RADII } from '@/theme/theme';
 import { NOTIFICATION_STYLES } from './notificationStyles';
 import { createOpenTargetAction } from './targetRoutes';
 
-const SKELETON_ROW_COUNT = 5;
-
-interface NotificationRowProps {
-  entry: InboxEntry;
-  /** The rows of a section form one card, so its first and last row have round corners. */
-  isFirst: boolean;
-  isLast: boolean;
-}
+export const NOTIFICATION_ICON_SIZE = 40;
 
 export const NotificationRow = memo(function NotificationRow({
   entry,
-  isFirst,
-  isLast,
-}: NotificationRowProps): ReactNode {
+  ...position
+}: RowPosition & { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -47,13 +38,13 @@ export const NotificationRow = memo(function NotificationRow({
   }
 
   return (
-    <View style={[styles.cardPart, isFirst && styles.firstPart, isLast && styles.lastPart]}>
+    <CardRow {...position} leadingWidth={NOTIFICATION_ICON_SIZE}>
       <Touchable
         aria-label={joinDetails(isUnread(entry) && t('notifications.unread'), `${title} ${body}`, age)}
         onPress={openEntry}
         style={styles.row}
       >
-        <IconTile {...NOTIFICATION_STYLES[entry.type]} size={40} isRound />
+        <IconTile {...NOTIFICATION_STYLES[entry.type]} size={NOTIFICATION_ICON_SIZE} isRound />
         <Column fills gap={4}>
           <Text variant="bodySmall">
             <Text variant="label">{title}</Text> {body}
@@ -67,38 +58,12 @@ export const NotificationRow = memo(function NotificationRow({
         </Column>
         {entry.imageKey && <MediaImage mediaKey={entry.imageKey} style={styles.photo} />}
       </Touchable>
-      {!isLast && <View style={styles.divider} />}
-    </View>
+    </CardRow>
   );
 });
 
-export function NotificationListSkeleton(): ReactNode {
-  const styles = useStyles();
-  return (
-    <Skeleton>
-      <Card style={styles.skeleton}>
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <Row key={index} gap={12}>
-            <SkeletonBar width={40} height={40} />
-            <Column fills gap={8}>
-              <SkeletonBar />
-              <SkeletonBar width="70%" />
-              <SkeletonBar width="25%" height={10} />
-            </Column>
-          </Row>
-        ))}
-      </Card>
-    </Skeleton>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
-  cardPart: { paddingHorizontal: 16, backgroundColor: colors.surface },
-  firstPart: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastPart: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   row: { paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
   unreadDot: { width: 7, height: 7, borderRadius: RADII.round, backgroundColor: colors.primary },
   photo: { width: 48, height: 48, borderRadius: RADII.tag },
-  divider: { height: 1, marginLeft: 52, backgroundColor: colors.border },
-  skeleton: { marginTop: 4, gap: 28 },
 }));

@@ -5,12 +5,15 @@ import Store from 'lucide-react-native/icons/store';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@lichthof/domain/feed/posts';
+import type { Listing } from '@lichthof/domain/market/listings';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { PostCard } from '@/components/feed/PostCard';
 import { LISTING_GRID_PROPS, ListingGridSkeleton } from '@/components/market/ListingGrid';
 import { ProjectCard } from '@/components/projects/ProjectCard';
+import { useAccount } from '@/queries/accounts/session';
+import type { ListState } from '@/queries/core/listState';
 import { useFeedPosts } from '@/queries/feed/posts';
-import { useSellerListings } from '@/queries/market/listings';
+import { useOwnListings, useSellerListings } from '@/queries/market/listings';
 import { useOwnerProjects } from '@/queries/projects/projects';
 import { ProfileList, type ProfileTabProps } from './ProfileList';
 
@@ -31,9 +34,8 @@ function PostsTab(props: ProfileTabProps): ReactNode {
   );
 }
 
-function ListingsTab(props: ProfileTabProps): ReactNode {
+function ListingsList({ listings, ...props }: ProfileTabProps & { listings: ListState<Listing> }): ReactNode {
   const { t } = useTranslation();
-  const listings = useSellerListings(props.profile.id);
   return (
     <ProfileList
       {...props}
@@ -45,6 +47,19 @@ function ListingsTab(props: ProfileTabProps): ReactNode {
       emptyTitle={t('profile.listings.emptyTitle')}
     />
   );
+}
+
+function OwnListingsTab(props: ProfileTabProps): ReactNode {
+  return <ListingsList {...props} listings={useOwnListings()} />;
+}
+
+function SellerListingsTab(props: ProfileTabProps): ReactNode {
+  return <ListingsList {...props} listings={useSellerListings(props.profile.id)} />;
+}
+
+/** The own profile also lists what is sold or has ended. */
+function ListingsTab(props: ProfileTabProps): ReactNode {
+  return props.profile.id === useAccount().id ? <OwnListingsTab {...props} /> : <SellerListingsTab {...props} />;
 }
 
 function ProjectsTab(props: ProfileTabProps): ReactNode {

@@ -2,6 +2,7 @@ const de = {
   own: 'Dein Profil',
   edit: 'Profil bearbeiten',
   saved: 'Dein Profil ist gespeichert.',
+  offlineDetail: 'Speichern braucht Internet',
   message: 'Nachricht',
   blocked: {
     title: 'Du hast {{name}} blockiert',
@@ -18,6 +19,7 @@ const en: typeof de = {
   own: 'Your profile',
   edit: 'Edit profile',
   saved: 'Your profile is saved.',
+  offlineDetail: 'Saving needs a connection',
   message: 'Message',
   blocked: {
     title: 'You blocked {{name}}',

@@ -1,11 +1,4 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
   getPartner,
@@ -25,39 +18,13 @@ import { shareItemsById, useLiveList } from '@/queries/core/useLiveList';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
 import { useServices } from '@/services/services';
 import { useBlockedUserIds } from '@/stores/blocks';
+import { getCachedCopies } from './cache';
 import { chatKeys } from './keys';
 
 type RecentConversations = Pick<LivePages<Conversation>, 'items'>;
 
 function getPartnerId(conversation: Conversation, userId: string): string | null {
   return conversation.kind === 'direct' ? getPartner(conversation, userId).id : null;
-}
-
-function findCachedConversation(queryClient: QueryClient, conversationId: string): Conversation | undefined {
-  return [chatKeys.getRecentKey(), chatKeys.getListsKey()]
-    .flatMap((queryKey) => queryClient.getQueriesData<RecentConversations>({ queryKey }))
-    .flatMap(([, data]) => data?.items ?? [])
-    .find(({ id }) => id === conversationId);
-}
-
-/** Drops the cached messages of a conversation. An open room is left to its own listener. */
-function removeCachedMessages(queryClient: QueryClient, conversationId: string): void {
-  queryClient.removeQueries({
-    queryKey: chatKeys.getMessagesKey(conversationId),
-    predicate: (query) => query.getObserversCount() === 0,
-  });
-}
-
-/** Updates the copies whose listeners are stopped, so that no cache keeps the text of a deleted message. */
-function refreshCachedCopies(queryClient: QueryClient, conversation: Conversation): void {
-  const { id, deletedMessageCount } = conversation;
-  if (findCachedConversation(queryClient, id)?.deletedMessageCount === deletedMessageCount) return;
-  removeCachedMessages(queryClient, id);
-  queryClient.setQueryData<Conversation | null>(chatKeys.getConversationKey(id), (cached) => cached && conversation);
-  queryClient.setQueriesData<LivePages<Conversation>>(
-    { queryKey: chatKeys.getListsKey() },
-    (pages) => pages && { ...pages, items: pages.items.map((item) => (item.id === id ? conversation : item)) },
-  );
 }
 
 /** Listens to the first page of the chat list for the whole session. */
@@ -69,10 +36,7 @@ export function useRecentConversationsSync(): void {
     key: chatKeys.getRecentKey(),
     isEnabled: true,
     listen: (observer) => listenToItems(backend, getConversationsQuery(userId), { maxCount: PAGE_SIZE }, observer),
-    onValue(items) {
-      for (const conversation of items) refreshCachedCopies(queryClient, conversation);
-      queryClient.setQueryData<RecentConversations>(chatKeys.getRecentKey(), { items });
-    },
+    onValue: (items) => queryClient.setQueryData<RecentConversations>(chatKeys.getRecentKey(), { items }),
   });
 }
 
@@ -98,6 +62,7 @@ export function useConversations(kind?: ConversationKind): ListState<Conversatio
   const list = useLiveList({
     queryKey: chatKeys.getListKey(kind),
     spec: getConversationsQuery(userId, kind),
+    isLiveWhenCovered: true,
     getOwnerId: useCallback((conversation: Conversation) => getPartnerId(conversation, userId), [userId]),
   });
   const recentItems = useRecentConversations().filter(
@@ -113,10 +78,8 @@ export function useConversation(conversationId: string): Conversation | null | u
   const blockedUserIds = useBlockedUserIds();
   const conversation = useLiveDocument<Conversation>(`conversations/${conversationId}`, {
     queryKey: chatKeys.getConversationKey(conversationId),
-    getPlaceholder: () => findCachedConversation(queryClient, conversationId),
-    onValue(value) {
-      if (value === null) queryClient.removeQueries({ queryKey: chatKeys.getMessagesKey(conversationId) });
-    },
+    isLiveWhenCovered: true,
+    getPlaceholder: () => getCachedCopies(queryClient, conversationId)[0],
   });
   return conversation && blockedUserIds.includes(getPartnerId(conversation, userId) ?? '') ? null : conversation;
 }

@@ -11,8 +11,8 @@ import { useServices } from '@/services/services';
 import { saveTextDraft } from '@/stores/textDrafts';
 import { showToast } from '@/stores/toast';
 import { useConversation, useConversations } from './conversations';
-import { getMessageDraftKey, useOutboxMessages } from './messages';
-import { useDiscardMessages } from './outboxSender';
+import { getMessageDraftKey } from './messages';
+import { useDiscardMessages, useOutboxMessages } from './outbox';
 
 function reportOmittedMembers({ omittedCount }: GroupSavedResult): void {
   if (omittedCount > 0) showToast(i18n.t('chat.group.omitted', { count: omittedCount }));

@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useShallow } from 'zustand/react/shallow';
+import type { Conversation } from '@lichthof/domain/chat/conversations';
 import type { Message } from '@lichthof/domain/chat/messages';
 import { getVisibleMessagesQuery } from '@lichthof/domain/chat/queries';
 import { deleteContent } from '@/api/content';
 import type { ListState } from '@/queries/core/listState';
 import { useLiveList } from '@/queries/core/useLiveList';
 import { useServices } from '@/services/services';
-import { useOutboxStore, type OutboxMessage } from '@/stores/outbox';
+import { useRegisterCachedRoom } from './cache';
 import { chatKeys } from './keys';
 
 const getSenderId = (message: Message): string => message.senderId;
@@ -16,19 +16,15 @@ export function getMessageDraftKey(conversationId: string): string {
 }
 
 /** Returns the stored messages, newest first. */
-export function useMessages(conversationId: string): ListState<Message> {
-  return useLiveList({
-    queryKey: chatKeys.getMessagesKey(conversationId),
-    spec: getVisibleMessagesQuery(conversationId),
+export function useMessages(conversation: Conversation): ListState<Message> {
+  const messages = useLiveList({
+    queryKey: chatKeys.getMessagesKey(conversation.id),
+    spec: getVisibleMessagesQuery(conversation.id),
     getOwnerId: getSenderId,
+    isLiveWhenCovered: true,
   });
-}
-
-/** Returns the unsent messages, oldest first. */
-export function useOutboxMessages(conversationId: string): OutboxMessage[] {
-  return useOutboxStore(
-    useShallow(({ messages }) => messages.filter((message) => message.conversationId === conversationId)),
-  );
+  useRegisterCachedRoom(conversation, messages.items);
+  return messages;
 }
 
 export function useDeleteMessage(): UseMutationResult<void, Error, string> {

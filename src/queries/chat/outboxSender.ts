@@ -93,12 +93,3 @@ export function useOutboxSender(): void {
     }
   }, [messages, startSending]);
 }
-
-/** Returns a function that removes unsent messages together with their photos. */
-export function useDiscardMessages(): (messages: OutboxMessage[]) => void {
-  const uploader = useUploader('chat');
-  return (messages) => {
-    for (const { id } of messages) removeOutboxMessage(id);
-    uploader.discard(messages.flatMap(({ photo }) => photo ?? []));
-  };
-}

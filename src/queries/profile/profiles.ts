@@ -2,7 +2,10 @@ import type { Profile } from '@lichthof/domain/accounts/users';
 import { useAccount } from '@/queries/accounts/session';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
 
-const profileKeys = { getDetailKey: (userId: string) => ['profiles', userId] as const };
+export const profileKeys = {
+  getDetailKey: (userId: string) => ['profiles', userId] as const,
+  getCountsKey: (userId: string) => ['profiles', userId, 'counts'] as const,
+};
 
 /** Returns the public fields of a member, null if the account is gone, or undefined while that is unknown. */
 export function useProfile(userId: string): Profile | null | undefined {

@@ -1,18 +1,18 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlockedMemberRow } from '@/components/blocking/BlockedMemberRow';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { StatusMessage } from '@/components/status/StatusMessage';
+import { getRowPosition } from '@/components/ui/CardRow';
 import { Text } from '@/components/ui/Text';
 import { useBlockedUserIds } from '@/stores/blocks';
 import { GUTTER } from '@/theme/theme';
-
-const renderMember: ListRenderItem<string> = ({ item }) => <BlockedMemberRow memberId={item} />;
 
 export function BlockedMembersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +29,12 @@ export function BlockedMembersScreen(): ReactNode {
       ) : (
         <FlashList
           data={blockedUserIds}
-          keyExtractor={(memberId) => memberId}
-          renderItem={renderMember}
+          keyExtractor={(userId) => userId}
+          renderItem={({ item: userId, index }) => (
+            <BlockedMemberRow userId={userId} {...getRowPosition(index, blockedUserIds.length)} />
+          )}
           ListHeaderComponent={
-            <Text variant="bodySmall" color="textSecondary">
+            <Text variant="bodySmall" color="textSecondary" style={styles.explanation}>
               {t('blocking.explanation')}
             </Text>
           }
@@ -42,3 +44,5 @@ export function BlockedMembersScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingBottom: 12 } });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '@/components/chat/MemberPicker';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
@@ -12,12 +13,13 @@ import { getErrorMessage } from '@/i18n/errorMessages';
 import { useGroup, useUpdateGroup } from '@/queries/chat/groups';
 import type { ScreenProps } from '@/screens/screenProps';
 
-export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGroupMembers'>): ReactNode {
+export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): ReactNode {
   const { conversationId } = route.params;
   const { t } = useTranslation();
   const group = useGroup(conversationId);
   const [addedMemberIds, setAddedMemberIds] = useState<string[]>([]);
   const { mutate: updateGroup, isPending, error } = useUpdateGroup({ hasInlineError: true });
+  const leaveScreen = useDiscardGuard(Boolean(group) && addedMemberIds.length > 0);
   return (
     <Screen background="surface">
       <KeyboardLayout>
@@ -32,9 +34,7 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
                 label={t('chat.group.add')}
                 isBusy={isPending}
                 isDisabled={addedMemberIds.length === 0}
-                onPress={() =>
-                  updateGroup({ conversationId, addedMemberIds }, { onSuccess: () => navigation.goBack() })
-                }
+                onPress={() => updateGroup({ conversationId, addedMemberIds }, { onSuccess: leaveScreen })}
               />
             </ActionBar>
           </>

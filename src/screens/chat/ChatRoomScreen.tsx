@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatRoom } from '@/components/chat/ChatRoom';
+import { UnavailableRoom } from '@/components/chat/UnavailableRoom';
 import { KeyboardLayout, Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { DocumentStatus } from '@/components/status/LoadStatus';
 import { useConversation } from '@/queries/chat/conversations';
 import type { ScreenProps } from '@/screens/screenProps';
 
@@ -25,7 +25,7 @@ export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>): 
         ) : (
           <>
             <TopBar title={t('chat.room.title')} />
-            <DocumentStatus document={conversation} />
+            <UnavailableRoom conversationId={conversationId} conversation={conversation} />
           </>
         )}
       </KeyboardLayout>

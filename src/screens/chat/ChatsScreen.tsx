@@ -4,18 +4,22 @@ import Users from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConversationKind } from '@lichthof/domain/chat/conversations';
-import { CardRowsSkeleton, getRowPosition } from '@/components/chat/CardRow';
 import { ConversationRow } from '@/components/chat/ConversationRow';
+import { OutboxLink } from '@/components/chat/OutboxLink';
 import { TabListScreen } from '@/components/layout/TabListScreen';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
+import { getRowPosition } from '@/components/ui/CardRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useConversations } from '@/queries/chat/conversations';
+import { useStalledMessageCount } from '@/queries/chat/outbox';
 import type { ScreenProps } from '@/screens/screenProps';
 
 export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ConversationKind | 'all'>('all');
   const conversations = useConversations(filter === 'all' ? undefined : filter);
+  const stalledCount = useStalledMessageCount();
   const createAction = { label: t('chat.group.new'), icon: SquarePen, onPress: () => navigation.navigate('NewGroup') };
 
   function renderEmptyState(): ReactElement {
@@ -56,6 +60,7 @@ export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
         />
       }
       list={conversations}
+      listHeader={stalledCount > 0 && <OutboxLink messageCount={stalledCount} />}
       renderItem={({ item, index }) => (
         <ConversationRow conversation={item} {...getRowPosition(index, conversations.items.length)} />
       )}

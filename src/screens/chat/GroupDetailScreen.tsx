@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CardRow, getRowPosition } from '@/components/chat/CardRow';
 import { GroupMemberRow } from '@/components/chat/GroupMemberRow';
 import { GroupOverview } from '@/components/chat/GroupOverview';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { getRowPosition } from '@/components/ui/CardRow';
 import { useGroup } from '@/queries/chat/groups';
 import type { ScreenProps } from '@/screens/screenProps';
 import { GUTTER } from '@/theme/theme';
@@ -29,9 +29,7 @@ export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactN
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
           ListHeaderComponent={<GroupOverview group={group} />}
           renderItem={({ item: userId, index }) => (
-            <CardRow {...getRowPosition(index, group.memberIds.length)}>
-              <GroupMemberRow group={group} userId={userId} />
-            </CardRow>
+            <GroupMemberRow group={group} userId={userId} {...getRowPosition(index, group.memberIds.length)} />
           )}
         />
       ) : (

@@ -8,7 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isUnread, type InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { NotificationListSkeleton, NotificationRow } from '@/components/notifications/NotificationRow';
+import { NOTIFICATION_ICON_SIZE, NotificationRow } from '@/components/notifications/NotificationRow';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
@@ -40,7 +41,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
   const inbox = useInbox();
   const listProps = useListProps(inbox, {
-    skeleton: <NotificationListSkeleton />,
+    skeleton: <CardRowsSkeleton leadingWidth={NOTIFICATION_ICON_SIZE} />,
     emptyState: (
       <StatusMessage icon={Bell} title={t('notifications.empty.title')} message={t('notifications.empty.message')} />
     ),

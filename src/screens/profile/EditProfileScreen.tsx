@@ -10,6 +10,7 @@ import { FormLayout } from '@/components/layout/FormLayout';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { AvatarPicker } from '@/components/members/AvatarPicker';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -56,6 +57,7 @@ export function EditProfileScreen(): ReactNode {
   return (
     <Screen background="surface">
       <TopBar isModal title={t('profile.edit')} />
+      <OfflineBanner detail={t('profile.offlineDetail')} />
       <FormLayout footer={footer}>
         <AvatarPicker
           userId={account.id}

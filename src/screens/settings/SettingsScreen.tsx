@@ -16,6 +16,7 @@ import { PushToggles } from '@/components/notifications/PushToggles';
 import { FindableByNameRow } from '@/components/search/FindableByNameRow';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { LanguageRow, ThemeRow } from '@/components/settings/PreferenceRows';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { SectionHeader } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <Screen>
       <TopBar title={t('settings.title')} />
+      <OfflineBanner />
       <ScreenScrollView>
         <AccountCard />
         <ModerationSettingsRow />

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
 import { createStyles, RADII } from '@/theme/theme';
 
 export interface RowPosition {
@@ -31,28 +28,9 @@ export function CardRow({ isFirst, isLast, leadingWidth = 48, children }: CardRo
   );
 }
 
-export function CardRowsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <Card style={useStyles().skeleton}>
-        {Array.from({ length: 6 }, (_, index) => (
-          <Row key={index} gap={12}>
-            <SkeletonBar width={48} height={48} />
-            <Column fills gap={10}>
-              <SkeletonBar width="45%" />
-              <SkeletonBar width="75%" height={10} />
-            </Column>
-          </Row>
-        ))}
-      </Card>
-    </Skeleton>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   row: { paddingHorizontal: 16, backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   divider: { position: 'absolute', right: 16, bottom: 0, left: 28, height: 1, backgroundColor: colors.border },
-  skeleton: { gap: 26 },
 }));
