@@ -3,6 +3,7 @@ import {
   doc,
   documentId,
   endAt,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -62,6 +63,11 @@ function getItems<Item>(snapshot: QuerySnapshot): Item[] {
 export async function fetchItems<Item>(backend: Backend, spec: QuerySpec, range: QueryRange): Promise<Item[]> {
   // Offline, getDocs resolves with an empty snapshot. getDocsFromServer rejects instead.
   return getItems(await getDocsFromServer(buildQuery(backend, spec, range)));
+}
+
+/** Counts the matches of `spec` up to `maxCount`, without loading them. */
+export async function countItems(backend: Backend, spec: QuerySpec, maxCount: number): Promise<number> {
+  return (await getCountFromServer(buildQuery(backend, spec, { maxCount }))).data().count;
 }
 
 export async function fetchDocument<Item>({ firestore }: Backend, path: string): Promise<Item | null> {

@@ -1,4 +1,5 @@
 import { useBlocksSync } from '@/queries/blocking/blocks';
+import { useChatCacheEviction } from '@/queries/chat/cache';
 import { useRecentConversationsSync } from '@/queries/chat/conversations';
 import { useOutboxSender } from '@/queries/chat/outboxSender';
 import { useReadPositionsSync } from '@/queries/chat/readPositions';
@@ -14,6 +15,7 @@ import { usePushNavigation } from './usePushNavigation';
 export function MemberTasks(): null {
   useBlocksSync();
   useRecentConversationsSync();
+  useChatCacheEviction();
   useReadPositionsSync();
   useOutboxSender();
   useUnreadNotificationsSync();

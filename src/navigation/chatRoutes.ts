@@ -5,6 +5,7 @@ import { FORM_OPTIONS, type Routes, type Tab } from './routeTypes';
 export interface ChatParams {
   /** `contextRef` attaches that card to the next message. */
   ChatRoom: { conversationId: string; contextRef?: ContextRef };
+  Outbox: undefined;
   NewGroup: undefined;
   GroupDetail: { conversationId: string };
   AddGroupMembers: { conversationId: string };
@@ -19,6 +20,7 @@ export const CHATS_TAB: Tab = {
 
 export const CHAT_ROUTES: Routes<ChatParams> = {
   ChatRoom: { getComponent: () => require('@/screens/chat/ChatRoomScreen').ChatRoomScreen },
+  Outbox: { getComponent: () => require('@/screens/chat/OutboxScreen').OutboxScreen },
   NewGroup: { getComponent: () => require('@/screens/chat/NewGroupScreen').NewGroupScreen, options: FORM_OPTIONS },
   GroupDetail: { getComponent: () => require('@/screens/chat/GroupDetailScreen').GroupDetailScreen },
   AddGroupMembers: {

@@ -1,4 +1,5 @@
 import { useBlocksStore } from './blocks';
+import { useCachedRoomsStore } from './cachedRooms';
 import { listingDrafts } from './listingDrafts';
 import { useMarketFiltersStore } from './marketFilters';
 import { hasOutboxMessages, useOutboxStore } from './outbox';
@@ -24,6 +25,7 @@ const ACCOUNT_STORES: ManagedStore[] = [
   useSessionStore,
   useSignInStore,
   useBlocksStore,
+  useCachedRoomsStore,
   useOutboxStore,
   useOwnVotesStore,
   usePushStore,

@@ -6,6 +6,7 @@ import { getProfileRef } from '@lichthof/functions/accounts/references';
 import { forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
 import type { Services } from '@lichthof/functions/services/services';
 import type { EmbeddedProfile } from './contentDefinition';
+import { refreshMemberNames } from './refreshMemberNames';
 
 const EMBEDDED_PROFILES: EmbeddedProfile[] = [
   { collection: 'projects', userIdField: 'ownerId', profileField: 'owner' },
@@ -37,6 +38,7 @@ export async function refreshEmbeddedProfiles(services: Services, userId: string
   const profile = (await profileRef.get()).data();
   if (!profile) return;
   await writeCopies(services.firestore, profile);
+  await refreshMemberNames(services.firestore, profile);
   // If the profile changed meanwhile, this run may have overwritten the copies of the newer run.
   if (!isDeepStrictEqual((await profileRef.get()).data(), profile)) await refreshEmbeddedProfiles(services, userId);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SearchResult, SearchType } from '@lichthof/domain/search/search';
-import { CardRowsSkeleton } from '@/components/chat/CardRow';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { useListProps } from '@/components/status/useListProps';
 import { SectionHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';

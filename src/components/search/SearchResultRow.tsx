@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { SearchResult } from '@lichthof/domain/search/search';
-import { CardRow, type RowPosition } from '@/components/chat/CardRow';
+import { CardRow, type RowPosition } from '@/components/ui/CardRow';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

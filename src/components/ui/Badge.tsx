@@ -9,6 +9,10 @@ import { getTargetStyle } from './touchTarget';
 const MAX_SHOWN_COUNT = 99;
 const TAG_HEIGHT = 28;
 
+export function formatCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 interface BadgeProps {
   label: string;
   tone?: ToneName;
@@ -51,7 +55,7 @@ export function CountBadge({
   return (
     <View style={[styles.count, { backgroundColor: fill }, style]}>
       <Text variant="micro" maxFontSizeMultiplier={1.3} style={{ color: foreground }}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatCount(count)}
       </Text>
     </View>
   );

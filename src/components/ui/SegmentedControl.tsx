@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { createStyles, RADII } from '@/theme/theme';
-import { CountBadge } from './Badge';
+import { CountBadge, formatCount } from './Badge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +13,8 @@ const SEGMENT_HEIGHT = 38;
 const HEADER_SEGMENT_HEIGHT = 30;
 
 interface SegmentedControlProps<Value> {
-  segments: { value: Value; label: string; icon?: LucideIcon; count?: number }[];
+  /** `count` is a badge for what needs attention; `itemCount` is the plain size of the segment's list. */
+  segments: { value: Value; label: string; icon?: LucideIcon; count?: number; itemCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
   /** The translucent scope control on the green header. */
@@ -57,6 +58,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               <Text variant="label" color={getColor(isSelected)} isCentered>
                 {segment.label}
               </Text>
+              {segment.itemCount ? (
+                <Text variant="caption" color="textSecondary" style={styles.itemCount}>
+                  {formatCount(segment.itemCount)}
+                </Text>
+              ) : null}
               <CountBadge count={segment.count ?? 0} />
             </View>
           </Touchable>
@@ -89,6 +95,7 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
     borderColor: 'transparent',
   },
   headerSegment: { minHeight: HEADER_SEGMENT_HEIGHT, borderRadius: 15 },
+  itemCount: { flexShrink: 0 },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
   selectedRaisedSegment: { backgroundColor: colors.primaryContainer },
   selectedHeaderSegment: { borderColor: colors.headerControlOutline, backgroundColor: colors.headerControl },

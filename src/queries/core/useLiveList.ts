@@ -12,6 +12,8 @@ interface LiveListOptions<Item> {
   spec: QuerySpec;
   getOwnerId?: OwnerIdGetter<Item>;
   isEnabled?: boolean;
+  /** Keeps listening while another screen covers this one. */
+  isLiveWhenCovered?: boolean;
 }
 
 const NO_ITEMS: never[] = [];
@@ -26,7 +28,7 @@ export function shareItemsById(previous: unknown, next: unknown): unknown {
 
 /** Listens to a list by cursor while the screen is focused. Every loaded page stays current. */
 export function useLiveList<Item extends { id: string }>(options: LiveListOptions<Item>): ListState<Item> {
-  const { queryKey, spec, getOwnerId, isEnabled = true } = options;
+  const { queryKey, spec, getOwnerId, isEnabled = true, isLiveWhenCovered = false } = options;
   const { backend } = useServices();
   const queryClient = useQueryClient();
   const keyHash = hashKey(queryKey);
@@ -37,7 +39,7 @@ export function useLiveList<Item extends { id: string }>(options: LiveListOption
 
   useListener<LivePages<Item>>({
     key: [queryKey, boundaries],
-    isEnabled: useIsFocused() && isEnabled,
+    isEnabled: (useIsFocused() || isLiveWhenCovered) && isEnabled,
     listen: (observer) => listenToPages(backend, spec, boundaries, observer),
     onValue(pages) {
       if (pages.hasOverflowed) setPaging(null);

@@ -8,6 +8,8 @@ interface LiveQueryOptions<Value> {
   queryKey: QueryKey;
   listen: (observer: Observer<Value>) => Unsubscribe;
   isEnabled?: boolean;
+  /** Keeps listening while another screen covers this one. */
+  isLiveWhenCovered?: boolean;
   /** Shown until the first value arrives, such as the copy of an item in a list. */
   getPlaceholder?: () => Value | undefined;
   onValue?: (value: Value) => void;
@@ -15,11 +17,11 @@ interface LiveQueryOptions<Value> {
 
 /** Feeds the query cache from a listener while the screen is focused. Returns undefined until a value is known. */
 export function useLiveQuery<Value>(options: LiveQueryOptions<Value>): Value | undefined {
-  const { queryKey, listen, isEnabled = true, getPlaceholder, onValue } = options;
+  const { queryKey, listen, isEnabled = true, isLiveWhenCovered = false, getPlaceholder, onValue } = options;
   const queryClient = useQueryClient();
   useListener<Value>({
     key: queryKey,
-    isEnabled: useIsFocused() && isEnabled,
+    isEnabled: (useIsFocused() || isLiveWhenCovered) && isEnabled,
     listen,
     onValue(value) {
       queryClient.setQueryData(queryKey, value);
