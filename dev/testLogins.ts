@@ -1,4 +1,5 @@
-import type { User } from '@lichthof/domain/accounts/users';
+import { PROGRAM_MAX_LENGTH, SEMESTER_MAX, type User } from '@lichthof/domain/accounts/users';
+import { createLongText } from './seed/longestTexts/createLongText';
 
 export interface TestLogin {
   email: string;
@@ -52,6 +53,21 @@ export const TEST_LOGINS = {
   // The seed suspends this account.
   yuna: { email: 'yuna.roth@campus.tu-berlin.de', displayName: 'Yuna Roth', program: 'Chemie', semester: 4 },
   moderator: { email: 'moderation@tu-berlin.de', displayName: 'Kim Berger', program: 'Moderation', role: 'moderator' },
+  // The only member of a university without content.
+  newcomer: { email: 'nele.sommer@uni-rostock.de', displayName: 'Nele Sommer', program: 'Meeresbiologie', semester: 1 },
+  // These two have the longest allowed fields, at the university with the longest short name.
+  longest: {
+    email: 'maximiliane-charlotte.schwarzenberg-hohenlohe@muho-mannheim.de',
+    displayName: 'Maximiliane Schwarzenberg-Hohenlohe-Öhri',
+    program: createLongText(PROGRAM_MAX_LENGTH),
+    semester: SEMESTER_MAX,
+  },
+  longestPartner: {
+    email: 'wolfgang.wolfeschlegelsteinhausen@muho-mannheim.de',
+    displayName: 'Wolfgang-Amadeus Wolfeschlegelsteinhause',
+    program: createLongText(PROGRAM_MAX_LENGTH),
+    semester: SEMESTER_MAX,
+  },
 } satisfies Record<string, TestLogin>;
 
 export type TestLoginName = keyof typeof TEST_LOGINS;

@@ -27,7 +27,7 @@ export function AccountPicker({ backend }: { backend: Backend }): ReactNode {
       {isOpen &&
         Object.values(TEST_LOGINS).map(({ email, displayName, program }) => (
           <Pressable key={email} role="button" onPress={() => void signIn(email).catch(showErrorToast)}>
-            <Text style={styles.login}>{`${displayName} · ${program}`}</Text>
+            <Text numberOfLines={1} style={styles.login}>{`${displayName} · ${program}`}</Text>
           </Pressable>
         ))}
     </View>
@@ -37,12 +37,13 @@ export function AccountPicker({ backend }: { backend: Backend }): ReactNode {
 const styles = StyleSheet.create({
   picker: {
     position: 'absolute',
-    top: '28%',
+    top: '20%',
+    maxWidth: 300,
     right: 0,
     borderTopLeftRadius: 10,
     borderBottomLeftRadius: 10,
     backgroundColor: '#1C2B24E6',
   },
   handle: { padding: 6, color: '#FFD25E', fontSize: 11, fontWeight: '700', textAlign: 'right' },
-  login: { paddingHorizontal: 16, paddingVertical: 12, color: '#FFFFFF' },
+  login: { paddingHorizontal: 16, paddingVertical: 10, color: '#FFFFFF' },
 });

@@ -36,7 +36,7 @@ function createSettings(): BackendSettings {
 }
 
 function printBackendSummary(settings: BackendSettings): void {
-  const logins = Object.values(TEST_LOGINS).map(({ email, displayName }) => `  ${displayName.padEnd(16)} ${email}`);
+  const logins = Object.values(TEST_LOGINS).map(({ email, displayName }) => `  ${displayName.padEnd(40)} ${email}`);
   console.log(`
 Test logins (tap "Dev" in the app, or request a mail):
 ${logins.join('\n')}

@@ -1,61 +1,56 @@
-import { randomInt } from 'node:crypto';
+import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
-import { getTranslations } from '@/i18n/translations';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { Ports } from '@lichthof/dev/backendSettings';
-import { TEST_LOGINS, type TestLoginName } from '@lichthof/dev/testLogins';
+import { ROOT_DIRECTORY } from '@scripts/lib/paths';
+import { auditLayout } from './auditLayout';
+import { openScene } from './openScene';
 import type { Scene } from './scene';
+import { applyVariant, PHONE, type Variant } from './variants';
 
-export interface Variant {
-  locale: Locale;
-  colorScheme: 'light' | 'dark';
-  viewport: { width: number; height: number };
-  insets: { top: number; bottom: number };
+const SETTLE_TIME_MS = 600;
+const PAUSE_DELAY_MS = 600;
+
+async function saveScreenshot(page: Page, directoryName: string, scene: Scene): Promise<void> {
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${scene.name}.png`),
+    style: '[data-testid="account-picker"], .__expo_fast_refresh { display: none }',
+  });
 }
 
-const BUNDLE_TIMEOUT_MS = 300_000;
-const SETTLE_TIME_MS = 1200;
-
-async function signIn(page: Page, login: TestLoginName): Promise<void> {
-  const picker = page.getByTestId('account-picker');
-  await picker.getByText('Dev').click();
-  await picker.getByText(TEST_LOGINS[login].displayName).click();
-  // A suspended account has no tabs.
-  await page
-    .getByRole('tab', { name: 'Feed' })
-    .or(page.getByRole('heading', { name: /gesperrt|suspended/ }))
-    .waitFor();
-  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
-}
-
+/** Writes one screenshot of `scene` per variant of `locale`. Returns its problems, each with the first variant that shows it. */
 export async function captureScene(
   browser: Browser,
   ports: Ports,
   scene: Scene,
-  variant: Variant,
-  outputPath: string,
-): Promise<void> {
-  const { locale, colorScheme, viewport, insets } = variant;
-  const context = await browser.newContext({
-    locale,
-    colorScheme,
-    viewport,
-    deviceScaleFactor: 2,
-    timezoneId: 'Europe/Berlin',
-  });
+  locale: Locale,
+  variants: Variant[],
+): Promise<string[]> {
+  const { viewport, insets } = PHONE;
+  const context = await browser.newContext({ locale, viewport, deviceScaleFactor: 1.5, timezoneId: 'Europe/Berlin' });
   const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  const variantNameByProblem = new Map<string, string>();
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
   try {
-    const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.goto(`http://localhost:${ports.metro}`, { timeout: BUNDLE_TIMEOUT_MS });
-    if (scene.login) await signIn(page, scene.login);
-    const mailInboxUrl = `http://127.0.0.1:${ports.mailWeb}`;
-    await scene.open?.({ page, texts: getTranslations(locale), uniqueId: String(randomInt(1e4)), mailInboxUrl });
+    await page.clock.install();
+    await openScene(page, ports, scene, locale);
     await page.waitForTimeout(SETTLE_TIME_MS);
+    // A paused clock keeps a toast or a loading state on screen for all variants.
+    await page.clock.pauseAt(Date.now() + PAUSE_DELAY_MS);
+    for (const variant of variants) {
+      await applyVariant(page, session, variant);
+      await saveScreenshot(page, variant.name, scene);
+      for (const problem of await auditLayout(page, variant)) {
+        if (!variantNameByProblem.has(problem)) variantNameByProblem.set(problem, variant.name);
+      }
+    }
+    return [...variantNameByProblem].map(([problem, variantName]) => `${problem} in ${variantName}.`);
+  } catch (error) {
+    await saveScreenshot(page, 'failed', scene);
+    return [`Stopped at screenshots/failed/${scene.name}.png: ${String(error)}`];
   } finally {
-    // After a failure the picture shows where the scene stopped.
-    await page.screenshot({ path: outputPath, style: '[data-testid="account-picker"] { display: none }' });
     await context.close();
   }
 }

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import type { Ports } from '@lichthof/dev/backendSettings';
@@ -8,20 +7,11 @@ import { startMetro } from '@lichthof/dev/launcher/metro';
 import { getDevPorts } from '@lichthof/dev/launcher/ports';
 import { superviseProcesses, type ProcessSupervisor } from '@lichthof/dev/launcher/processes';
 import { seedCampus } from '@lichthof/dev/seed/seedCampus';
-import { ROOT_DIRECTORY } from '@scripts/lib/paths';
 import { runCommand } from '@scripts/lib/runCommand';
 import { runScript, ScriptError } from '@scripts/lib/runScript';
 import { ALL_SCENES } from './allScenes';
-import { captureScene, type Variant } from './captureScene';
-
-const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 54, bottom: 34 } };
-const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-
-const VARIANTS: Record<string, Variant> = {
-  'de-light': { ...PHONE, locale: 'de', colorScheme: 'light' },
-  'en-dark': { ...PHONE, locale: 'en', colorScheme: 'dark' },
-  'de-small': { ...SMALL_PHONE, locale: 'de', colorScheme: 'light' },
-};
+import { captureScene } from './captureScene';
+import { VARIANTS } from './variants';
 
 const CHROMIUM_FLAGS = [
   '--disable-background-networking',
@@ -59,18 +49,17 @@ runScript(() =>
     supervisor.addCleanup(() => browser.close());
 
     const scenes = ALL_SCENES.filter(({ name }) => new RegExp(options.scene).test(name));
-    const variants = Object.entries(VARIANTS).filter(([name]) => new RegExp(options.variant).test(name));
-    let failureCount = 0;
-    for (const [variantName, variant] of variants) {
-      for (const scene of scenes) {
-        const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', variantName, `${scene.name}.png`);
-        await captureScene(browser, ports, scene, variant, outputPath).catch((error: unknown) => {
-          failureCount += 1;
-          console.error(`${variantName}/${scene.name} failed: ${String(error)}`);
-        });
+    const variants = VARIANTS.filter(({ name }) => new RegExp(options.variant).test(name));
+    let problemCount = 0;
+    for (const scene of scenes) {
+      for (const locale of new Set(variants.map((variant) => variant.locale))) {
+        const localeVariants = variants.filter((variant) => variant.locale === locale);
+        const problems = await captureScene(browser, ports, scene, locale, localeVariants);
+        for (const problem of problems) console.error(`${scene.name}: ${problem}`);
+        problemCount += problems.length;
       }
-      console.log(`Wrote ${scenes.length} screenshots to screenshots/${variantName}.`);
     }
-    if (failureCount > 0) throw new ScriptError(`${failureCount} scenes failed.`);
+    console.log(`Captured ${scenes.length} scenes in ${variants.length} variants to screenshots/.`);
+    if (problemCount > 0) throw new ScriptError(`The scenes have ${problemCount} problems.`);
   }),
 );

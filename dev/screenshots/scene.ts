@@ -4,9 +4,9 @@ import type { TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SceneContext {
   page: Page;
-  /** The texts of the variant's language. */
+  /** The texts of the language in which the scene is opened. */
   texts: Translations;
-  /** A seed for input that must differ between variants, such as an address that receives mail. */
+  /** A seed for input that must differ between languages, such as an address that receives mail. */
   uniqueId: string;
   mailInboxUrl: string;
 }
@@ -38,11 +38,6 @@ export function fillField(page: Page, label: string, text: string): Promise<void
 export async function goOffline(page: Page): Promise<void> {
   await page.context().setOffline(true);
   await page.getByText('Offline', { exact: true }).filter({ visible: true }).waitFor({ timeout: 60_000 });
-}
-
-/** Leaves every later Firestore request unanswered, which shows the loading state. */
-export async function stallFirestore(page: Page): Promise<void> {
-  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
 }
 
 export async function chooseFile(

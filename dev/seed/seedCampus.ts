@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 import { importInstitutions } from '@lichthof/functions/accounts/importInstitutions';
 import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
+import { seedLongestTexts } from './longestTexts/seedLongestTexts';
 import { seedAccountData } from './seedAccountData';
 import { seedChats } from './seedChats';
 import { backdateServices, type SeedContext } from './seedContext';
@@ -37,5 +38,6 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   await seedProjects(context);
   await seedModeration(context);
   await seedNotifications(context);
+  await seedLongestTexts(context);
   return context;
 }

@@ -1,9 +1,9 @@
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import {
   chooseFile,
   fillField,
   goOffline,
   pressControl,
-  stallFirestore,
   type Scene,
   type SceneContext,
 } from '@lichthof/dev/screenshots/scene';
@@ -28,14 +28,13 @@ export const FEED_SCENES: Scene[] = [
       await page.mouse.wheel(0, 600);
     },
   },
-  {
-    name: 'feed-loading',
+  ...createLoadStateScenes({
+    name: 'feed',
     login: 'lena',
-    async open({ page, texts }) {
-      await stallFirestore(page);
-      await pressControl(page, texts.common.allInstitutions, 'tab');
-    },
-  },
+    open: ({ page, texts }) => pressControl(page, texts.common.allInstitutions, 'tab'),
+  }),
+  { name: 'feed-empty', login: 'newcomer' },
+  { name: 'feed-longest', login: 'longest' },
   { name: 'feed-no-match', login: 'noah', open: ({ page, texts }) => pressControl(page, texts.feed.typeFilters.idea) },
   {
     name: 'feed-offline-draft',

@@ -1,9 +1,9 @@
+import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
 import {
   chooseFile,
   fillField,
   goOffline,
   pressControl,
-  stallFirestore,
   type Scene,
   type SceneContext,
 } from '@lichthof/dev/screenshots/scene';
@@ -43,7 +43,7 @@ async function fillListingForm({ page, texts }: SceneContext): Promise<void> {
 export const MARKET_SCENES: Scene[] = [
   createScene('market'),
   createScene('market-loading', async ({ page, texts }) => {
-    await stallFirestore(page);
+    await stallBackend(page);
     await pressControl(page, texts.market.filters.everywhere, 'tab');
   }),
   createScene('market-no-match', (context) =>

@@ -1,11 +1,5 @@
-import {
-  goOffline,
-  openSettings,
-  pressControl,
-  stallFirestore,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
+import { goOffline, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
 
 const REPORTED_LISTING = /Laptop, neu/;
 const SHEET_OPENING_TIME_MS = 1500;
@@ -57,7 +51,7 @@ export const MODERATION_SCENES: Scene[] = [
   createQueueScene('moderation-queue-offline', ({ page }) => goOffline(page)),
   createQueueScene('moderation-history', openHistory),
   createQueueScene('moderation-history-loading', async (context) => {
-    await stallFirestore(context.page);
+    await stallBackend(context.page);
     await openHistory(context);
   }),
   createQueueScene('moderation-case', ({ page }) => pressControl(page, REPORTED_LISTING)),

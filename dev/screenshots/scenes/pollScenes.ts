@@ -1,9 +1,9 @@
+import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
 import {
   fillField,
   findControl,
   goOffline,
   pressControl,
-  stallFirestore,
   type Scene,
   type SceneContext,
 } from '@lichthof/dev/screenshots/scene';
@@ -59,7 +59,7 @@ export const POLL_SCENES: Scene[] = [
     name: 'polls-loading',
     login: 'lena',
     async open(context) {
-      await stallFirestore(context.page);
+      await stallBackend(context.page);
       await openPolls(context);
     },
   },

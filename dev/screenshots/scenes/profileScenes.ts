@@ -1,11 +1,5 @@
-import {
-  goOffline,
-  openSettings,
-  pressControl,
-  stallFirestore,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
+import { goOffline, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 
 function openInbox({ page, texts }: SceneContext): Promise<void> {
@@ -32,7 +26,7 @@ export const PROFILE_SCENES: Scene[] = [
     name: 'notifications-loading',
     login: 'moderator',
     async open(context) {
-      await stallFirestore(context.page);
+      await stallBackend(context.page);
       await openInbox(context);
     },
   },

@@ -3,7 +3,7 @@ import { createLineSchema, normalizeLine } from './text';
 import { encodeValidationError } from './validation';
 
 export const TAG_MAX_COUNT = 10;
-const TAG_MAX_LENGTH = 30;
+export const TAG_MAX_LENGTH = 30;
 
 function normalizeTag(text: string): string {
   return normalizeLine(text.replaceAll('#', ' ')).toLowerCase().replaceAll(' ', '-');
