@@ -5,6 +5,10 @@ it('trims, lower-cases and drops the tag', () => {
   expect(emailSchema.parse(' A.B+2@TUM.DE ')).toBe('a.b@tum.de');
 });
 
+it('accepts the typographic apostrophe that iOS inserts', () => {
+  expect(emailSchema.parse('o’neil@tum.de')).toBe("o'neil@tum.de");
+});
+
 it.each([
   'a@tum.de, b@tum.de',
   'a@tum.de b@tum.de',

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { toAsciiDigits } from '@lichthof/domain/core/digits';
 import { localeSchema } from '@lichthof/domain/core/locale';
 import { DAY_MS, MINUTE_MS } from '@lichthof/domain/core/time';
 import { emailSchema } from './email';
@@ -16,7 +17,7 @@ export type SignupResult = { status: 'ok' | 'unsupported' | 'mailFailed' };
 
 /** Removes the spaces and separators of a code that was typed or pasted in groups. */
 export function normalizeSignInCode(text: string): string {
-  return text.replace(/\D/g, '');
+  return toAsciiDigits(text).replace(/\D/g, '');
 }
 
 const codeSchema = z.string().max(100).transform(normalizeSignInCode).pipe(z.string().length(SIGN_IN_CODE_LENGTH));

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { idSchema, newIdSchema } from '@lichthof/domain/core/ids';
 import type { NotFoundResult } from '@lichthof/domain/core/results';
 import { createLineSchema } from '@lichthof/domain/core/text';
-import { encodeValidationError } from '@lichthof/domain/core/validation';
+import { encodeValidationError, hasNoDuplicates } from '@lichthof/domain/core/validation';
 import type { GroupConversation } from './conversations';
 
 export const GROUP_NAME_MAX_LENGTH = 60;
@@ -14,7 +14,7 @@ const otherMemberIdsSchema = z
   .array(idSchema)
   .min(1, 'noGroupMembers')
   .max(GROUP_MAX_MEMBER_COUNT - 1, encodeValidationError('tooManyGroupMembers', GROUP_MAX_MEMBER_COUNT))
-  .refine((userIds) => new Set(userIds).size === userIds.length, 'duplicateItem');
+  .refine(hasNoDuplicates, 'duplicateItem');
 
 export const createGroupRequestSchema = z
   .object({ id: newIdSchema, name: groupNameSchema, memberIds: otherMemberIdsSchema })

@@ -5,6 +5,10 @@ it('splits typed tags at commas and hash signs', () => {
   expect(parseTags('#Analysis #klausur, Lineare  Algebra,')).toEqual(['analysis', 'klausur', 'lineare-algebra']);
 });
 
+it('keeps the sign of C#', () => {
+  expect(tagsSchema.parse(parseTags('C#, #F# #abc#def'))).toEqual(['c#', 'f#', 'abc', 'def']);
+});
+
 it('merges tags that differ only in case', () => {
   expect(tagsSchema.parse(['Labor', '#labor'])).toEqual(['labor']);
 });

@@ -1,17 +1,19 @@
 import { z } from 'zod/v3';
-import { createLineSchema, normalizeLine } from './text';
+import { createLineSchema, normalizeLine, normalizeText, splitList } from './text';
 import { encodeValidationError } from './validation';
 
 export const TAG_MAX_COUNT = 10;
 export const TAG_MAX_LENGTH = 30;
+/** Every `#` but the one that ends the word `C#` or `F#`. */
+const TAG_MARKER = /#(?=[\p{L}\p{N}])|(?<!(?:^|[\s,;#-])[cf])#/giu;
 
 function normalizeTag(text: string): string {
-  return normalizeLine(text.replaceAll('#', ' ')).toLowerCase().replaceAll(' ', '-');
+  return normalizeLine(text.replace(TAG_MARKER, ' ').toLowerCase()).replaceAll(' ', '-');
 }
 
 /** Splits typed text such as `#Analysis #klausur, Lineare Algebra` into normalized tags. */
 export function parseTags(text: string): string[] {
-  return text.split(/[,;#]/).map(normalizeTag).filter(Boolean);
+  return splitList(normalizeText(text).replace(TAG_MARKER, ',')).map(normalizeTag);
 }
 
 export const tagsSchema = z

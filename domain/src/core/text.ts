@@ -4,6 +4,8 @@ import { encodeValidationError } from './validation';
 // Control characters except tab and line feed, and the bidirectional overrides that reorder adjacent text.
 const REMOVED_CHARACTERS = /[^\P{Cc}\t\n]|[\u202A-\u202E]/gu;
 const INVISIBLE_CHARACTERS = /[\s\u200B-\u200F\u2060-\u2069\u2800\u3164]/g;
+// Includes the commas of Chinese, Japanese and Arabic keyboards.
+const LIST_SEPARATOR = /[,;\n\uFF0C\u3001\u060C]/;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 export function normalizeText(text: string): string {
@@ -25,6 +27,15 @@ export function truncateText(text: string, maxLength: number): string {
   return characters.length <= maxLength ? characters.join('') : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
+function hasVisibleCharacter(text: string): boolean {
+  return text.replace(INVISIBLE_CHARACTERS, '') !== '';
+}
+
+/** Splits a typed list into its normalized entries. */
+export function splitList(text: string): string[] {
+  return text.split(LIST_SEPARATOR).map(normalizeLine).filter(hasVisibleCharacter);
+}
+
 interface LengthLimits {
   min: number;
   max: number;
@@ -33,7 +44,7 @@ interface LengthLimits {
 function getTextError(text: string, { min, max }: LengthLimits): string | null {
   const length = countCharacters(text);
   if (LONE_SURROGATE.test(text)) return 'invalidCharacter';
-  if (min > 0 && text.replace(INVISIBLE_CHARACTERS, '') === '') return 'required';
+  if (min > 0 && !hasVisibleCharacter(text)) return 'required';
   if (length < min) return encodeValidationError('tooShort', min);
   if (length > max) return encodeValidationError('tooLong', max);
   return null;

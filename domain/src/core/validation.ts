@@ -10,3 +10,7 @@ export function decodeValidationError(message: string): { code: string; limit?: 
   const [code = '', limit] = message.split(':');
   return { code, limit: limit === undefined ? undefined : Number(limit) };
 }
+
+export function hasNoDuplicates(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}

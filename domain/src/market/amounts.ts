@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { toAsciiDigits } from '@lichthof/domain/core/digits';
 import { encodeValidationError } from '@lichthof/domain/core/validation';
 
 const AMOUNT_MAX_EUROS = 10_000;
@@ -18,15 +19,18 @@ const NOTATIONS = [
   /^(\d+)[.,][-–]{0,2}$/,
   /^(\d{1,3}(?:\.\d{3})+),(?:(\d{1,2})|[-–]{1,2})$/,
   /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/,
+  /^(\d{1,3}(?:\s\d{3})+)[.,](?:(\d{1,2})|[-–]{1,2})$/,
 ];
 
-function removeCurrency(text: string): string {
-  return text.replace(/^\s*€|(€|euro?)\s*$/gi, '').trim();
+function normalizeAmountText(text: string): string {
+  return toAsciiDigits(text)
+    .replace(/^\s*(€|euro?)|(€|euro?)\s*$/gi, '')
+    .trim();
 }
 
 /** Returns the cents of an amount in German or English notation, or null. It uses integer arithmetic only. */
 export function parseAmountCents(text: string): number | null {
-  const amountText = removeCurrency(text);
+  const amountText = normalizeAmountText(text);
   const match = NOTATIONS.map((notation) => notation.exec(amountText)).find(Boolean);
   if (!match) return null;
   const [, euros = '', decimals = ''] = match;
@@ -34,7 +38,7 @@ export function parseAmountCents(text: string): number | null {
 }
 
 function getNotationError(text: string): string {
-  const amountText = removeCurrency(text);
+  const amountText = normalizeAmountText(text);
   if (amountText === '') return 'amountRequired';
   if (/^[-–−]/.test(amountText)) return 'amountNegative';
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(amountText)) return 'amountAmbiguous';

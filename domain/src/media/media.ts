@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { idSchema } from '@lichthof/domain/core/ids';
-import { encodeValidationError } from '@lichthof/domain/core/validation';
+import { encodeValidationError, hasNoDuplicates } from '@lichthof/domain/core/validation';
 
 export const FILE_MAX_BYTE_COUNT = 10 * 1024 * 1024;
 export const IMAGE_MAX_PIXEL_COUNT = 50_000_000;
@@ -50,7 +50,7 @@ export function createMediaKeysSchema(maxCount: number): z.ZodType<string[]> {
   return z
     .array(idSchema)
     .max(maxCount, encodeValidationError('tooManyItems', maxCount))
-    .refine((keys) => new Set(keys).size === keys.length, 'duplicateItem');
+    .refine(hasNoDuplicates, 'duplicateItem');
 }
 
 export const deleteMediaRequestSchema = z.object({ key: idSchema }).strict();

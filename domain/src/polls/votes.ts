@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { idSchema } from '@lichthof/domain/core/ids';
 import type { NotFoundResult, OkResult } from '@lichthof/domain/core/results';
-import { encodeValidationError } from '@lichthof/domain/core/validation';
+import { encodeValidationError, hasNoDuplicates } from '@lichthof/domain/core/validation';
 import { isAcceptingVotes, OPTION_MAX_COUNT, optionIdSchema, type Poll } from './polls';
 
 export const castVoteRequestSchema = z
@@ -12,7 +12,7 @@ export const castVoteRequestSchema = z
       .array(optionIdSchema)
       .min(1, 'emptyVote')
       .max(OPTION_MAX_COUNT, encodeValidationError('tooManyItems', OPTION_MAX_COUNT))
-      .refine((ids) => new Set(ids).size === ids.length, 'duplicateOption'),
+      .refine(hasNoDuplicates, 'duplicateOption'),
     /** The version of the poll that the voter saw. Defaults to the current one. */
     version: z.number().int().optional(),
   })

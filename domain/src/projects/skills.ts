@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { createLineSchema, normalizeLine } from '@lichthof/domain/core/text';
+import { createLineSchema, normalizeLine, splitList } from '@lichthof/domain/core/text';
 import { encodeValidationError } from '@lichthof/domain/core/validation';
 
 const SKILL_MAX_COUNT = 10;
@@ -18,7 +18,7 @@ export function removeDuplicateSkills(skills: string[]): string[] {
 
 /** Splits typed text such as `C#, UX-Design` into skills. Unlike a tag, a skill keeps its spelling. */
 export function parseSkills(text: string): string[] {
-  return text.split(/[,;]/).map(normalizeLine).filter(Boolean);
+  return splitList(text);
 }
 
 export const skillSchema = createLineSchema({ min: 1, max: SKILL_MAX_LENGTH });

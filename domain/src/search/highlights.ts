@@ -30,8 +30,8 @@ function getMatchStarts(text: string, isHeading: boolean): Map<number, number> {
   for (const { 0: word, index } of text.matchAll(WORD)) {
     starts.set(index, 1);
     if (!isHeading) continue;
-    for (let offset = COMPOUND_HEAD_MIN_LENGTH; offset < word.length; offset += 1)
-      starts.set(index + offset, COMPOUND_TAIL_MIN_LENGTH);
+    for (const character of [...word.matchAll(/./gu)].slice(COMPOUND_HEAD_MIN_LENGTH))
+      starts.set(index + character.index, COMPOUND_TAIL_MIN_LENGTH);
   }
   for (const { 0: run, index } of text.matchAll(UNSPACED_SCRIPT_RUN)) {
     for (let offset = 0; offset <= run.length; offset += 1) starts.set(index + offset, 1);

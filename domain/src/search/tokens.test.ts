@@ -36,6 +36,8 @@ describe('a title', () => {
     ['Damenfahrrad', 'rad'],
     ['E-Bike', 'ebike'],
     ['E-Bike', 'bike'],
+    ['RTX 3060-12GB', 'rtx 3060-12gb'],
+    ['Kühl\u00ADschrank', 'kühlschrank'],
     ['Analysis 1 von Forster', 'forster, ANALYSIS!'],
     ['C++ für Einsteiger', 'c++'],
     ['Donaudampfschifffahrtsgesellschaft', 'donaudampfschifffahrtsgesellschaft'],

@@ -1,5 +1,12 @@
 import { foldText } from '@lichthof/domain/core/folding';
-import { findAll, HYPHENATED_NUMBER, removeHyphens, UNSPACED_SCRIPT_RUN, WORD } from './words';
+import {
+  findAll,
+  HYPHENATED_NUMBER,
+  removeHyphens,
+  SEPARATE_HYPHENATED_NUMBER,
+  UNSPACED_SCRIPT_RUN,
+  WORD,
+} from './words';
 
 /** Longer words are compared by their first characters. A token is a Firestore field name of at most 1,500 bytes. */
 const TOKEN_MAX_LENGTH = 20;
@@ -18,6 +25,11 @@ export interface SearchableText {
   headings: string[];
   /** Long texts, in which only the start of a word matches. */
   bodies: string[];
+}
+
+/** Text that is copied from a web page can have soft hyphens inside its words. */
+function normalizeSearchText(text: string): string {
+  return text.replaceAll('\u00AD', '').normalize('NFKC');
 }
 
 /** Returns the words of `text`, not yet folded, and separately its runs of characters in scripts without spaces. */
@@ -54,7 +66,7 @@ function getCharacterPairs(run: string): string[] {
 }
 
 function getTextTokens(rawText: string, isHeading: boolean): string[] {
-  const text = rawText.normalize('NFKC');
+  const text = normalizeSearchText(rawText);
   const { words, runs } = splitText(text);
   const numbers = findAll(text, HYPHENATED_NUMBER).map(removeHyphens);
   // `E-Bike` is also typed as `ebike`.
@@ -80,7 +92,7 @@ export function getDocumentTokens({ headings, bodies }: SearchableText): string[
  * spelling or word order have equal results. The list is empty if `query` has no letter or digit.
  */
 export function getQueryTerms(query: string): string[] {
-  const text = query.normalize('NFKC').replace(HYPHENATED_NUMBER, (number) => ` ${removeHyphens(number)} `);
+  const text = normalizeSearchText(query).replace(SEPARATE_HYPHENATED_NUMBER, (number) => ` ${removeHyphens(number)} `);
   const { words, runs } = splitText(text);
   const terms = [...words.map(toToken), ...runs.flatMap((run) => (run.length === 1 ? [run] : getCharacterPairs(run)))];
   return [...new Set(terms)]

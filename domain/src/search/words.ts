@@ -5,6 +5,11 @@ const HYPHEN = String.raw`[-\u2010-\u2013]`;
 export const WORD = new RegExp(String.raw`[cf](?:\+\+|#)|${LETTERS}`, 'giu');
 /** The check digit of an ISBN-10 can be `X`. */
 export const HYPHENATED_NUMBER = new RegExp(String.raw`\d+(?:${HYPHEN}\d+)+(?:${HYPHEN}?x\b)?`, 'gi');
+/** Excludes `3060-12GB`, whose last digits start a word. */
+export const SEPARATE_HYPHENATED_NUMBER = new RegExp(
+  String.raw`${HYPHENATED_NUMBER.source}(?![\p{L}\p{N}\p{M}]|${HYPHEN}\d)`,
+  'giu',
+);
 const HYPHENS = new RegExp(HYPHEN, 'g');
 
 /** Thai, Japanese, Chinese and Korean, in which a space does not end every word. */
