@@ -9,7 +9,7 @@ import type {
 import type { Message, SendMessageRequest, SendMessageResult } from '@lichthof/domain/chat/messages';
 import { getReadPositionId, type ReadPosition } from '@lichthof/domain/chat/readPositions';
 import type { Backend } from '@/services/backend';
-import { callFunction } from './callFunction';
+import { callFunction, callIdempotentFunction } from './callFunction';
 
 /** Resolves to the id of the conversation. */
 export async function openDirectConversation(
@@ -38,7 +38,7 @@ export async function leaveGroup(backend: Backend, conversationId: string): Prom
 
 /** Resolves to the stored message, or to null if an earlier request stored it. */
 export async function sendMessage(backend: Backend, request: SendMessageRequest): Promise<Message | null> {
-  const { message } = await callFunction<SendMessageResult>(backend, 'sendMessage', request);
+  const { message } = await callIdempotentFunction<SendMessageResult>(backend, 'sendMessage', request);
   return message;
 }
 

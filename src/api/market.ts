@@ -1,7 +1,7 @@
 import type { BidRequest } from '@lichthof/domain/market/auctions';
 import type { ListingActionRequest, ListingRequest } from '@lichthof/domain/market/listings';
 import type { Backend } from '@/services/backend';
-import { callFunction } from './callFunction';
+import { callFunction, callIdempotentFunction } from './callFunction';
 
 export async function createListing(backend: Backend, request: ListingRequest): Promise<void> {
   await callFunction(backend, 'createListing', request);
@@ -20,7 +20,7 @@ export async function changeListingState(backend: Backend, request: ListingActio
 }
 
 export async function placeBid(backend: Backend, request: BidRequest): Promise<void> {
-  await callFunction(backend, 'placeBid', request);
+  await callIdempotentFunction(backend, 'placeBid', request);
 }
 
 export async function closeAuction(backend: Backend, listingId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { arrayRemove, arrayUnion, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, updateDoc } from 'firebase/firestore';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { DeviceToken } from '@lichthof/domain/notifications/push';
 import { getUnreadNotificationsQuery } from '@lichthof/domain/notifications/queries';
@@ -6,6 +6,7 @@ import type { PushCategory } from '@lichthof/domain/notifications/settings';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';
 import { fetchItems } from './firestore';
+import { saveSettings } from './settings';
 
 const MARK_READ_PAGE_SIZE = 200;
 
@@ -18,17 +19,13 @@ export async function registerPushToken(backend: Backend, device: DeviceToken): 
   await callFunction(backend, 'registerPushToken', device);
 }
 
-export function saveLocale({ firestore }: Backend, userId: string, locale: Locale): Promise<void> {
-  return setDoc(doc(firestore, 'settings', userId), { locale }, { merge: true });
+export function saveLocale(backend: Backend, userId: string, locale: Locale): Promise<void> {
+  return saveSettings(backend, userId, { locale });
 }
 
-export function savePushToggle(
-  { firestore }: Backend,
-  userId: string,
-  { category, isEnabled }: PushToggle,
-): Promise<void> {
+export function savePushToggle(backend: Backend, userId: string, { category, isEnabled }: PushToggle): Promise<void> {
   const disabledPushCategories = isEnabled ? arrayRemove(category) : arrayUnion(category);
-  return setDoc(doc(firestore, 'settings', userId), { disabledPushCategories }, { merge: true });
+  return saveSettings(backend, userId, { disabledPushCategories });
 }
 
 export function markNotificationRead({ firestore }: Backend, notificationId: string): Promise<void> {

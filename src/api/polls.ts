@@ -1,7 +1,7 @@
 import type { CreatePollRequest, UpdatePollRequest } from '@lichthof/domain/polls/polls';
 import type { CastVoteRequest } from '@lichthof/domain/polls/votes';
 import type { Backend } from '@/services/backend';
-import { callFunction } from './callFunction';
+import { callFunction, callIdempotentFunction } from './callFunction';
 
 export async function createPoll(backend: Backend, request: CreatePollRequest): Promise<void> {
   await callFunction(backend, 'createPoll', request);
@@ -12,7 +12,7 @@ export async function updatePoll(backend: Backend, request: UpdatePollRequest): 
 }
 
 export async function castVote(backend: Backend, request: CastVoteRequest): Promise<void> {
-  await callFunction(backend, 'castVote', request);
+  await callIdempotentFunction(backend, 'castVote', request);
 }
 
 export async function closePoll(backend: Backend, pollId: string): Promise<void> {

@@ -1,7 +1,7 @@
-import { doc, setDoc } from 'firebase/firestore';
 import type { SearchContentResult, SearchPage, SearchRequest } from '@lichthof/domain/search/search';
 import type { Backend } from '@/services/backend';
 import { callFunction } from './callFunction';
+import { saveSettings } from './settings';
 
 /** Skips empty pages, because a list asks for more only after it has grown. */
 export async function searchContent(backend: Backend, request: SearchRequest): Promise<SearchPage> {
@@ -10,6 +10,6 @@ export async function searchContent(backend: Backend, request: SearchRequest): P
   return searchContent(backend, { ...request, cursor: nextCursor });
 }
 
-export function saveFindableByName({ firestore }: Backend, userId: string, isFindableByName: boolean): Promise<void> {
-  return setDoc(doc(firestore, 'settings', userId), { isFindableByName }, { merge: true });
+export function saveFindableByName(backend: Backend, userId: string, isFindableByName: boolean): Promise<void> {
+  return saveSettings(backend, userId, { isFindableByName });
 }

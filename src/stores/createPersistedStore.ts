@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { storeStorage } from './storage';
 
 export type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
@@ -13,7 +13,7 @@ export function createPersistedStore<State extends object>(name: string, initial
     persist<State, [], [], unknown>(() => initialState, {
       name: `lichthof.${name}`,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storeStorage),
       skipHydration: true,
     }),
   );

@@ -1,10 +1,10 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import { serializeCache } from './cachePersister';
+import { CACHE_MAX_AGE_MS, serializeCache } from './cachePersister';
 
-function serializeQueries(queries: unknown[]) {
+function serializeQueries(queries: unknown[], nowMs = 0) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   queries.forEach((data, index) => queryClient.setQueryData([index], data, { updatedAt: index + 1 }));
-  return serializeCache({ timestamp: 0, buster: '', clientState: dehydrate(queryClient) });
+  return serializeCache({ timestamp: nowMs, buster: '', clientState: dehydrate(queryClient) });
 }
 
 const longTexts = Array.from({ length: 5000 }, (_, index) => `${index}:${'語'.repeat(4000)}`);
@@ -20,4 +20,9 @@ it('keeps the most recent query when the cache is full', () => {
 it('stores only the first page of a list', () => {
   const stored = JSON.parse(serializeQueries([{ pages: ['first', 'second'], pageParams: [null, 'cursor'] }]));
   expect(stored.clientState.queries[0].state.data).toEqual({ pages: ['first'], pageParams: [null] });
+});
+
+it('drops a query that has not been updated within the maximum age', () => {
+  const stored = JSON.parse(serializeQueries(['older', 'newer'], CACHE_MAX_AGE_MS + 2));
+  expect(stored.clientState.queries).toMatchObject([{ state: { data: 'newer' } }]);
 });

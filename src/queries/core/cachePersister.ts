@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { PAGE_SIZE } from '@lichthof/domain/core/querySpec';
+import { DAY_MS } from '@lichthof/domain/core/time';
 
-// A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps the value well below Android's 2 MB row limit.
-export const CACHE_MAX_LENGTH = 400_000;
+// At most 1.2 MB in UTF-8. Android allows 2 MB per value, and 6 MB for the cache and the stores together.
+const CACHE_MAX_LENGTH = 400_000;
+export const CACHE_MAX_AGE_MS = 30 * DAY_MS;
 
 /** Reduces a paged or live list to its first page. */
 function keepFirstPage(data: unknown): unknown {
@@ -16,7 +18,10 @@ function keepFirstPage(data: unknown): unknown {
 
 /** Serializes the most recently updated queries that fit into `CACHE_MAX_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  // The library's `maxAge` applies to the whole cache, whose timestamp every write renews.
+  const newestFirst = client.clientState.queries
+    .filter(({ state }) => client.timestamp - state.dataUpdatedAt <= CACHE_MAX_AGE_MS)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const queries = [];
   let remainingLength = CACHE_MAX_LENGTH;
   for (const query of newestFirst) {

@@ -1,8 +1,9 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { MINUTE_MS } from '@lichthof/domain/core/time';
 import { useServices } from '@/services/services';
 
 const useInterruptionsStore = create<{ count: number }>(() => ({ count: 0 }));
@@ -15,13 +16,17 @@ export function useConnectivitySync(): void {
     configure({
       reachabilityUrl: `${publicOrigin}/health`,
       reachabilityTest: async (response) => response.status === 204,
+      // Each probe invokes a function, and the listeners notice an outage sooner.
+      reachabilityLongTimeout: 5 * MINUTE_MS,
     });
     const removeNetworkListener = addEventListener(({ isConnected, isInternetReachable }) =>
       onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
     );
-    const appStateListener = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const appStateListener = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // iOS sends no network events to an app in the background.
+      if (state === 'active') void refresh();
+    });
     return () => {
       removeNetworkListener();
       appStateListener.remove();

@@ -1,5 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { DAY_MS, MINUTE_MS } from '@lichthof/domain/core/time';
+import { MINUTE_MS } from '@lichthof/domain/core/time';
 import { showErrorToast } from '@/stores/toast';
 
 declare module '@tanstack/react-query' {
@@ -18,7 +18,8 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { gcTime: DAY_MS, staleTime: MINUTE_MS, retry: 1, refetchOnWindowFocus: false },
+      // Garbage collection would also remove a query from the persisted cache, which has its own limits.
+      queries: { gcTime: Infinity, staleTime: MINUTE_MS, retry: 1, refetchOnWindowFocus: false },
       // The default network mode would send an offline mutation on reconnect, long after the member's tap.
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -23,14 +23,15 @@ export function useDraftPublisher<Fields>(
   const drafts = store.useStore((state) => state.drafts);
   const startedDrafts = useRef(new WeakSet<Draft<Fields>>());
 
+  // Editing or discarding a draft, and signing out, replace or remove the stored object.
+  const isCurrent = (draft: Draft<Fields>): boolean => store.getDraft(draft.id) === draft;
+
   async function publishDraft(draft: Draft<Fields>): Promise<void> {
-    // Editing or discarding the draft, and signing out, replace or remove the stored object.
-    const isCurrent = (): boolean => store.getDraft(draft.id) === draft;
-    if (!isCurrent()) return;
+    if (!isCurrent(draft)) return;
     await uploader.submit(draft.files, async (mediaKeys) => {
-      if (isCurrent()) await send(draft, mediaKeys);
+      if (isCurrent(draft)) await send(draft, mediaKeys);
     });
-    if (!isCurrent()) return;
+    if (!isCurrent(draft)) return;
     store.removeDraft(draft.id);
     uploader.release(draft.files);
     playHaptic('success');
@@ -44,7 +45,7 @@ export function useDraftPublisher<Fields>(
     retry: (_failureCount, error) => isTransientError(error),
     retryDelay: getRetryDelayMs,
     onError(error, draft) {
-      if (error instanceof RefusalError) store.failDraft(draft.id, error.refusal);
+      if (error instanceof RefusalError && isCurrent(draft)) store.failDraft(draft.id, error.refusal);
     },
   });
 
