@@ -4,6 +4,7 @@ import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-na
 import { deleteApp, onLog } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
+import type { ComponentType } from 'react';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 import { createApp } from '@/createApp';
 import { cachePersister } from '@/queries/core/cachePersister';
@@ -17,6 +18,7 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { hideToast } from '@/stores/toast';
 import { createEmulatorServices } from '@lichthof/dev/app/emulatorServices';
 import { createMemoryFiles } from '@lichthof/dev/app/memoryFiles';
+import type { Ports } from '@lichthof/dev/backendSettings';
 import { backendSettings } from '@test/backendSettings';
 import { fetchWithoutKeepAlive, type TestMember } from '@test/http/httpClient';
 import { nativeState, resetNativeState } from './nativeState';
@@ -24,6 +26,10 @@ import { nativeState, resetNativeState } from './nativeState';
 interface AppOptions {
   /** Replaces some of the services with stand-ins. */
   overrideServices?: (services: AppServices) => Partial<AppServices>;
+  /** Replaces the ports of some emulators, such as with those of a proxy. */
+  ports?: Partial<Ports>;
+  /** Replaces the root component of the app. */
+  createRoot?: (services: AppServices, queryClient: QueryClient) => ComponentType;
 }
 
 const deviceFiles = createMemoryFiles((_blob, fileName) => nativeState.sharedFileNames.push(fileName));
@@ -37,7 +43,7 @@ setLogLevel('error');
 onLog(({ message }) => {
   const firestore = runningApp?.services.backend.firestore;
   if (firestore && message.includes('Using maximum backoff delay')) {
-    void disableNetwork(firestore).then(() => nativeState.isOnline && enableNetwork(firestore));
+    void disableNetwork(firestore).then(() => (nativeState.isOnline ? enableNetwork(firestore) : undefined));
   }
 });
 
@@ -55,14 +61,19 @@ export function loseNextResponse(name: string) {
 }
 
 /** Renders the whole app against the emulators, with whatever the phone has stored. */
-export async function startApp({ overrideServices }: AppOptions = {}) {
-  const realServices = createEmulatorServices(backendSettings, { persistence: createSecurePersistence(), deviceFiles });
-  const services = { ...realServices, ...overrideServices?.(realServices) };
+export async function startApp({ overrideServices, ports, createRoot = createApp }: AppOptions = {}) {
+  const realServices = createEmulatorServices(
+    { ...backendSettings, ports: { ...backendSettings.ports, ...ports } },
+    {
+      persistence: createSecurePersistence(),
+      // A response can reach a stopped app, whose process could no longer delete a file.
+      deviceFiles: { ...deviceFiles, remove: (id) => runningApp?.services === services && deviceFiles.remove(id) },
+    },
+  );
+  const services: AppServices = { ...realServices, ...overrideServices?.(realServices) };
   const queryClient = createQueryClient();
-  // A pending garbage collection timer would keep Jest running.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
   if (!nativeState.isOnline) await disableNetwork(services.backend.firestore);
-  const App = createApp(services, queryClient);
+  const App = createRoot(services, queryClient);
   runningApp = { services, queryClient };
   render(<App />);
   return services;
@@ -94,8 +105,8 @@ export async function stopApp() {
   hideToast();
   await terminate(services.backend.firestore);
   await deleteApp(services.backend.auth.app);
-  // Resolves after the throttled write of the stopped app, which would otherwise reach the next one.
-  await cachePersister.persistClient({ timestamp: 0, buster: '', clientState: { queries: [], mutations: [] } });
+  // Cancels the throttled write of the stopped app, which would otherwise reach the next one.
+  await cachePersister.removeClient();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storedEntries.map(([key, value]) => [key, value ?? '']));
 }
