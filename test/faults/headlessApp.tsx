@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { timeoutManager, type QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 import { StartupGate } from '@/components/app/StartupGate';
 import { MemberTasks } from '@/navigation/MemberTasks';
 import { AccountContext, useSessionSync } from '@/queries/accounts/session';
@@ -27,8 +26,11 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval,
 });
 
-// Firestore logs every closed connection as an error.
-setLogLevel('silent');
+// Firestore logs every closed connection as an error. Its log level stays, because `phone.tsx` reads that log.
+const logError = console.error;
+console.error = (...values) => {
+  if (!String(values[0]).includes('@firebase/firestore')) logError(...values);
+};
 
 beforeEach(async () => {
   proxies.functions = await startFaultProxy(backendSettings.ports.functions);
