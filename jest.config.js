@@ -34,7 +34,7 @@ module.exports = {
     createProject('ios', [ACCEPTANCE_TESTS]),
     createProject('android', [
       ACCEPTANCE_TESTS,
-      '<rootDir>/test/screens/**/*.test.tsx',
+      '<rootDir>/test/{faults,screens}/**/*.test.tsx',
       '<rootDir>/src/**/*.test.{ts,tsx}',
     ]),
   ],

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { decodeValidationError } from '@lichthof/domain/core/validation';
 import { RefusalError, type Refusal } from '@/services/refusalError';
+import { UnconfirmedError } from '@/services/unconfirmedError';
 import { formatDuration, formatNumber } from './format';
 import { i18n } from './i18n';
 import { SECTIONS } from './translations';
@@ -18,6 +19,7 @@ export function getRefusalMessage(refusal: Refusal): string {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof UnconfirmedError) return i18n.t('common.requestUnconfirmed');
   return error instanceof RefusalError ? getRefusalMessage(error.refusal) : i18n.t('common.requestFailed');
 }
 

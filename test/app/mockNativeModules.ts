@@ -30,6 +30,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener(listener: (state: object) => void) {
     mockState.networkListeners.add(listener);
     listener({ isConnected: mockState.isOnline });

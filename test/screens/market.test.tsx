@@ -111,7 +111,7 @@ describe('bidding', () => {
     await openListing(buyer);
     loseNextResponse('placeBid');
     await submitBid('15');
-    await screen.findByText(/That did not work/);
+    await screen.findByText(/No confirmation arrived/);
     await pressControl('Place bid');
     await screen.findByText('Your bid of €15.00 is in.');
     expect(await findStoredIds('bids', 'listingId', listingId)).toHaveLength(1);

@@ -30,6 +30,9 @@ const de = {
   decrease: '{{label}} verringern',
   remove: '{{label}} entfernen',
   requestFailed: 'Das hat nicht geklappt. Prüf deine Verbindung und versuch es noch einmal.',
+  requestUnconfirmed:
+    'Es kam keine Bestätigung an. Vielleicht hat es trotzdem geklappt. Ein neuer Versuch zählt nicht doppelt.',
+  storageFailed: 'Entwürfe lassen sich gerade nicht speichern. Kürz sehr lange Texte oder gib Speicherplatz frei.',
   linkFailed: 'Der Link lässt sich nicht öffnen.',
   offline: {
     label: 'Offline',
@@ -119,6 +122,8 @@ const en: typeof de = {
   decrease: 'Decrease {{label}}',
   remove: 'Remove {{label}}',
   requestFailed: 'That did not work. Check your connection and try again.',
+  requestUnconfirmed: 'No confirmation arrived. It may have worked anyway, and trying again does not count twice.',
+  storageFailed: 'Drafts cannot be saved right now. Shorten very long texts or free up storage.',
   linkFailed: 'The link could not be opened.',
   offline: {
     label: 'Offline',

@@ -10,6 +10,7 @@ import { useRequestPushPermission } from '@/queries/notifications/push';
 import { playHaptic } from '@/services/haptics';
 import { RefusalError } from '@/services/refusalError';
 import { useServices } from '@/services/services';
+import { UnconfirmedError } from '@/services/unconfirmedError';
 import {
   failOutboxMessage,
   getNextMessages,
@@ -19,7 +20,7 @@ import {
 } from '@/stores/outbox';
 import { chatKeys } from './keys';
 
-/** After this many failures on a working connection, a message stops delaying those behind it. */
+/** After this many failed uploads on a working connection, a message stops delaying those behind it. */
 const MAX_ONLINE_FAILURE_COUNT = 4;
 
 /** Shows a sent message before the listener reports it, so that it does not disappear in between. */
@@ -63,6 +64,8 @@ export function useOutboxSender(): void {
   /** Counts the failure and returns whether to try again. A rate limit or a lost connection does not count. */
   function registerFailure(message: OutboxMessage, error: unknown): boolean {
     if (error instanceof RefusalError) return isTransientError(error);
+    // The server may have stored the message, so it is neither shown as failed nor overtaken.
+    if (error instanceof UnconfirmedError) return true;
     const failureCount = (failureCounts.current.get(message) ?? 0) + (isOfflineRef.current ? 0 : 1);
     failureCounts.current.set(message, failureCount);
     return failureCount < MAX_ONLINE_FAILURE_COUNT;

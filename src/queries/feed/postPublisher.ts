@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createPost, updatePost } from '@/api/feed';
 import { useDraftPublisher } from '@/queries/core/useDraftPublisher';
-import { refreshPagedLists } from '@/queries/core/usePagedList';
+import { refreshPagedLists } from '@/queries/core/pagedListCache';
 import { useServices } from '@/services/services';
 import { postDrafts } from '@/stores/postDrafts';
 import { postKeys } from './posts';

@@ -11,7 +11,7 @@ import { useLiveDocument } from '@/queries/core/useLiveQuery';
 import { playHaptic } from '@/services/haptics';
 import { RefusalError } from '@/services/refusalError';
 import { useServices } from '@/services/services';
-import { getStoredOwnVote, updateStoredOwnVote, useStoredOwnVote, type OwnVote } from '@/stores/ownVotes';
+import { recordVoteAttempt, updateStoredOwnVote, useStoredOwnVote, type OwnVote } from '@/stores/ownVotes';
 import { pollKeys } from './polls';
 
 const getVoterId = (vote: NamedVote): string => vote.userId;
@@ -39,18 +39,16 @@ export function useCastVote(): UseMutationResult<void, Error, CastVoteRequest> {
   return useMutation({
     async mutationFn(request) {
       const { pollId, optionIds } = request;
-      const previousOptionIds = getStoredOwnVote(pollId).optionIds;
-      // Stored before the request, so that an anonymous choice is still known if the response is lost.
-      updateStoredOwnVote(pollId, { optionIds });
+      const revertAttempt = recordVoteAttempt(pollId, optionIds);
       try {
         await castVote(backend, request);
       } catch (error) {
-        if (error instanceof RefusalError) updateStoredOwnVote(pollId, { optionIds: previousOptionIds });
+        if (error instanceof RefusalError) revertAttempt();
         throw error;
       }
     },
-    onSuccess(_result, { pollId }) {
-      updateStoredOwnVote(pollId, { isCounted: true });
+    onSuccess(_result, { pollId, optionIds }) {
+      updateStoredOwnVote(pollId, { optionIds, isCounted: true });
       playHaptic('success');
     },
   });

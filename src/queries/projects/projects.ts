@@ -17,7 +17,8 @@ import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
 import { useLiveList } from '@/queries/core/useLiveList';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
-import { findPagedItem, refreshPagedLists, replacePagedItem, usePagedList } from '@/queries/core/usePagedList';
+import { findPagedItem, refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
+import { usePagedList } from '@/queries/core/usePagedList';
 import { useServices } from '@/services/services';
 import { useBlockedUserIds } from '@/stores/blocks';
 

@@ -15,7 +15,8 @@ import { useAccount } from '@/queries/accounts/session';
 import { assertOnline } from '@/queries/core/assertOnline';
 import { useIsOffline } from '@/queries/core/connectivity';
 import { useUnblockedList, type ListState } from '@/queries/core/listState';
-import { flattenPages, getListState, refreshPagedLists } from '@/queries/core/usePagedList';
+import { flattenPages, refreshPagedLists } from '@/queries/core/pagedListCache';
+import { getListState } from '@/queries/core/usePagedList';
 import { useServices } from '@/services/services';
 import { useDebouncedValue } from './useDebouncedValue';
 
