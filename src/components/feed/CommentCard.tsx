@@ -62,17 +62,15 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
   } else {
     actions.push(createReportAction({ type: 'comment', item: comment }));
   }
-  const details = joinDetails(
-    comment.author.program,
-    formatAge(comment.createdAtMs),
-    comment.editedAtMs !== null && t('common.edited'),
-  );
+  const details = joinDetails(formatAge(comment.createdAtMs), comment.editedAtMs !== null && t('common.edited'));
 
   return (
     <Card style={[styles.card, isHelpful && styles.helpfulCard]}>
-      <AuthorRow profile={comment.author} details={details}>
-        {isHelpful && <Badge icon={Check} label={t('feed.comments.helpful')} tone="primary" />}
-
+      <AuthorRow
+        profile={comment.author}
+        details={details}
+        badge={isHelpful && <Badge icon={Check} label={t('feed.comments.helpful')} tone="primary" />}
+      >
         <IconButton
           icon={Ellipsis}
           label={t('feed.comments.options')}

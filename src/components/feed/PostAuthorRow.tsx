@@ -12,14 +12,10 @@ export function PostAuthorRow({ post }: { post: Post }): ReactNode {
   const { author } = post;
   const isOtherInstitution = post.institutionId !== useAccount().institutionId;
   const details = joinDetails(
-    author.program,
     isOtherInstitution && author.institution.shortName,
     formatAge(post.createdAtMs),
     post.editedAtMs !== null && t('common.edited'),
   );
-  return (
-    <AuthorRow profile={author} details={details}>
-      <Badge {...POST_TYPE_STYLES[post.type]} label={t(`feed.types.${post.type}`)} />
-    </AuthorRow>
-  );
+  const badge = <Badge {...POST_TYPE_STYLES[post.type]} label={t(`feed.types.${post.type}`)} />;
+  return <AuthorRow profile={author} details={details} badge={badge} />;
 }

@@ -11,13 +11,16 @@ import { Avatar } from './Avatar';
 
 interface AuthorRowProps {
   profile: Profile;
-  details: string;
-  /** Badges and buttons at the end of the row. */
+  /** Follows the study program. It wraps instead of being truncated, so a long program cannot displace it. */
+  details?: string;
+  /** Ends the name's line, and moves above a name that needs the space. */
+  badge?: ReactNode;
+  /** Buttons at the end of the row. */
   children?: ReactNode;
 }
 
-/** Names a member and opens their profile. */
-export function AuthorRow({ profile, details, children }: AuthorRowProps): ReactNode {
+/** Names a member with their study program and opens their profile. */
+export function AuthorRow({ profile, details, badge, children }: AuthorRowProps): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   // A loaded list keeps its embedded copy until a refresh, but an edit of the own profile must show at once.
@@ -31,12 +34,22 @@ export function AuthorRow({ profile, details, children }: AuthorRowProps): React
       >
         <Avatar profile={member} />
         <Column fills>
-          <Text variant="label" numberOfLines={1}>
-            {member.displayName}
-          </Text>
-          <Text variant="caption" color="textTertiary" numberOfLines={2}>
-            {details}
-          </Text>
+          <Row style={styles.nameLine}>
+            <Text variant="label" numberOfLines={1}>
+              {member.displayName}
+            </Text>
+            {badge}
+          </Row>
+          <Row wraps style={styles.detailsLine}>
+            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+              {details ? `${member.program} ·` : member.program}
+            </Text>
+            {details ? (
+              <Text variant="caption" color="textTertiary">
+                {details}
+              </Text>
+            ) : null}
+          </Row>
         </Column>
       </Touchable>
       {children}
@@ -46,4 +59,6 @@ export function AuthorRow({ profile, details, children }: AuthorRowProps): React
 
 const styles = StyleSheet.create({
   member: { ...getTargetStyle({ height: 36 }), flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  nameLine: { flexWrap: 'wrap-reverse', justifyContent: 'space-between', rowGap: 2 },
+  detailsLine: { columnGap: 3, rowGap: 0 },
 });

@@ -22,12 +22,8 @@ export function PollCreatorRow({ poll }: { poll: Poll }): ReactNode {
   );
 
   if (creator) {
-    const details = joinDetails(creator.program, institution.shortName, editedAtMs !== null && t('common.edited'));
-    return (
-      <AuthorRow profile={creator} details={details}>
-        {stateBadge}
-      </AuthorRow>
-    );
+    const details = joinDetails(institution.shortName, editedAtMs !== null && t('common.edited'));
+    return <AuthorRow profile={creator} details={details} badge={stateBadge} />;
   }
   return (
     <Row>

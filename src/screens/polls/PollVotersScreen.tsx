@@ -14,7 +14,6 @@ import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { joinDetails } from '@/i18n/format';
 import { useOptionVotes } from '@/queries/polls/votes';
 import type { ScreenProps } from '@/screens/screenProps';
 import { GUTTER, RADII } from '@/theme/theme';
@@ -23,7 +22,7 @@ const SKELETON_ROW_COUNT = 4;
 
 const renderVote: ListRenderItem<NamedVote> = ({ item: { voter } }) => (
   <Card>
-    <AuthorRow profile={voter} details={joinDetails(voter.program, voter.institution.shortName)} />
+    <AuthorRow profile={voter} details={voter.institution.shortName} />
   </Card>
 );
 
