@@ -4,7 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { LANGUAGE_TAGS } from '@lichthof/domain/core/locale';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lichthof/domain/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@lichthof/domain/core/time';
 import { getLocale, i18n } from './i18n';
 
 const KILOBYTE = 1024;
@@ -60,6 +60,17 @@ export function formatRemainingTime(remainingMs: number): string {
     days === 0 && minutes > 0 && i18n.t('common.duration.minutes', { count: minutes }),
   ];
   return parts.filter(Boolean).join(' ') || i18n.t('common.duration.underOneMinute');
+}
+
+/** Formats "2 days 3 h", then "02:14:08" on the last day, and "5:00" in the last hour. It rounds up to reach 0:00 at the end. */
+export function formatCountdown(remainingMs: number): string {
+  if (remainingMs >= DAY_MS) return formatRemainingTime(remainingMs);
+  const totalSeconds = Math.ceil(Math.max(0, remainingMs) / SECOND_MS);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const padDigits = (value: number): string => String(value).padStart(2, '0');
+  const seconds = padDigits(totalSeconds % 60);
+  return hours > 0 ? `${padDigits(hours)}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
 /** Joins the parts of a meta line, skipping absent ones: "Physik · vor 1 Std." */

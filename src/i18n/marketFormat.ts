@@ -1,7 +1,6 @@
 import { formatCents } from '@lichthof/domain/core/money';
-import { DAY_MS, SECOND_MS } from '@lichthof/domain/core/time';
 import type { Auction, Listing } from '@lichthof/domain/market/listings';
-import { formatRemainingTime, getLanguageTag } from './format';
+import { getLanguageTag } from './format';
 import { getLocale, i18n } from './i18n';
 
 export function formatAmount(amountCents: number, { isCompact = false } = {}): string {
@@ -34,15 +33,4 @@ export function getStateLabel({ hidden, state, isReserved, mode }: Listing): str
   if (hidden) return i18n.t('market.states.hidden');
   if (state === 'active') return isReserved ? i18n.t('market.states.reserved') : null;
   return i18n.t(`market.states.${state === 'sold' && mode === 'swap' ? 'swapped' : state}`);
-}
-
-/** Formats "2 days 3 h", then "02:14:08" on the last day, and "5:00" in the last hour. It rounds up to reach 0:00 at the end. */
-export function formatCountdown(remainingMs: number): string {
-  if (remainingMs >= DAY_MS) return formatRemainingTime(remainingMs);
-  const totalSeconds = Math.ceil(Math.max(0, remainingMs) / SECOND_MS);
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = Math.floor(totalSeconds / 60) % 60;
-  const padDigits = (value: number): string => String(value).padStart(2, '0');
-  const seconds = padDigits(totalSeconds % 60);
-  return hours > 0 ? `${padDigits(hours)}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }

@@ -10,14 +10,10 @@ import { ErrorText } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/components/ui/useNowMs';
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { formatCountdown } from '@/i18n/format';
 import { useRequestSignup } from '@/queries/accounts/signIn';
 import { useSignInStore } from '@/stores/signIn';
 import { showToast } from '@/stores/toast';
-
-function formatCountdown(durationMs: number): string {
-  const seconds = Math.ceil(durationMs / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** Counts down to the earliest resend, then offers it. */
 export function ResendButton({ email, onResent }: { email: string; onResent: () => void }): ReactNode {

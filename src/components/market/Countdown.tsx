@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatCountdown } from '@/i18n/marketFormat';
+import { formatCountdown } from '@/i18n/format';
 import { useServerTimeValue } from '@/queries/core/serverClock';
 import { createStyles, RADII } from '@/theme/theme';
 

@@ -59,7 +59,7 @@ function SellerCard({ listing }: { listing: Listing }): ReactNode {
   const { seller, description, city, createdAtMs } = listing;
   return (
     <Card>
-      <AuthorRow profile={seller} details={joinDetails(seller.program, seller.institution.shortName)} />
+      <AuthorRow profile={seller} details={seller.institution.shortName} />
       {description !== '' && <LinkedText text={description} color="textSecondary" selectable />}
       <Row gap={6}>
         <Icon icon={MapPin} size={16} color="textTertiary" />

@@ -1,25 +1,23 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HOUR_MS, SECOND_MS } from '@lichthof/domain/core/time';
+import { HOUR_MS } from '@lichthof/domain/core/time';
 import { isAcceptingVotes, type Poll } from '@lichthof/domain/polls/polls';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime, formatRemainingTime } from '@/i18n/format';
+import { formatCountdown, formatDateTime, formatRemainingTime } from '@/i18n/format';
 import { useServerTimeValue } from '@/queries/core/serverClock';
 
 /** Formats the last hour as `m:ss`, because a poll in a lecture hall runs for minutes. */
-function formatCountdown(remainingMs: number): string {
-  if (remainingMs >= HOUR_MS) return formatRemainingTime(remainingMs);
-  const seconds = Math.ceil(remainingMs / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+function formatTimeLeft(remainingMs: number): string {
+  return remainingMs < HOUR_MS ? formatCountdown(remainingMs) : formatRemainingTime(remainingMs);
 }
 
 /** Shows the countdown, and the closing time once that has passed. A tick renders only this component. */
 export function PollDeadline({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
   const countdown = useServerTimeValue(
-    (nowMs) => isAcceptingVotes(poll, nowMs) && formatCountdown(poll.closesAtMs - nowMs),
+    (nowMs) => isAcceptingVotes(poll, nowMs) && formatTimeLeft(poll.closesAtMs - nowMs),
   );
   if (countdown) return <Badge tone="caution" icon={Timer} label={t('polls.remaining', { time: countdown })} />;
   return (

@@ -11,7 +11,7 @@ import { Card, SectionHeader } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { formatAge, joinDetails } from '@/i18n/format';
+import { formatAge } from '@/i18n/format';
 
 /** Each skill opens the project list filtered by it. */
 function SkillLinks({ skills }: { skills: string[] }): ReactNode {
@@ -37,7 +37,7 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
   return (
     <>
       <Card>
-        <AuthorRow profile={owner} details={joinDetails(owner.program, editedAtMs !== null && t('common.edited'))} />
+        <AuthorRow profile={owner} details={editedAtMs === null ? undefined : t('common.edited')} />
         <Column gap={4}>
           <SectionHeader title={t('projects.detail.about')} />
           <LinkedText text={description} color="textSecondary" selectable />

@@ -81,15 +81,13 @@ export const ReceivedApplicationCard = memo(function ReceivedApplicationCard(
   const { openChat } = useOpenDirectChat();
   const { id, projectId, applicant, pitch, state } = props.application;
   const details = joinDetails(
-    applicant.program,
     applicant.semester !== null && t('accounts.profile.semesterValue', { semester: applicant.semester }),
     applicant.institution.shortName,
   );
   if (state !== 'pending') {
     return (
       <Card>
-        <AuthorRow profile={applicant} details={details}>
-          <ApplicationStateBadge state={state} />
+        <AuthorRow profile={applicant} details={details} badge={<ApplicationStateBadge state={state} />}>
           <ReportButton tone="plain" target={{ type: 'application', item: props.application }} />
         </AuthorRow>
       </Card>
