@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
+import { createQrPath } from '@lichthof/domain/sharing/qrPath';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { RADII } from '@/theme/theme';
-import { createQrPath } from './qrPath';
 
 interface QrCodeProps {
   text: string;

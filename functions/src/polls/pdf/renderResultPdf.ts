@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
-import { create as createQrCode } from 'qrcode';
 import { LOGO_WINGS_PATH } from '@lichthof/domain/core/logo';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { ClosedPoll } from '@lichthof/domain/polls/polls';
 import { getCanonicalResult, RESULT_CHECK_PATH } from '@lichthof/domain/polls/results';
 import { getOptionResults, type OptionResult } from '@lichthof/domain/polls/tallies';
+import { createQrPath } from '@lichthof/domain/sharing/qrPath';
 import { BOLD_FONT } from './fontRuns';
 import { drawLine, drawText, measureLine, reserveHeight, type TextStyle } from './textLayout';
 import { PDF_TEXTS, type PdfTexts } from './texts';
@@ -18,7 +18,7 @@ const RIGHT_EDGE = A4_WIDTH - MARGIN;
 const FACT_LABEL_WIDTH = 130;
 const NUMBER_COLUMN_WIDTH = 48;
 const BAR_HEIGHT = 7;
-const QR_CODE_SIZE = 84;
+const QR_CODE_SIZE = 100;
 
 const COLORS = {
   text: '#12201A',
@@ -131,15 +131,14 @@ function drawHash(document: Document, resultHash: string): void {
 }
 
 function drawQrCode(document: Document, url: string, x: number, y: number): void {
-  const { modules } = createQrCode(url);
+  const { path, size } = createQrPath(url);
   document
     .save()
     .translate(x, y)
-    .scale(QR_CODE_SIZE / modules.size);
-  for (const [index, isDark] of modules.data.entries()) {
-    if (isDark) document.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
-  }
-  document.fill('black').restore();
+    .scale(QR_CODE_SIZE / size)
+    .path(path)
+    .fill('black')
+    .restore();
   document.link(x, y, QR_CODE_SIZE, QR_CODE_SIZE, url);
 }
 

@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { createQrPath } from './qrPath';
 
 const { path, size } = createQrPath('https://lichthof.example/share/poll/0b9e6a52-7c1d-4f3a-9e58-2d6c41a7b803');
