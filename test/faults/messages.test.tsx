@@ -1,7 +1,7 @@
 import type { Message } from '@lichthof/domain/chat/messages';
 import { getVisibleMessagesQuery } from '@lichthof/domain/chat/queries';
-import { useMessages } from '@/queries/chat/messages';
 import { useTotalUnreadCount } from '@/queries/chat/readPositions';
+import { useLiveList } from '@/queries/core/useLiveList';
 import { queueMessage, useOutboxStore } from '@/stores/outbox';
 import { createDirectChat, createGroup, sendMessage } from '@test/app/chatActions';
 import type { Fault } from './faultProxy';
@@ -54,7 +54,8 @@ it.each<Fault>(['dropRequest', 'dropResponse'])('keeps the order through ten fau
 
 it('shows the recipient every message although Firestore connections break', async () => {
   const { lena, tarek, conversationId } = await createDirectChat();
-  const { result: list } = await startHeadlessApp(lena, () => useMessages(conversationId));
+  const spec = getVisibleMessagesQuery(conversationId);
+  const { result: list } = await startHeadlessApp(lena, () => useLiveList<Message>({ queryKey: ['room'], spec }));
   await waitUntil(() => expect(list.current.status).toBe('ready'));
   const expectedTexts = ['Hello Lena'];
 
