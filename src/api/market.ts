@@ -1,5 +1,6 @@
 import type { BidRequest } from '@lichthof/domain/market/auctions';
-import type { ListingActionRequest, ListingRequest } from '@lichthof/domain/market/listings';
+import type { ListingActionRequest } from '@lichthof/domain/market/listingActions';
+import type { ListingRequest } from '@lichthof/domain/market/listings';
 import type { Backend } from '@/services/backend';
 import { callFunction, callIdempotentFunction } from './callFunction';
 

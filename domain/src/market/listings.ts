@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import type { Profile } from '@lichthof/domain/accounts/users';
-import { idSchema, newIdSchema } from '@lichthof/domain/core/ids';
+import { newIdSchema } from '@lichthof/domain/core/ids';
 import type { NotFoundResult, OkResult } from '@lichthof/domain/core/results';
 import { createLineSchema, createTextSchema, titleSchema } from '@lichthof/domain/core/text';
 import { createMediaKeysSchema, type Attachment, type UploadExpiredResult } from '@lichthof/domain/media/media';
@@ -55,19 +55,11 @@ export const listingRequestSchema = z.discriminatedUnion('mode', [
 ]);
 export type ListingRequest = z.infer<typeof listingRequestSchema>;
 
-interface ListingLockedResult {
+export interface ListingLockedResult {
   status: 'listingHasBids' | 'listingClosed';
 }
 export type SaveListingResult =
   OkResult | NotFoundResult | UploadExpiredResult | ListingLockedResult | { status: 'auctionEndOutOfRange' };
-
-export const listingActionRequestSchema = z
-  .object({ listingId: idSchema, action: z.enum(['reserve', 'release', 'markSold', 'withdraw']) })
-  .strict();
-export type ListingActionRequest = z.infer<typeof listingActionRequestSchema>;
-export type ListingAction = ListingActionRequest['action'];
-type ActionRefusal = ListingLockedResult | { status: 'auctionEnded' | 'actionUnavailable' };
-export type ListingActionResult = OkResult | NotFoundResult | ActionRefusal;
 
 /** The fields that the server maintains for every mode. */
 export interface ListingRecord {
@@ -130,27 +122,4 @@ export function getOpenBidderIds(listing: Listing): string[] {
 export function getEditRefusal(listing: Listing): ListingLockedResult | null {
   if (listing.state !== 'active') return { status: 'listingClosed' };
   return getOpenBidderIds(listing).length > 0 ? { status: 'listingHasBids' } : null;
-}
-
-export const ACTION_CHANGES = {
-  reserve: { state: 'active', isReserved: true },
-  release: { state: 'active', isReserved: false },
-  markSold: { state: 'sold', isReserved: false },
-  withdraw: { state: 'withdrawn', isReserved: false },
-} satisfies Record<ListingAction, Pick<ListingRecord, 'state' | 'isReserved'>>;
-
-/** Returns what the seller may do with `listing`. Bidders can lose a running auction only to its withdrawal. */
-export function getAllowedActions(listing: Listing): ListingAction[] {
-  if (listing.state === 'ended') return ['markSold'];
-  if (listing.state !== 'active') return [];
-  if (listing.mode !== 'auction') return ['markSold', listing.isReserved ? 'release' : 'reserve', 'withdraw'];
-  return listing.bidCount === 0 ? ['markSold', 'withdraw'] : ['withdraw'];
-}
-
-/** Returns why `action` is not possible, or null if it is. From its end time on, only the closing changes an auction. */
-export function getActionRefusal(listing: Listing, action: ListingAction, nowMs: number): ActionRefusal | null {
-  if (listing.mode === 'auction' && listing.state === 'active' && nowMs >= listing.endsAtMs)
-    return { status: 'auctionEnded' };
-  if (getAllowedActions(listing).includes(action)) return null;
-  return getEditRefusal(listing) ?? { status: 'actionUnavailable' };
 }
