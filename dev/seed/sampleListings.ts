@@ -1,4 +1,4 @@
-import type { ListingAction } from '@lichthof/domain/market/listings';
+import type { ListingAction } from '@lichthof/domain/market/listingActions';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SampleListing {

@@ -2,11 +2,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import {
   ACTION_CHANGES,
   getActionRefusal,
-  getOpenBidderIds,
   listingActionRequestSchema,
-  type Listing,
   type ListingActionResult,
-} from '@lichthof/domain/market/listings';
+} from '@lichthof/domain/market/listingActions';
+import { getOpenBidderIds, type Listing } from '@lichthof/domain/market/listings';
 import { getAllBidsQuery } from '@lichthof/domain/market/queries';
 import type { ContentDeleter } from '@lichthof/functions/content/contentDefinition';
 import { assertOwner } from '@lichthof/functions/core/access';

@@ -7,13 +7,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import {
-  getAllowedActions,
-  getEditRefusal,
-  getOpenBidderIds,
-  type Listing,
-  type ListingAction,
-} from '@lichthof/domain/market/listings';
+import { getAllowedActions, type ListingAction } from '@lichthof/domain/market/listingActions';
+import { getEditRefusal, getOpenBidderIds, type Listing } from '@lichthof/domain/market/listings';
 import { useChangeListingState, useDeleteListing } from '@/queries/market/listings';
 import { showConfirmation, type MenuAction } from '@/stores/overlays';
 import { showToast } from '@/stores/toast';

@@ -2,7 +2,8 @@ import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@
 import type { InstitutionSummary } from '@lichthof/domain/accounts/institutions';
 import { HOUR_MS } from '@lichthof/domain/core/time';
 import type { MarketFilter } from '@lichthof/domain/market/filters';
-import type { Listing, ListingAction } from '@lichthof/domain/market/listings';
+import type { ListingAction } from '@lichthof/domain/market/listingActions';
+import type { Listing } from '@lichthof/domain/market/listings';
 import { getMarketQuery, getOwnListingsQuery, getSellerListingsQuery } from '@lichthof/domain/market/queries';
 import { deleteContent } from '@/api/content';
 import { fetchDocument } from '@/api/firestore';
