@@ -9,7 +9,7 @@ import { renderIllustration } from './sampleFiles';
 import { SAMPLE_LISTINGS, type SampleListing } from './sampleListings';
 import { backdateServices, type SeedContext } from './seedContext';
 
-async function seedListing({ services, members }: SeedContext, sample: SampleListing): Promise<void> {
+export async function seedListing({ services, members }: SeedContext, sample: SampleListing): Promise<void> {
   const { fields, ageMinutes, illustrations, endsInMinutes, bids = [], action } = sample;
   const listingId = randomUUID();
   const seller = members[sample.seller];

@@ -7,7 +7,7 @@ import { requireOk } from './actors';
 import { SAMPLE_PROJECTS, type SampleProject } from './sampleProjects';
 import { backdateServices, type SeedContext } from './seedContext';
 
-async function seedProject({ services, members }: SeedContext, sample: SampleProject): Promise<void> {
+export async function seedProject({ services, members }: SeedContext, sample: SampleProject): Promise<void> {
   const projectId = randomUUID();
   const owner = members[sample.owner];
   await requireOk(

@@ -18,14 +18,19 @@ export function formatPrice(listing: Listing, options?: { isCompact: boolean }):
   return listing.sortCents === 0 ? i18n.t('market.free') : formatAmount(listing.sortCents, options);
 }
 
+/** A gift is not negotiable, whatever the seller has chosen. */
+export function hasNegotiablePrice(listing: Listing): boolean {
+  return listing.mode === 'fixed' && listing.isNegotiable && listing.priceCents > 0;
+}
+
 export function formatBidCount({ bidCount }: Auction): string {
-  return bidCount === 0 ? i18n.t('market.auction.noBids') : i18n.t('market.auction.bidCount', { count: bidCount });
+  return bidCount === 0 ? i18n.t('auctions.noBids') : i18n.t('auctions.bidCount', { count: bidCount });
 }
 
 /** Names what the current price of `auction` is. */
 export function getAuctionPriceLabel({ winnerId, bidCount }: Auction): string {
-  if (winnerId !== null) return i18n.t('market.auction.winningBid');
-  return i18n.t(bidCount === 0 ? 'market.auction.startPrice' : 'market.auction.highBid');
+  if (winnerId !== null) return i18n.t('auctions.winningBid');
+  return i18n.t(bidCount === 0 ? 'auctions.startPrice' : 'auctions.highBid');
 }
 
 /** Returns null for a listing that is simply on offer. */

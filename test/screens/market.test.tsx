@@ -50,6 +50,17 @@ describe('browsing and selling', () => {
     expect(await screen.findByText('€20.50')).toBeOnTheScreen();
   });
 
+  it('shows an unsent listing among the own listings', async () => {
+    await openMarket((await createTraders()).seller);
+    await pressControl('My market');
+    await screen.findByText('No listings yet');
+    await setOnline(false);
+    await fillListingForm();
+    await pressControl('Publish');
+    await screen.findByRole('tab', { name: 'My listings' });
+    expect(await screen.findByRole('button', { name: /Oak desk/ })).toBeOnTheScreen();
+  });
+
   it('keeps the category and clears the title for another listing', async () => {
     await openMarket((await createTraders()).seller);
     await fillListingForm();
@@ -115,6 +126,16 @@ describe('bidding', () => {
     await pressControl('Place bid');
     await screen.findByText('Your bid of €15.00 is in.');
     expect(await findStoredIds('bids', 'listingId', listingId)).toHaveLength(1);
+  });
+
+  it('asks before a bid of 100 times the minimum', async () => {
+    const { seller, buyer } = await createTraders();
+    await createAuction(seller);
+    await openListing(buyer);
+    await submitBid('1500');
+    await screen.findByText('Really bid €1,500.00?');
+    await pressControl('Yes, bid');
+    expect(await screen.findByText('Your bid of €1,500.00 is in.')).toBeOnTheScreen();
   });
 
   it("follows the server's clock on a phone that is 7 minutes ahead", async () => {

@@ -27,22 +27,38 @@ async function openPitchBox() {
 }
 
 describe('the owner', () => {
-  it('publishes one project although the first response is lost, and sees its title literally', async () => {
-    const title = '<b>x</b> {{count}} $t(a)';
+  async function publishWithLostResponse() {
     await startSignedInApp(owner);
-    await discoverLocalProjects(owner);
-    await screen.findByText('No matching project');
+    await openProjectsTab('Mine');
+    await screen.findByText('Your idea needs a team');
     await pressControl('Start a project');
-    await fillField('Title', title);
+    await fillField('Title', 'Solar bike');
     await fillField('Description', 'A cargo bike.');
     loseNextResponse('createProject');
     await pressControl('Publish project');
-    await screen.findByText(/That did not work/);
+    await screen.findByRole('alert');
+  }
 
+  it('publishes one project although the first response is lost', async () => {
+    await publishWithLostResponse();
     await pressControl('Publish project');
-
-    expect(await screen.findByText(title)).toBeOnTheScreen();
+    await screen.findByText('Your project is online.');
     expect(await findStoredIds('projects', 'ownerId', owner.id)).toHaveLength(1);
+  });
+
+  it('publishes a change that was made after the first response was lost', async () => {
+    await publishWithLostResponse();
+    await fillField('Title', 'Wind bike');
+    await pressControl('Publish project');
+    expect(await screen.findByText('Wind bike')).toBeOnTheScreen();
+  });
+
+  it('sees markup and placeholders in a title literally', async () => {
+    const title = '<b>x</b> {{count}} $t(a)';
+    await createProject(owner, { title });
+    await startSignedInApp(owner);
+    await openProjectsTab('Mine');
+    expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
   it('edits a filled project', async () => {
@@ -55,15 +71,19 @@ describe('the owner', () => {
     expect(await screen.findByRole('heading', { name: 'Cargo bike' })).toBeOnTheScreen();
   });
 
-  it('closes a project and reopens it with more roles', async () => {
+  it('closes a project', async () => {
     await createProject(owner);
     await openOwnProject();
     await pressControl('Options');
     await pressControl('Close project');
     await screen.findByText('Close this project?');
     await pressControl('Close project');
-    await screen.findByText('Your project · Closed');
+    expect(await screen.findByText('Your project · Closed')).toBeOnTheScreen();
+  });
 
+  it('reopens a project with more roles', async () => {
+    await owner.call('setProjectStatus', { projectId: await createProject(owner), status: 'closed' });
+    await openOwnProject();
     await pressControl('Options');
     await pressControl('Reopen');
     await pressControl('Increase Open roles');
@@ -108,12 +128,15 @@ describe('an applicant', () => {
     expect(screen.queryByText('Lunch podcast')).not.toBeOnTheScreen();
   });
 
-  it('is refused a pitch of 10 emoji and can send one of 500', async () => {
+  it('is refused a pitch of 10 emoji', async () => {
     await openPitchBox();
     await fillField('Your pitch', '😀'.repeat(10));
     await pressControl('Send application');
-    await screen.findByText('Too short. Write at least 20 characters.');
+    expect(await screen.findByText('Too short. Write at least 20 characters.')).toBeOnTheScreen();
+  });
 
+  it('can send a pitch of 500 emoji', async () => {
+    await openPitchBox();
     await fillField('Your pitch', '😀'.repeat(500));
     await pressControl('Send application');
 

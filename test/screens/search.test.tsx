@@ -97,18 +97,15 @@ it('does not replace newer results with a late response', async () => {
   expect(screen.queryByText(earlierWord)).not.toBeOnTheScreen();
 });
 
-it('has a state for 500 characters, punctuation, emoji and an empty query', async () => {
+it.each([
+  ['500 characters', 'q'.repeat(500), /^Nothing for “q+…”$/],
+  ['punctuation', '?!', 'Type a word'],
+  ['an emoji', '📚', 'Type a word'],
+  ['an empty query', '', 'What are you looking for?'],
+])('has a state for %s', async (_name, query, expectedTitle) => {
   await startSearch();
-
-  for (const [query, expectedTitle] of [
-    ['q'.repeat(500), /^Nothing for “q+…”$/],
-    ['?!', 'Type a word'],
-    ['', 'What are you looking for?'],
-    ['📚', 'Type a word'],
-  ] as const) {
-    await typeQuery(query);
-    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  }
+  await typeQuery(query);
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 it('searches once the phone is online again', async () => {

@@ -1,3 +1,4 @@
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import { fillField, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
 
 type Step = (context: SceneContext) => Promise<void>;
@@ -18,11 +19,25 @@ function openProject(title: RegExp, scope: Parameters<typeof openTab>[1], nextSt
   };
 }
 
+function filterByOwnInstitution(name: RegExp): Step {
+  return async (context) => {
+    await openTab(context);
+    await pressControl(context.page, name);
+  };
+}
+
+const LONGEST_TITLE = /Längstes Projekt/;
+
 export const PROJECT_SCENES: Scene[] = [
   { name: 'projects', login: 'lena', open: openTab },
   { name: 'projects-mine', login: 'lena', open: (context) => openTab(context, 'mine') },
   { name: 'projects-applied', login: 'lena', open: (context) => openTab(context, 'applied') },
-  { name: 'projects-empty', login: 'sophie', open: (context) => openTab(context, 'mine') },
+  { name: 'projects-mine-empty', login: 'newcomer', open: (context) => openTab(context, 'mine') },
+  { name: 'projects-applied-empty', login: 'newcomer', open: (context) => openTab(context, 'applied') },
+  { name: 'projects-no-match', login: 'newcomer', open: filterByOwnInstitution(/^Uni.* Rostock$/) },
+  { name: 'projects-longest', login: 'longestPartner', open: filterByOwnInstitution(/^[^·]*Mannheim$/) },
+  { name: 'projects-applied-longest', login: 'longestPartner', open: (context) => openTab(context, 'applied') },
+  ...createLoadStateScenes({ name: 'projects', login: 'lena', open: openTab }),
   {
     name: 'projects-skill-filter',
     login: 'lena',
@@ -50,6 +65,37 @@ export const PROJECT_SCENES: Scene[] = [
       );
     }),
   },
+  { name: 'project-longest', login: 'longestPartner', open: openProject(LONGEST_TITLE, 'applied') },
+  { name: 'project-applications-longest', login: 'longest', open: openProject(LONGEST_TITLE, 'mine') },
+  {
+    name: 'project-edit-longest',
+    login: 'longest',
+    open: openProject(LONGEST_TITLE, 'mine', ({ page, texts }) => pressControl(page, texts.common.edit)),
+  },
+  {
+    name: 'project-applications-empty',
+    login: 'tarek',
+    open: openProject(/Mensa-Radar/, 'mine', ({ page, texts }) =>
+      pressControl(page, texts.projects.detail.applications, 'tab'),
+    ),
+  },
+  {
+    name: 'project-applications-decided',
+    login: 'paul',
+    open: openProject(/Wetterballon/, 'mine', ({ page, texts }) =>
+      pressControl(page, texts.projects.detail.applications, 'tab'),
+    ),
+  },
+  ...createLoadStateScenes({
+    name: 'project-applications',
+    login: 'lena',
+    isLive: true,
+    async prepare(context) {
+      await openTab(context);
+      await context.page.getByText('Mensa-Radar').waitFor();
+    },
+    open: ({ page }) => pressControl(page, /Solar-Lastenrad/),
+  }),
   { name: 'project-pending', login: 'lena', open: openProject(/Erste Generation/, 'applied') },
   { name: 'project-accepted', login: 'lena', open: openProject(/Lernpavillon/, 'applied') },
   {

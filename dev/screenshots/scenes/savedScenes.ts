@@ -1,8 +1,14 @@
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import { goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import { openMarket } from './marketSteps';
 
-async function openSaved({ page, texts }: SceneContext): Promise<void> {
-  await pressControl(page, texts.market.tab, 'tab');
-  await pressControl(page, texts.saved.title);
+async function openSaved(context: SceneContext): Promise<void> {
+  await openMarket(context);
+  await pressControl(context.page, context.texts.saved.title);
+}
+
+function selectSearchesTab({ page, texts }: SceneContext): Promise<void> {
+  return pressControl(page, new RegExp(`^${texts.saved.searches.title}$`), 'tab');
 }
 
 async function openSavedListings(context: SceneContext): Promise<void> {
@@ -12,7 +18,7 @@ async function openSavedListings(context: SceneContext): Promise<void> {
 
 async function openSavedSearches(context: SceneContext): Promise<void> {
   await openSaved(context);
-  await pressControl(context.page, new RegExp(`^${context.texts.saved.searches.title}$`), 'tab');
+  await selectSearchesTab(context);
 }
 
 async function openSavedSearch(context: SceneContext): Promise<void> {
@@ -25,21 +31,28 @@ export const SAVED_SCENES: Scene[] = [
   { name: 'saved-listings', login: 'lena', open: openSavedListings },
   { name: 'saved-listings-empty', login: 'jonas', open: openSaved },
   {
-    name: 'saved-listings-offline',
+    name: 'saved-listings-offline-cached',
     login: 'lena',
     async open(context) {
       await openSavedListings(context);
       await goOffline(context.page);
     },
   },
-  {
-    name: 'saved-listing-detail',
+  ...createLoadStateScenes({
+    name: 'saved-listings',
     login: 'lena',
-    async open(context) {
-      await openSavedListings(context);
-      await pressControl(context.page, /Cityrad/);
-    },
-  },
+    isLive: true,
+    prepare: openMarket,
+    open: ({ page, texts }) => pressControl(page, texts.saved.title),
+  }),
+  ...createLoadStateScenes({
+    name: 'saved-searches',
+    login: 'lena',
+    isLive: true,
+    prepare: openSaved,
+    open: selectSearchesTab,
+  }),
+  { name: 'saved-searches-longest', login: 'longest', open: openSavedSearches },
   { name: 'saved-searches', login: 'lena', open: openSavedSearches },
   { name: 'saved-searches-empty', login: 'jonas', open: openSavedSearches },
   { name: 'saved-search-results', login: 'lena', open: openSavedSearch },

@@ -1,3 +1,4 @@
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import type { SearchScope } from '@lichthof/domain/search/search';
 import {
   fillField,
@@ -38,6 +39,8 @@ export const SEARCH_SCENES: Scene[] = [
   createResultsScene('search-listings', 'listing', 'zoll', /Monitor/),
   createResultsScene('search-projects', 'project', 'design', /^design$/i),
   createResultsScene('search-people', 'user', 'sch', /^Sch$/),
+  createResultsScene('search-longest', 'all', 'längste', /^Längste$/),
+  createResultsScene('search-listings-longest', 'listing', 'längste', /^Längste$/),
   createResultsScene('search-empty', 'listing', 'Klavier', /Klavier/),
   { name: 'search-punctuation', login: 'lena', open: (context) => openSearch(context, 'all', '?!') },
   {
@@ -53,15 +56,12 @@ export const SEARCH_SCENES: Scene[] = [
       await pressControl(page, texts.search.clear);
     },
   },
-  {
-    name: 'search-offline',
+  ...createLoadStateScenes({
+    name: 'search',
     login: 'lena',
-    async open(context) {
-      await openSearch(context, 'all', '');
-      await goOffline(context.page);
-      await fillField(context.page, context.texts.search.queryLabel, 'Analysis');
-    },
-  },
+    prepare: (context) => openSearch(context, 'all', ''),
+    open: ({ page, texts }) => fillField(page, texts.search.queryLabel, 'Analysis'),
+  }),
   {
     name: 'search-group-members',
     login: 'lena',

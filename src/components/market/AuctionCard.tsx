@@ -15,7 +15,7 @@ import { formatAmount, formatBidCount, formatPrice, getAuctionPriceLabel } from 
 import { useAccount } from '@/queries/accounts/session';
 import { useBidHistory, useCloseWhenDue } from '@/queries/market/auctions';
 import { createStyles } from '@/theme/theme';
-import { STANDING_APPEARANCES } from './appearance';
+import { PRICE_MAX_FONT_SCALE, STANDING_APPEARANCES } from './appearance';
 import { BidRow } from './BidRow';
 import { Countdown, VALUE_FADE } from './Countdown';
 
@@ -23,10 +23,13 @@ const PREVIEW_BID_COUNT = 3;
 
 function Outcome({ auction }: { auction: Auction }): ReactNode {
   const { t } = useTranslation();
-  const standing = getBidStanding(auction, useAccount().id);
+  const { id: userId } = useAccount();
+  const standing = getBidStanding(auction, userId);
   if (standing)
-    return <Notice {...STANDING_APPEARANCES[standing]} message={t(`market.auction.standingMessages.${standing}`)} />;
-  return auction.state === 'ended' && auction.winnerId === null && <Notice message={t('market.auction.noWinner')} />;
+    return <Notice {...STANDING_APPEARANCES[standing]} message={t(`auctions.standingMessages.${standing}`)} />;
+  if (auction.state !== 'ended') return null;
+  if (auction.winnerId === null) return <Notice message={t('auctions.noWinner')} />;
+  return auction.sellerId === userId && <Notice {...STANDING_APPEARANCES.won} message={t('auctions.sold')} />;
 }
 
 function BidPreview({ auction }: { auction: Auction }): ReactNode {
@@ -37,7 +40,7 @@ function BidPreview({ auction }: { auction: Auction }): ReactNode {
     <Column>
       <SectionHeader title={formatBidCount(auction)}>
         <Text variant="caption" color="textTertiary">
-          {t('market.auction.terms', {
+          {t('auctions.terms', {
             start: formatAmount(auction.startCents),
             increment: formatAmount(auction.incrementCents),
           })}
@@ -48,7 +51,7 @@ function BidPreview({ auction }: { auction: Auction }): ReactNode {
       ))}
       {auction.bidCount > PREVIEW_BID_COUNT && (
         <TextButton
-          label={t('market.auction.showHistory', { count: auction.bidCount })}
+          label={t('auctions.showHistory', { count: auction.bidCount })}
           onPress={() => navigation.navigate('BidHistory', { listingId: auction.id })}
         />
       )}
@@ -69,13 +72,15 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
             {getAuctionPriceLabel(auction)}
           </Text>
           <Animated.View key={auction.sortCents} entering={VALUE_FADE}>
-            <Text variant="display">{formatPrice(auction)}</Text>
+            <Text variant="display" maxFontSizeMultiplier={PRICE_MAX_FONT_SCALE}>
+              {formatPrice(auction)}
+            </Text>
           </Animated.View>
         </Column>
         {auction.state === 'active' && (
           <Column gap={4} style={styles.deadline}>
             <Text variant="caption" color="textTertiary">
-              {t('market.auction.endsAt', { time: formatDateTime(auction.endsAtMs) })}
+              {t('auctions.endsAt', { time: formatDateTime(auction.endsAtMs) })}
             </Text>
             <Countdown endsAtMs={auction.endsAtMs} />
           </Column>
@@ -91,6 +96,6 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   card: { paddingBottom: 12 },
   summary: { justifyContent: 'space-between' },
-  deadline: { alignItems: 'flex-end' },
+  deadline: { flexShrink: 1, alignItems: 'flex-start' },
   divider: { height: 1, marginHorizontal: -16, backgroundColor: colors.border },
 }));

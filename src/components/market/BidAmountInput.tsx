@@ -6,12 +6,14 @@ import { AMOUNT_MAX_CENTS, parseAmountCents } from '@lichthof/domain/market/amou
 import { Input } from '@/components/forms/Input';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { formatAmountInput } from '@/i18n/marketFormat';
 import { createStyles, RADII } from '@/theme/theme';
 import { TYPOGRAPHY } from '@/theme/typography';
-import { Text } from '@/components/ui/Text';
 
-/** The width of a digit of the display font, relative to its size. */
+/** Longer text needs a smaller font to fit between the step buttons at 320 dp. */
+const LARGE_FONT_MAX_LENGTH = 6;
+/** The width of a digit, relative to the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
 
 interface BidAmountInputProps {
@@ -32,10 +34,11 @@ export function BidAmountInput({
 }: BidAmountInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = t('market.bid.amount');
+  const label = t('auctions.bid.amount');
   const amountCents = parseAmountCents(text) ?? 0;
-  const width = Math.max(text.length, 1) * DIGIT_WIDTH_RATIO * TYPOGRAPHY.display.fontSize;
-  const buttonProps = { tone: 'neutral', size: 48, haptic: 'selection', shapeStyle: styles.stepButton } as const;
+  const variant = text.length > LARGE_FONT_MAX_LENGTH ? 'title1' : 'display';
+  const width = Math.max(text.length, 1) * DIGIT_WIDTH_RATIO * TYPOGRAPHY[variant].fontSize;
+  const buttonProps = { tone: 'neutral', size: 44, haptic: 'selection', shapeStyle: styles.stepButton } as const;
 
   function stepAmount(stepCents: number): void {
     onChange(formatAmountInput(Math.min(Math.max(amountCents + stepCents, minimumCents), AMOUNT_MAX_CENTS)));
@@ -56,11 +59,12 @@ export function BidAmountInput({
           value={text}
           onChangeText={onChange}
           keyboardType="decimal-pad"
+          returnKeyType="done"
           selectTextOnFocus
           allowFontScaling={false}
-          style={[styles.input, { width }]}
+          style={[TYPOGRAPHY[variant], styles.input, { width }]}
         />
-        <Text variant="display" allowFontScaling={false} aria-hidden style={styles.currency}>
+        <Text variant={variant} allowFontScaling={false} aria-hidden style={styles.currency}>
           €
         </Text>
       </Row>
@@ -77,8 +81,8 @@ export function BidAmountInput({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
-    minHeight: 84,
-    paddingHorizontal: 14,
+    minHeight: 76,
+    paddingHorizontal: 10,
     borderWidth: 2,
     borderRadius: RADII.card,
     borderColor: colors.primary,
@@ -87,6 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
   invalidFrame: { borderColor: colors.error, boxShadow: `0 0 0 4px ${colors.errorContainer}` },
   stepButton: { borderRadius: RADII.field },
   amount: { justifyContent: 'center' },
-  input: { ...TYPOGRAPHY.display, minWidth: 44, minHeight: 48, flexShrink: 1, textAlign: 'right' },
+  input: { minWidth: 44, minHeight: 48, flexShrink: 1, textAlign: 'right' },
   currency: { flexShrink: 0 },
 }));

@@ -15,18 +15,16 @@ export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHig
   const { t } = useTranslation();
   const isOwnBid = useAccount().id === bid.bidderId;
   const isBlocked = useBlockedUserIds().includes(bid.bidderId);
-  const bidder = isBlocked
-    ? { id: bid.id, displayName: t('market.auction.blockedBidder'), avatarKey: null }
-    : bid.bidder;
+  const bidder = isBlocked ? { id: bid.id, displayName: t('auctions.blockedBidder'), avatarKey: null } : bid.bidder;
   const age = useServerTimeValue((nowMs) => formatAge(bid.createdAtMs, nowMs));
   return (
     <Row accessible gap={10} style={styles.row}>
       <Avatar profile={bidder} size={28} />
-      <Row fills>
+      <Row fills wraps style={styles.bidder}>
         <Text variant="label" numberOfLines={1}>
-          {isOwnBid ? t('market.auction.ownBid') : bidder.displayName}
+          {isOwnBid ? t('auctions.ownBid') : bidder.displayName}
         </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+        <Text variant="caption" color="textTertiary">
           {age}
         </Text>
       </Row>
@@ -41,4 +39,8 @@ export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHig
   );
 });
 
-const styles = StyleSheet.create({ row: { minHeight: 38 }, amount: { flexShrink: 0, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  row: { minHeight: 38, paddingVertical: 2 },
+  bidder: { rowGap: 0 },
+  amount: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

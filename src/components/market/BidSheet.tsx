@@ -4,7 +4,7 @@ import TimerReset from 'lucide-react-native/icons/timer-reset';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { amountCentsSchema, amountTextSchema } from '@lichthof/domain/market/amounts';
 import { getMinimumBidCents, getQuickBidsCents, type BelowMinimumResult } from '@lichthof/domain/market/auctions';
 import type { Auction } from '@lichthof/domain/market/listings';
@@ -21,11 +21,14 @@ import { usePlaceBid } from '@/queries/market/auctions';
 import { useRequestPushPermission } from '@/queries/notifications/push';
 import { playHaptic } from '@/services/haptics';
 import { getRefusal } from '@/services/refusalError';
+import { showConfirmation } from '@/stores/overlays';
 import { showToast } from '@/stores/toast';
 import { createStyles, RADII } from '@/theme/theme';
 import { BidAmountInput } from './BidAmountInput';
 import { AuctionInset } from './ListingInset';
 
+/** A bid is final, and this multiple of the minimum suggests a missing decimal separator. */
+const CONFIRMATION_FACTOR = 10;
 const bidAmountSchema = amountTextSchema.pipe(amountCentsSchema);
 
 function Hint({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
@@ -64,26 +67,41 @@ export function BidSheet({ auction, onClose }: { auction: Auction; onClose: () =
     const refusal = getRefusal<BelowMinimumResult>(cause, 'belowMinimum');
     showError(
       refusal
-        ? t('market.refusals.belowMinimum', { minimum: formatAmount(refusal.minimumCents) })
+        ? t('auctions.refusals.belowMinimum', { minimum: formatAmount(refusal.minimumCents) })
         : getErrorMessage(cause),
     );
   }
 
-  function confirmBid(amountCents: number): void {
+  function finishBid(amountCents: number): void {
     playHaptic('success');
-    showToast(t('market.bid.placed', { amount: formatAmount(amountCents) }));
+    showToast(t('auctions.bid.placed', { amount: formatAmount(amountCents) }));
     requestPushPermission();
     onClose();
   }
 
+  function sendBid(amountCents: number): void {
+    placeBid(amountCents, { onSuccess: () => finishBid(amountCents), onError: showRefusal });
+  }
+
+  function confirmHighBid(amountCents: number): void {
+    Keyboard.dismiss();
+    showConfirmation({
+      title: t('auctions.bid.confirmTitle', { amount: formatAmount(amountCents) }),
+      message: t('auctions.bid.confirmMessage', { minimum: formatAmount(minimumCents) }),
+      confirmLabel: t('auctions.bid.confirm'),
+      onConfirm: () => sendBid(amountCents),
+    });
+  }
+
   function submitBid(): void {
     const amount = bidAmountSchema.safeParse(text);
-    if (amount.success) placeBid(amount.data, { onSuccess: () => confirmBid(amount.data), onError: showRefusal });
-    else showError(getValidationMessage(amount.error.issues[0]?.message));
+    if (!amount.success) showError(getValidationMessage(amount.error.issues[0]?.message));
+    else if (amount.data >= minimumCents * CONFIRMATION_FACTOR) confirmHighBid(amount.data);
+    else sendBid(amount.data);
   }
 
   return (
-    <Sheet title={t('market.bid.title')} onClose={onClose}>
+    <Sheet title={t('auctions.bid.title')} onClose={onClose}>
       <AuctionInset auction={auction} />
       <BidAmountInput
         text={text}
@@ -106,11 +124,11 @@ export function BidSheet({ auction, onClose }: { auction: Auction; onClose: () =
           />
         ))}
       </Row>
-      <Button label={t('market.bid.submit')} isBusy={isPending} isDisabled={isOffline} onPress={submitBid} />
-      {isOffline && <Hint icon={WifiOff} text={t('market.bid.offline')} />}
+      <Button label={t('auctions.bid.submit')} isBusy={isPending} isDisabled={isOffline} onPress={submitBid} />
+      {isOffline && <Hint icon={WifiOff} text={t('auctions.bid.offline')} />}
       <View style={styles.divider} />
-      <Hint icon={TimerReset} text={t('market.bid.extensionRule')} />
-      <Hint icon={Handshake} text={t('market.bid.handoverRule')} />
+      <Hint icon={TimerReset} text={t('auctions.bid.extensionRule')} />
+      <Hint icon={Handshake} text={t('auctions.bid.handoverRule')} />
     </Sheet>
   );
 }

@@ -25,7 +25,7 @@ export function Countdown({ endsAtMs, isSmall }: { endsAtMs: number; isSmall?: b
     >
       <Icon icon={Timer} size={isSmall ? 13 : 18} color="warning" />
       <Text variant={isSmall ? 'captionStrong' : 'headline'} color="warning" style={styles.time}>
-        {time || t('market.auction.closing')}
+        {time || t('auctions.closing')}
       </Text>
     </Animated.View>
   );

@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -14,10 +15,10 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatAge, joinDetails } from '@/i18n/format';
-import { formatPrice, getStateLabel } from '@/i18n/marketFormat';
+import { formatPrice, getStateLabel, hasNegotiablePrice } from '@/i18n/marketFormat';
 import { useSellerListings } from '@/queries/market/listings';
 import { createStyles, GUTTER } from '@/theme/theme';
-import { CATEGORY_APPEARANCES, MODE_APPEARANCES } from './appearance';
+import { CATEGORY_APPEARANCES, MODE_APPEARANCES, PRICE_MAX_FONT_SCALE } from './appearance';
 import { AuctionCard } from './AuctionCard';
 import { ListingCard } from './ListingCard';
 import { GALLERY_OVERLAP } from './ListingGallery';
@@ -33,7 +34,7 @@ function ListingBadges({ listing }: { listing: Listing }): ReactNode {
       {stateLabel !== null && <Badge label={stateLabel} tone="accent" />}
       <Badge {...MODE_APPEARANCES[mode]} label={t(`market.modes.${mode}`)} />
       <Badge {...CATEGORY_APPEARANCES[category]} label={t(`market.categories.${category}`)} />
-      <Badge tone="surface" label={t('market.detail.condition', { condition: t(`market.conditions.${condition}`) })} />
+      <Badge tone="surface" label={t('listingDetail.condition', { condition: t(`market.conditions.${condition}`) })} />
     </Row>
   );
 }
@@ -42,14 +43,15 @@ function TermsCard({ listing }: { listing: Exclude<Listing, Auction> }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const isSwap = listing.mode === 'swap';
-  const isNegotiable = !isSwap && listing.isNegotiable && listing.priceCents > 0;
-  const priceLabel = t(isNegotiable ? 'market.detail.negotiablePrice' : 'market.detail.price');
+  const priceLabel = t(hasNegotiablePrice(listing) ? 'listingDetail.negotiablePrice' : 'listingDetail.price');
   return (
     <Card accessible style={styles.termsCard}>
       <Text variant="caption" color="textTertiary">
-        {isSwap ? t('market.detail.wants') : priceLabel}
+        {isSwap ? t('listingDetail.wants') : priceLabel}
       </Text>
-      <Text variant={isSwap ? 'headline' : 'display'}>{isSwap ? listing.wants : formatPrice(listing)}</Text>
+      <Text variant={isSwap ? 'headline' : 'display'} maxFontSizeMultiplier={isSwap ? undefined : PRICE_MAX_FONT_SCALE}>
+        {isSwap ? listing.wants : formatPrice(listing)}
+      </Text>
     </Card>
   );
 }
@@ -64,7 +66,7 @@ function SellerCard({ listing }: { listing: Listing }): ReactNode {
       <Row gap={6}>
         <Icon icon={MapPin} size={16} color="textTertiary" />
         <Text variant="caption" color="textTertiary">
-          {joinDetails(`${t('market.form.city')} ${city}`, formatAge(createdAtMs))}
+          {joinDetails(t('listingDetail.collection', { city }), formatAge(createdAtMs))}
         </Text>
       </Row>
     </Card>
@@ -78,7 +80,7 @@ function MoreFromSeller({ listing }: { listing: Listing }): ReactNode {
   if (otherListings.length === 0) return null;
   return (
     <Column gap={4} style={styles.more}>
-      <SectionHeader title={t('market.detail.moreFromSeller', { name: getFirstName(listing.seller.displayName) })} />
+      <SectionHeader title={t('listingDetail.moreFromSeller', { name: getFirstName(listing.seller.displayName) })} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -106,9 +108,10 @@ export function ListingArticle({ listing }: { listing: Listing }): ReactNode {
         </Text>
         <ListingBadges listing={listing} />
       </Column>
+      {listing.hidden && <Notice tone="danger" icon={EyeOff} message={t('listingDetail.seller.hiddenNotice')} />}
       {listing.mode === 'auction' ? <AuctionCard auction={listing} /> : <TermsCard listing={listing} />}
       <SellerCard listing={listing} />
-      <Notice tone="surface" icon={Handshake} message={t('market.detail.handover')} />
+      <Notice tone="surface" icon={Handshake} message={t('listingDetail.handover')} />
       <MoreFromSeller listing={listing} />
     </Column>
   );

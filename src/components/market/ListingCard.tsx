@@ -10,12 +10,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRemainingTime, joinDetails } from '@/i18n/format';
-import { formatBidCount, formatPrice, getStateLabel } from '@/i18n/marketFormat';
+import { formatBidCount, formatPrice, getStateLabel, hasNegotiablePrice } from '@/i18n/marketFormat';
 import { useAccount } from '@/queries/accounts/session';
 import { useServerTimeValue } from '@/queries/core/serverClock';
 import { createStyles, RADII } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
-import { MODE_APPEARANCES, STANDING_APPEARANCES } from './appearance';
+import { MODE_APPEARANCES, PRICE_MAX_FONT_SCALE, STANDING_APPEARANCES } from './appearance';
 import { ListingCover } from './ListingCover';
 
 /** Subscribes to the clock itself, so a tick renders this text and not its card. */
@@ -23,8 +23,8 @@ function RemainingTime({ endsAtMs }: Pick<Auction, 'endsAtMs'>): ReactNode {
   const { t } = useTranslation();
   const time = useServerTimeValue((nowMs) => nowMs < endsAtMs && formatRemainingTime(endsAtMs - nowMs));
   return (
-    <Text variant="captionStrong" color="warning" numberOfLines={1}>
-      {time ? t('market.auction.remaining', { time }) : t('market.states.ended')}
+    <Text variant="captionStrong" color="warning">
+      {time ? t('auctions.remaining', { time }) : t('market.states.ended')}
     </Text>
   );
 }
@@ -45,16 +45,21 @@ function PriceLine({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = listing.mode === 'swap' || listing.sortCents === 0 ? 'primary' : 'textPrimary';
-  const isNegotiable = listing.mode === 'fixed' && listing.isNegotiable && listing.priceCents > 0;
+  const negotiableLabel = hasNegotiablePrice(listing) ? t('market.negotiable') : null;
+  const detail = listing.mode === 'auction' ? formatBidCount(listing) : negotiableLabel;
   return (
-    <Row gap={6}>
-      {listing.mode !== 'fixed' && <Icon icon={MODE_APPEARANCES[listing.mode].icon} size={16} color={color} />}
-      <Text variant="headline" color={color} numberOfLines={1} style={styles.price}>
-        {formatPrice(listing, { isCompact: true })}
-      </Text>
-      <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.priceDetail}>
-        {listing.mode === 'auction' ? formatBidCount(listing) : isNegotiable && t('market.negotiable')}
-      </Text>
+    <Row wraps gap={6} style={styles.priceLine}>
+      <Row gap={6} style={styles.priceGroup}>
+        {listing.mode !== 'fixed' && <Icon icon={MODE_APPEARANCES[listing.mode].icon} size={16} color={color} />}
+        <Text variant="headline" color={color} maxFontSizeMultiplier={PRICE_MAX_FONT_SCALE} style={styles.price}>
+          {formatPrice(listing, { isCompact: true })}
+        </Text>
+      </Row>
+      {detail !== null && (
+        <Text variant="caption" color="textTertiary" style={styles.priceDetail}>
+          {detail}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -62,19 +67,11 @@ function PriceLine({ listing }: { listing: Listing }): ReactNode {
 /** Shows how the member's own bid stands, or else the state of the listing. */
 function PhotoBadge({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { id: userId } = useAccount();
   const standing = listing.mode === 'auction' ? getBidStanding(listing, userId) : null;
-  if (standing)
-    return (
-      <Badge
-        {...STANDING_APPEARANCES[standing]}
-        label={t(`market.auction.standings.${standing}`)}
-        style={styles.badge}
-      />
-    );
+  if (standing) return <Badge {...STANDING_APPEARANCES[standing]} label={t(`auctions.standings.${standing}`)} />;
   const stateLabel = getStateLabel(listing);
-  return stateLabel !== null && <Badge label={stateLabel} tone="surface" style={styles.badge} />;
+  return stateLabel !== null && <Badge label={stateLabel} tone="surface" />;
 }
 
 /** Fills the width of its parent, which is half a row in a grid. */
@@ -87,7 +84,9 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
     <Touchable onPress={openListing} style={styles.card}>
       <View>
         <ListingCover listing={listing} style={[styles.photo, listing.state !== 'active' && styles.closedPhoto]} />
-        <PhotoBadge listing={listing} />
+        <Row style={styles.badgeArea}>
+          <PhotoBadge listing={listing} />
+        </Row>
       </View>
       <Column gap={1} style={styles.texts}>
         <PriceLine listing={listing} />
@@ -101,12 +100,14 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
 });
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  card: { padding: 6, borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: shadows.card },
+  card: { flexGrow: 1, padding: 6, borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: shadows.card },
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.inset },
   closedPhoto: { opacity: 0.55 },
-  badge: { position: 'absolute', left: 6, bottom: 6 },
+  badgeArea: { position: 'absolute', right: 6, bottom: 6, left: 6 },
   texts: { padding: 6, paddingTop: 8 },
+  priceLine: { rowGap: 0 },
+  priceGroup: { flexShrink: 1 },
   price: { fontFamily: FONTS.extraBold },
-  priceDetail: { flex: 1, marginTop: 3 },
+  priceDetail: { marginTop: 3 },
   title: { fontFamily: FONTS.semiBold },
 }));

@@ -64,7 +64,7 @@ export function ListingForm(props: ListingFormProps): ReactNode {
   }
 
   function getPhotoError(): string | undefined {
-    if (photos.length === 0) return t('market.validation.photoRequired');
+    if (photos.length === 0) return t('listingForm.validation.photoRequired');
     return uploader.hasRefusedFile(photos) ? t('media.removeRefusedFiles') : undefined;
   }
 
@@ -76,8 +76,10 @@ export function ListingForm(props: ListingFormProps): ReactNode {
 
   function submitForm(sendContent: (content: ListingContent) => void): void {
     function submitFields(fields: ListingFields): void {
-      if (!hasValidEnd(fields)) setError('deadline', { message: 'auctionEndOutOfRange' });
-      else if (!getPhotoError()) sendContent({ fields, files: photos });
+      const isEndValid = hasValidEnd(fields);
+      if (!isEndValid) setError('deadline', { message: 'auctionEndOutOfRange' });
+      if (isEndValid && getPhotoError() === undefined) sendContent({ fields, files: photos });
+      else playHaptic('error');
     }
     void handleSubmit(submitFields, () => playHaptic('error'))();
   }
@@ -86,8 +88,8 @@ export function ListingForm(props: ListingFormProps): ReactNode {
   const hasErrors = photoError !== undefined || Object.keys(formState.errors).length > 0;
   const footer = (
     <FormFooter
-      label={submitLabel ?? t(mode === 'auction' ? 'market.form.startAuction' : 'market.form.publish')}
-      error={hasErrors ? t('market.form.checkInput') : submitError}
+      label={submitLabel ?? t(mode === 'auction' ? 'listingForm.startAuction' : 'listingForm.publish')}
+      error={hasErrors ? t('listingForm.checkInput') : submitError}
       isBusy={isSubmitting}
       onSubmit={() => submitForm(onSubmit)}
     />
@@ -99,7 +101,7 @@ export function ListingForm(props: ListingFormProps): ReactNode {
       <ListingItemFields control={control} />
       <ListingTermsFields control={control} />
       {onSubmitAndContinue && (
-        <Button label={t('market.form.addAnother')} tone="tonal" onPress={() => submitForm(onSubmitAndContinue)} />
+        <Button label={t('listingForm.addAnother')} tone="tonal" onPress={() => submitForm(onSubmitAndContinue)} />
       )}
     </FormLayout>
   );

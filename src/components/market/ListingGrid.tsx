@@ -1,11 +1,14 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Listing } from '@lichthof/domain/market/listings';
 import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
+import { useListProps } from '@/components/status/useListProps';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { RADII } from '@/theme/theme';
+import type { ListState } from '@/queries/core/listState';
+import { GUTTER, RADII } from '@/theme/theme';
 import { ListingCard } from './ListingCard';
 
 const COLUMN_COUNT = 2;
@@ -17,7 +20,7 @@ interface GridProps<Item> {
 }
 
 /** Returns the FlashList props that lay out cards in two columns. */
-export function createGridProps<Item>(renderCard: (item: Item) => ReactNode): GridProps<Item> {
+function createGridProps<Item>(renderCard: (item: Item) => ReactNode): GridProps<Item> {
   return {
     numColumns: COLUMN_COUNT,
     renderItem: ({ item, index }) => (
@@ -26,7 +29,11 @@ export function createGridProps<Item>(renderCard: (item: Item) => ReactNode): Gr
   };
 }
 
-export const LISTING_GRID_PROPS = createGridProps<Listing>((listing) => <ListingCard listing={listing} />);
+export function renderListingCard(listing: Listing): ReactNode {
+  return <ListingCard listing={listing} />;
+}
+
+export const LISTING_GRID_PROPS = createGridProps(renderListingCard);
 
 export function ListingCardSkeleton(): ReactNode {
   return (
@@ -51,6 +58,33 @@ export function ListingGridSkeleton(): ReactNode {
         </Row>
       ))}
     </Skeleton>
+  );
+}
+
+interface ListingGridProps<Item> {
+  list: ListState<Item>;
+  renderCard: (item: Item) => ReactNode;
+  emptyState: ReactElement;
+  header?: ReactElement;
+}
+
+/** A grid with all its states that fills the rest of a screen. */
+export function ListingGrid<Item extends { id: string }>({
+  list,
+  renderCard,
+  emptyState,
+  header,
+}: ListingGridProps<Item>): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const listProps = useListProps(list, { skeleton: <ListingGridSkeleton />, emptyState });
+  return (
+    <FlashList
+      {...listProps}
+      {...createGridProps(renderCard)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
   );
 }
 

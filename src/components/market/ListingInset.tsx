@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { Auction, Listing } from '@lichthof/domain/market/listings';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -11,26 +10,27 @@ import { ListingCover } from './ListingCover';
 interface ListingInsetProps {
   listing: Listing;
   details: string;
-  style?: StyleProp<ViewStyle>;
   /** Shown at the end of the row. */
   children?: ReactNode;
 }
 
-/** Names a listing inside a sheet or a chat. */
-export function ListingInset({ listing, details, style, children }: ListingInsetProps): ReactNode {
+/** Names a listing inside a sheet or above its bids. */
+export function ListingInset({ listing, details, children }: ListingInsetProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap={12} style={[styles.inset, style]}>
-      <ListingCover listing={listing} style={styles.cover} />
-      <Column fills>
-        <Text variant="label" numberOfLines={1}>
-          {listing.title}
-        </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={2}>
-          {details}
-        </Text>
-      </Column>
-      {children}
+    <Row gap={12} style={styles.inset}>
+      <ListingCover listing={listing} />
+      <Row fills wraps style={styles.content}>
+        <Column style={styles.texts}>
+          <Text variant="label" numberOfLines={1}>
+            {listing.title}
+          </Text>
+          <Text variant="caption" color="textTertiary" numberOfLines={2}>
+            {details}
+          </Text>
+        </Column>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -51,5 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },
-  cover: { width: 64, height: 48, borderRadius: RADII.tag },
+  content: { rowGap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ListingFields } from '@lichthof/domain/market/listingForm';
 import {
   LISTING_CATEGORIES,
@@ -11,31 +11,21 @@ import {
 import { SelectField } from '@/components/forms/SelectField';
 import { TitleAndBodyFields } from '@/components/forms/TitleAndBodyFields';
 import { CityPickerSheet } from '@/components/institutions/InstitutionPickers';
-import { Row } from '@/components/ui/Layout';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { showChoiceMenu } from '@/stores/overlays';
+import { FieldPair } from './FieldPair';
 
 export interface ListingControlProps {
   control: Control<ListingFields>;
-}
-
-/** Shows two fields side by side, or one below the other where the width is too small. */
-export function FieldPair({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
-  return (
-    <Row wraps style={styles.pair}>
-      <View style={styles.pairedField}>{first}</View>
-      <View style={styles.pairedField}>{second}</View>
-    </Row>
-  );
 }
 
 function CategoryField({ control }: ListingControlProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'category' });
   const { value, onChange } = field;
-  const title = t('market.form.category');
+  const title = t('listingForm.category');
   const getLabel = (category: ListingFields['category']): string =>
-    category ? t(`market.categories.${category}`) : t('market.form.choose');
+    category ? t(`market.categories.${category}`) : t('listingForm.choose');
   return (
     <SelectField
       label={title}
@@ -51,7 +41,7 @@ function CategoryField({ control }: ListingControlProps): ReactNode {
 function ConditionField({ control }: ListingControlProps): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'condition' }).field;
-  const title = t('market.form.condition');
+  const title = t('listingForm.condition');
   const getLabel = (condition: ListingFields['condition']): string => t(`market.conditions.${condition}`);
   return (
     <SelectField
@@ -70,7 +60,7 @@ function CityField({ control }: ListingControlProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <SelectField label={t('market.form.city')} valueLabel={value} onPress={() => setIsPickerOpen(true)} />
+      <SelectField label={t('listingForm.city')} valueLabel={value} onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && <CityPickerSheet selected={value} onSelect={onChange} onClose={() => setIsPickerOpen(false)} />}
     </>
   );
@@ -83,11 +73,11 @@ export function ListingItemFields({ control }: ListingControlProps): ReactNode {
     <>
       <TitleAndBodyFields
         control={control}
-        title={{ name: 'title', label: t('market.form.title'), placeholder: t('market.form.titlePlaceholder') }}
+        title={{ name: 'title', label: t('listingForm.title'), placeholder: t('listingForm.titlePlaceholder') }}
         body={{
           name: 'description',
-          label: t('market.form.description'),
-          placeholder: t('market.form.descriptionPlaceholder'),
+          label: t('listingForm.description'),
+          placeholder: t('listingForm.descriptionPlaceholder'),
           characterLimit: LISTING_DESCRIPTION_MAX_LENGTH,
           style: styles.description,
         }}
@@ -99,7 +89,5 @@ export function ListingItemFields({ control }: ListingControlProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
-  pairedField: { flexGrow: 1, flexBasis: 140 },
   description: { minHeight: 66 },
 });

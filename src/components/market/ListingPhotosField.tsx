@@ -40,19 +40,19 @@ export function ListingPhotosField({ photos, onChange, error }: ListingPhotosFie
 
   return (
     <Column gap={8}>
-      <SectionHeader title={t('market.form.photos')}>
+      <SectionHeader title={t('listingForm.photos')}>
         <Text variant="caption" color="textTertiary">
-          {t('market.form.photoCount', { used: photos.length, limit: LISTING_PHOTO_MAX_COUNT })}
+          {t('listingForm.photoCount', { used: photos.length, limit: LISTING_PHOTO_MAX_COUNT })}
         </Text>
       </SectionHeader>
       <Row wraps>
         {photos.map((photo, index) => (
           <FileTile key={getFormFileId(photo)} file={photo} kind="listing" onRemove={() => removePhoto(photo)}>
             {index === 0 ? (
-              <Badge label={t('market.form.cover')} tone="surface" style={styles.coverBadge} />
+              <Badge label={t('listingForm.cover')} tone="surface" style={styles.coverBadge} />
             ) : (
               <Touchable
-                aria-label={t('market.form.makeCover', { position: index + 1 })}
+                aria-label={t('listingForm.makeCover', { position: index + 1 })}
                 haptic="selection"
                 onPress={() => onChange([photo, ...getOtherPhotos(photo)])}
                 style={StyleSheet.absoluteFill}
@@ -62,10 +62,10 @@ export function ListingPhotosField({ photos, onChange, error }: ListingPhotosFie
         ))}
         {remainingCount > 0 && (
           <>
-            <AddTile icon={Camera} label={t('market.form.camera')} isBusy={isPicking} onPress={() => pick('camera')} />
+            <AddTile icon={Camera} label={t('listingForm.camera')} isBusy={isPicking} onPress={() => pick('camera')} />
             <AddTile
               icon={Images}
-              label={t('market.form.library')}
+              label={t('listingForm.library')}
               isBusy={isPicking}
               onPress={() => pick('library')}
             />
@@ -74,7 +74,7 @@ export function ListingPhotosField({ photos, onChange, error }: ListingPhotosFie
       </Row>
       {photos.length > 1 && (
         <Text variant="caption" color="textTertiary">
-          {t('market.form.coverHint')}
+          {t('listingForm.coverHint')}
         </Text>
       )}
       {photos.filter(isLocalFile).map((photo) => (

@@ -14,7 +14,8 @@ import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { MODE_APPEARANCES } from './appearance';
-import { FieldPair, type ListingControlProps } from './ListingItemFields';
+import { FieldPair } from './FieldPair';
+import type { ListingControlProps } from './ListingItemFields';
 
 const PRESET_DAY_COUNTS = [1, 3, 5, 7];
 
@@ -29,9 +30,10 @@ function AmountField({ control, name, hint }: AmountFieldProps): ReactNode {
     <FormTextField
       control={control}
       name={name}
-      label={t(`market.form.${name}`)}
+      label={t(`listingForm.${name}`)}
       hint={hint}
       keyboardType="decimal-pad"
+      returnKeyType="done"
       trailing={
         <Text variant="bodyStrong" color="textTertiary" style={styles.currency}>
           €
@@ -46,10 +48,10 @@ function FixedPriceFields({ control }: ListingControlProps): ReactNode {
   const { value, onChange } = useController({ control, name: 'isNegotiable' }).field;
   return (
     <>
-      <AmountField control={control} name="price" hint={t('market.form.priceHint')} />
+      <AmountField control={control} name="price" hint={t('listingForm.priceHint')} />
       <Row style={styles.switchRow}>
-        <Text variant="bodyStrong">{t('market.form.negotiable')}</Text>
-        <Switch label={t('market.form.negotiable')} value={value} onChange={onChange} />
+        <Text variant="bodyStrong">{t('listingForm.negotiable')}</Text>
+        <Switch label={t('listingForm.negotiable')} value={value} onChange={onChange} />
       </Row>
     </>
   );
@@ -66,7 +68,7 @@ function AuctionFields({ control }: ListingControlProps): ReactNode {
         second={<AmountField control={control} name="increment" />}
       />
       <DeadlineField
-        label={t('market.form.end')}
+        label={t('listingForm.end')}
         value={value}
         onChange={onChange}
         presets={PRESET_DAY_COUNTS.map((count) => ({
@@ -87,7 +89,7 @@ export function ListingTermsFields({ control }: ListingControlProps): ReactNode 
   const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
   return (
     <Column gap={12}>
-      <SectionHeader title={t('market.form.mode')} />
+      <SectionHeader title={t('listingForm.mode')} />
       <SegmentedControl
         value={mode}
         onChange={setMode}
@@ -103,7 +105,7 @@ export function ListingTermsFields({ control }: ListingControlProps): ReactNode 
         <FormTextField
           control={control}
           name="wants"
-          label={t('market.form.wants')}
+          label={t('listingForm.wants')}
           characterLimit={WANTS_MAX_LENGTH}
         />
       )}

@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LISTING_MODES } from '@lichthof/domain/market/listings';
-import { DraftList } from '@/components/forms/DraftList';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { listingDrafts } from '@/stores/listingDrafts';
 import { selectMarketMode, useMarketFiltersStore } from '@/stores/marketFilters';
 import { CategoryFilter } from './CategoryFilter';
+import { ListingDraftList } from './ListingDraftList';
 import { MarketToolbar } from './MarketToolbar';
 
 /** The filters and the member's unpublished drafts. */
 export function MarketListHeader(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const selectedMode = useMarketFiltersStore((state) => state.mode);
   return (
     <>
@@ -33,11 +30,7 @@ export function MarketListHeader(): ReactNode {
         ))}
       </ChipRow>
       <MarketToolbar />
-      <DraftList
-        store={listingDrafts}
-        kind="listing"
-        onOpen={(draftId) => navigation.navigate('CreateListing', { draftId })}
-      />
+      <ListingDraftList />
     </>
   );
 }

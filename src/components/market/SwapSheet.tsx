@@ -42,7 +42,11 @@ export function SwapSheet({ listing, onClose }: SwapSheetProps): ReactNode {
   function queueProposal(conversationId: string): void {
     if (!queueMessage({ conversationId, text, contextRef: { type: 'listing', id: listing.id } })) return;
     if (offer)
-      queueMessage({ conversationId, text: t('market.swap.offer'), contextRef: { type: 'listing', id: offer.id } });
+      queueMessage({
+        conversationId,
+        text: t('listingDetail.swap.offer'),
+        contextRef: { type: 'listing', id: offer.id },
+      });
     saveTextDraft(draftKey, '');
     onClose();
     navigation.navigate('ChatRoom', { conversationId });
@@ -55,18 +59,18 @@ export function SwapSheet({ listing, onClose }: SwapSheetProps): ReactNode {
   }
 
   return (
-    <Sheet title={t('market.swap.propose')} onClose={onClose}>
+    <Sheet title={t('listingDetail.swap.propose')} onClose={onClose}>
       <ListingInset listing={listing} details={t('market.wants', { wants: listing.wants })} />
       <TextField
-        label={t('market.swap.message')}
-        placeholder={t('market.swap.placeholder')}
+        label={t('listingDetail.swap.message')}
+        placeholder={t('listingDetail.swap.placeholder')}
         value={text}
         onChangeText={changeText}
         error={error}
         characterLimit={MESSAGE_MAX_LENGTH}
         multiline
       />
-      {ownListings.length > 0 && <SectionHeader title={t('market.swap.ownListing')} />}
+      {ownListings.length > 0 && <SectionHeader title={t('listingDetail.swap.ownListing')} />}
       {ownListings.map((ownListing) => {
         const isSelected = ownListing.id === offer?.id;
         return (
@@ -83,7 +87,7 @@ export function SwapSheet({ listing, onClose }: SwapSheetProps): ReactNode {
           </Touchable>
         );
       })}
-      <Button label={t('market.swap.submit')} isBusy={isPending} onPress={submitProposal} />
+      <Button label={t('listingDetail.swap.submit')} isBusy={isPending} onPress={submitProposal} />
     </Sheet>
   );
 }

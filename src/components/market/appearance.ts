@@ -15,6 +15,9 @@ import type { BidStanding } from '@lichthof/domain/market/auctions';
 import type { ListingCategory, ListingMode } from '@lichthof/domain/market/listings';
 import type { ToneName } from '@/theme/theme';
 
+/** Keeps the highest price on one line of a detail card. */
+export const PRICE_MAX_FONT_SCALE = 1.3;
+
 interface Appearance {
   icon: LucideIcon;
   tone: ToneName;

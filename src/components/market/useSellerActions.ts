@@ -29,26 +29,30 @@ export function useSellerActions(listing: Listing): SellerAction[] {
   const hasBidders = getOpenBidderIds(listing).length > 0;
   const openForm = (): void => navigation.navigate('EditListing', { listing });
 
-  function runAction(action: ListingAction): void {
-    if (!hasBidders) return changeState(action);
+  function applyAction(action: ListingAction): void {
+    changeState(action, { onSuccess: () => showToast(t(`listingDetail.seller.results.${action}`)) });
+  }
+
+  function requestAction(action: ListingAction): void {
+    if (!hasBidders) return applyAction(action);
     showConfirmation({
-      title: t('market.owner.withdrawTitle'),
-      message: t('market.owner.biddersMessage'),
-      confirmLabel: t('market.owner.actions.withdraw'),
+      title: t('listingDetail.seller.withdrawTitle'),
+      message: t('listingDetail.seller.biddersMessage'),
+      confirmLabel: t('listingDetail.seller.actions.withdraw'),
       isDestructive: true,
-      onConfirm: () => changeState(action),
+      onConfirm: () => applyAction(action),
     });
   }
 
   function leaveDeletedListing(): void {
-    showToast(t('market.owner.deleted'));
+    showToast(t('listingDetail.seller.deleted'));
     if (navigation.isFocused()) navigation.goBack();
   }
 
   function confirmDeletion(): void {
     showConfirmation({
-      title: t('market.owner.deleteTitle'),
-      message: t(hasBidders ? 'market.owner.biddersMessage' : 'market.owner.deleteMessage'),
+      title: t('listingDetail.seller.deleteTitle'),
+      message: t(hasBidders ? 'listingDetail.seller.biddersMessage' : 'listingDetail.seller.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
       onConfirm: () => deleteListing(),
@@ -66,14 +70,14 @@ export function useSellerActions(listing: Listing): SellerAction[] {
 
   const actions = getAllowedActions(listing).map((name): SellerAction => ({
     name,
-    label: t(`market.owner.actions.${name}`),
+    label: t(`listingDetail.seller.actions.${name}`),
     icon: ACTION_ICONS[name],
     isBusy: isPending && pendingAction === name,
-    onPress: () => runAction(name),
+    onPress: () => requestAction(name),
   }));
   if (!getEditRefusal(listing))
     actions.unshift({ name: 'edit', label: t('common.edit'), icon: Pencil, onPress: openForm });
   if (listing.state !== 'active')
-    actions.push({ name: 'relist', label: t('market.owner.relist'), icon: RotateCw, onPress: openForm });
+    actions.push({ name: 'relist', label: t('listingDetail.seller.relist'), icon: RotateCw, onPress: openForm });
   return [...actions, deleteAction];
 }

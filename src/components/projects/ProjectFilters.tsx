@@ -1,33 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InstitutionSummary } from '@lichthof/domain/accounts/institutions';
 import { InstitutionPickerSheet } from '@/components/institutions/InstitutionPickers';
+import { FilterChip } from '@/components/search/FilterChip';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useAccount } from '@/queries/accounts/session';
 import { SkillFilterSheet } from './SkillFilterSheet';
-
-interface FilterChipProps {
-  label: string;
-  value: string | undefined;
-  onOpen: () => void;
-  onClear: () => void;
-}
-
-function FilterChip({ label, value, onOpen, onClear }: FilterChipProps): ReactNode {
-  const { t } = useTranslation();
-  if (value === undefined) return <Chip label={label} trailingIcon={ChevronDown} onPress={onOpen} />;
-  return (
-    <Chip
-      isSelected
-      label={value}
-      accessibilityLabel={t('common.remove', { label: value })}
-      trailingIcon={X}
-      onPress={onClear}
-    />
-  );
-}
 
 interface ProjectFiltersProps {
   institution: InstitutionSummary | undefined;
@@ -53,14 +31,14 @@ export function ProjectFilters(props: ProjectFiltersProps): ReactNode {
           onPress={() => onInstitutionChange(isOwnInstitution ? undefined : ownInstitution)}
         />
         <FilterChip
-          label={t('common.institution')}
-          value={isOwnInstitution ? undefined : institution?.shortName}
+          name={t('common.institution')}
+          selectedLabel={isOwnInstitution ? undefined : institution?.shortName}
           onOpen={() => setOpenSheet('institution')}
           onClear={() => onInstitutionChange(undefined)}
         />
         <FilterChip
-          label={t('projects.filter.skill')}
-          value={skill}
+          name={t('projects.filter.skill')}
+          selectedLabel={skill}
           onOpen={() => setOpenSheet('skill')}
           onClear={() => onSkillChange(undefined)}
         />

@@ -21,14 +21,13 @@ export function SaveSearchButton({ query, filter }: SearchCriteria): ReactNode {
   }
 
   if (savedSearch) {
-    const onSuccess = (): void => showToast(t('saved.searches.deleted'));
     return (
       <Button
         isSmall
         tone="surface"
         icon={BellRing}
         label={t('saved.searches.saved')}
-        onPress={() => deleteSearch(savedSearch.id, { onSuccess })}
+        onPress={() => deleteSearch(savedSearch.id)}
       />
     );
   }

@@ -3,14 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { SavedSearch } from '@lichthof/domain/saved/savedSearches';
 import { CATEGORY_APPEARANCES } from '@/components/market/appearance';
-import { IconTile } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { StoredQueryRow } from '@/components/search/StoredQueryRow';
 import { joinDetails } from '@/i18n/format';
 import { useDeleteSavedSearch } from '@/queries/saved/savedSearches';
 
@@ -30,33 +25,12 @@ export function SavedSearchRow({ search }: { search: SavedSearch }): ReactNode {
   );
 
   return (
-    <Row>
-      <Touchable
-        onPress={() => navigation.navigate('Search', { scope: 'listing', query, selection })}
-        style={styles.link}
-      >
-        <IconTile {...(category ? CATEGORY_APPEARANCES[category] : ANY_CATEGORY_APPEARANCE)} />
-        <Column fills>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {query}
-          </Text>
-          <Text variant="caption" color="textTertiary">
-            {details}
-          </Text>
-        </Column>
-      </Touchable>
-      <IconButton
-        icon={Trash}
-        tone="plain"
-        label={t('saved.searches.delete', { query })}
-        onPress={() => deleteSearch(id)}
-        style={styles.deleteButton}
-      />
-    </Row>
+    <StoredQueryRow
+      query={query}
+      details={details}
+      tile={category ? CATEGORY_APPEARANCES[category] : ANY_CATEGORY_APPEARANCE}
+      onPress={() => navigation.navigate('Search', { scope: 'listing', query, selection })}
+      removal={{ icon: Trash, label: t('saved.searches.delete', { query }), onPress: () => deleteSearch(id) }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  link: { flex: 1, minHeight: 64, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  deleteButton: { marginRight: -10 },
-});

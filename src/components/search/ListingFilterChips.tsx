@@ -1,40 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { LISTING_CATEGORIES, LISTING_MODES } from '@lichthof/domain/market/listings';
 import { CityPickerSheet, InstitutionPickerSheet } from '@/components/institutions/InstitutionPickers';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/Chip';
 import { showChoiceMenu } from '@/stores/overlays';
+import { FilterChip } from './FilterChip';
 import type { ListingSelection } from './listingSelection';
-
-interface FilterChipProps {
-  name: string;
-  selectedLabel: string | undefined;
-  onOpen: () => void;
-  onClear: () => void;
-}
-
-function FilterChip({ name, selectedLabel, onOpen, onClear }: FilterChipProps): ReactNode {
-  const { t } = useTranslation();
-
-  function openOptions(): void {
-    Keyboard.dismiss();
-    onOpen();
-  }
-
-  if (selectedLabel === undefined) return <Chip label={name} trailingIcon={ChevronDown} onPress={openOptions} />;
-  return (
-    <Chip
-      isSelected
-      label={selectedLabel}
-      accessibilityLabel={t('common.remove', { label: selectedLabel })}
-      trailingIcon={X}
-      onPress={onClear}
-    />
-  );
-}
 
 interface ListingFilterChipsProps {
   selection: ListingSelection;

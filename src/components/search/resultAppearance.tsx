@@ -1,11 +1,10 @@
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Listing } from '@lichthof/domain/market/listings';
 import type { SearchItem } from '@lichthof/domain/search/search';
 import { POST_TYPE_STYLES } from '@/components/feed/postTypes';
-import { ListingCover } from '@/components/market/ListingCover';
+import { COVER_THUMBNAIL_STYLE, ListingCover } from '@/components/market/ListingCover';
 import { Avatar } from '@/components/members/Avatar';
 import { formatOwner, formatVacancy } from '@/components/projects/projectLabels';
 import { ProjectTile } from '@/components/projects/ProjectTile';
@@ -15,10 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { formatAge, joinDetails } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { formatBidCount, formatPrice, getStateLabel } from '@/i18n/marketFormat';
-import { RADII } from '@/theme/theme';
 
 const TILE_SIZE = 40;
-const COVER_WIDTH = 72;
 
 interface ResultAppearance {
   leading: ReactNode;
@@ -45,8 +42,8 @@ export function getResultAppearance({ type, item }: SearchItem): ResultAppearanc
       };
     case 'listing':
       return {
-        leading: <ListingCover listing={item} style={styles.cover} />,
-        leadingWidth: COVER_WIDTH,
+        leading: <ListingCover listing={item} />,
+        leadingWidth: COVER_THUMBNAIL_STYLE.width,
         details: formatListingDetails(item),
         trailing: <Text variant="sectionTitle">{formatPrice(item, { isCompact: true })}</Text>,
         openAction: StackActions.push('ListingDetail', { listingId: item.id }),
@@ -79,5 +76,3 @@ export function getResultAppearance({ type, item }: SearchItem): ResultAppearanc
       };
   }
 }
-
-const styles = StyleSheet.create({ cover: { width: COVER_WIDTH, aspectRatio: 4 / 3, borderRadius: RADII.tag } });

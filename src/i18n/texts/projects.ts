@@ -43,6 +43,8 @@ const de = {
     personCount_one: '1 Person',
     personCount_other: '{{count}} Personen',
     publish: 'Projekt veröffentlichen',
+    saved: 'Änderungen gespeichert',
+    offlineDetail: 'Speichern geht nur mit Verbindung',
     published: 'Dein Projekt ist online.',
   },
   detail: {
@@ -164,6 +166,8 @@ const en: typeof de = {
     personCount_one: '1 person',
     personCount_other: '{{count}} people',
     publish: 'Publish project',
+    saved: 'Changes saved',
+    offlineDetail: 'Saving needs a connection',
     published: 'Your project is online.',
   },
   detail: {

@@ -35,7 +35,7 @@ export function useListingPublisher(): void {
       if (submitCount > 1) await updateListing(backend, request);
     },
     onPublished({ fields }) {
-      showToast(i18n.t('market.form.published', { title: fields.title.trim() }));
+      showToast(i18n.t('listingForm.published', { title: fields.title.trim() }));
       refreshListings();
     },
   });

@@ -1,7 +1,9 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
 import type {
-  CreateProjectRequest,
   Project,
+  ProjectFields,
   SetProjectStatusRequest,
   UpdateProjectRequest,
 } from '@lichthof/domain/projects/projects';
@@ -70,13 +72,20 @@ function useRefreshProjectLists(): () => void {
   return () => void refreshPagedLists(queryClient, projectKeys.getListsKey());
 }
 
-export function useCreateProject(): UseMutationResult<void, Error, CreateProjectRequest> {
+/** Sends every attempt with one id, so a retry after a lost response creates no second project. */
+export function useCreateProject(): UseMutationResult<void, Error, ProjectFields> {
   const { backend } = useServices();
-  const onSuccess = useRefreshProjectLists();
+  const [projectId] = useState(() => randomUUID());
+  const attemptCount = useRef(0);
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (request) => createProject(backend, request),
-    onSuccess,
+    async mutationFn(fields) {
+      attemptCount.current += 1;
+      await createProject(backend, { ...fields, id: projectId });
+      // createProject ignores a known id, so a version whose response was lost must be overwritten.
+      if (attemptCount.current > 1) await updateProject(backend, { ...fields, projectId });
+    },
+    onSuccess: useRefreshProjectLists(),
   });
 }
 

@@ -9,9 +9,9 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BidRow } from '@/components/market/BidRow';
 import { AuctionInset } from '@/components/market/ListingInset';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
-import { CardListSkeleton } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
 import { useBidHistory } from '@/queries/market/auctions';
@@ -23,12 +23,13 @@ function BidList({ auction }: { auction: Auction }): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
   const listProps = useListProps(useBidHistory(auction), {
-    skeleton: <CardListSkeleton count={1} />,
-    emptyState: <StatusMessage icon={Gavel} title={t('market.auction.noBids')} message={auction.title} />,
+    skeleton: <CardRowsSkeleton leadingWidth={28} />,
+    emptyState: <StatusMessage icon={Gavel} title={t('auctions.noBids')} message={auction.title} />,
   });
   return (
     <FlashList
       {...listProps}
+      ItemSeparatorComponent={null}
       renderItem={({ item }) => <BidRow bid={item} isHighBid={item.amountCents === auction.highBidCents} />}
       ListHeaderComponent={<AuctionInset auction={auction} />}
       ListHeaderComponentStyle={styles.header}
@@ -41,11 +42,13 @@ function BidList({ auction }: { auction: Auction }): ReactNode {
 export function BidHistoryScreen({ route }: ScreenProps<'BidHistory'>): ReactNode {
   const { t } = useTranslation();
   const listing = useListing(route.params.listingId);
+  // Listing an item again can change its mode.
+  const auction = listing && listing.mode !== 'auction' ? null : listing;
   return (
     <Screen background="surface">
-      <TopBar title={t('market.auction.history')} />
+      <TopBar title={t('auctions.history')} />
       <OfflineBanner />
-      {listing?.mode === 'auction' ? <BidList auction={listing} /> : <DocumentStatus document={listing && null} />}
+      {auction ? <BidList auction={auction} /> : <DocumentStatus document={auction} />}
     </Screen>
   );
 }

@@ -44,13 +44,13 @@ export function CreateListingScreen({ route, navigation }: ScreenProps<'CreateLi
   function publishAndContinue(content: ListingContent): void {
     queueListing(content);
     setDraft(createBlankDraft(content.fields.city, content.fields.category));
-    showToast(t('market.form.queued'));
+    showToast(t('listingForm.queued'));
   }
 
   return (
     <Screen background="surface">
-      <TopBar isModal title={t('market.form.newTitle')} />
-      <OfflineBanner detail={t('market.form.offlineDetail')} />
+      <TopBar isModal title={t('listingForm.newTitle')} />
+      <OfflineBanner detail={t('listingForm.offlineDetail')} />
       <ListingForm
         key={draft.id}
         initialContent={draft}

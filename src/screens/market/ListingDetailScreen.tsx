@@ -8,9 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Listing } from '@lichthof/domain/market/listings';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { BuyerBar, SellerBar } from '@/components/market/ListingActionBars';
+import { BuyerBar } from '@/components/market/BuyerBar';
 import { ListingArticle } from '@/components/market/ListingArticle';
 import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
+import { SellerBar } from '@/components/market/SellerBar';
 import { useSellerActions } from '@/components/market/useSellerActions';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { SaveListingButton } from '@/components/saved/HeartButton';
@@ -49,7 +50,7 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
               <ShareButton type="listing" item={listing} />
             </>
           }
-          title={isPastGallery ? t('market.detail.title') : undefined}
+          title={isPastGallery ? t('listingDetail.title') : undefined}
           trailing={
             isSeller ? (
               <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />
@@ -78,7 +79,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   if (listing) return <ListingDetail key={listing.id} listing={listing} />;
   return (
     <Screen>
-      <TopBar title={t('market.detail.title')} />
+      <TopBar title={t('listingDetail.title')} />
       <DocumentStatus document={listing} />
     </Screen>
   );

@@ -1,41 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Listing } from '@lichthof/domain/market/listings';
+import { StyleSheet } from 'react-native';
 import { SectionedScreen } from '@/components/layout/SectionedScreen';
-import { LISTING_GRID_PROPS, ListingGridSkeleton } from '@/components/market/ListingGrid';
+import { ListingDraftList } from '@/components/market/ListingDraftList';
+import { ListingGrid, renderListingCard } from '@/components/market/ListingGrid';
 import { StatusMessage } from '@/components/status/StatusMessage';
-import { useListProps } from '@/components/status/useListProps';
-import type { ListState } from '@/queries/core/listState';
+import { Column } from '@/components/ui/Layout';
 import { useBidderAuctions } from '@/queries/market/auctions';
 import { useOwnListings } from '@/queries/market/listings';
-import { GUTTER } from '@/theme/theme';
+import { listingDrafts } from '@/stores/listingDrafts';
 
-function Grid({ list, emptyState }: { list: ListState<Listing>; emptyState: ReactElement }): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
-  const listProps = useListProps(list, { skeleton: <ListingGridSkeleton />, emptyState });
-  return (
-    <FlashList
-      {...listProps}
-      {...LISTING_GRID_PROPS}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
-    />
-  );
-}
+const { useStore: useDraftStore } = listingDrafts;
 
 function OwnListings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasDrafts = useDraftStore((state) => Object.keys(state.drafts).length > 0);
   const action = { label: t('market.create'), icon: Plus, onPress: () => navigation.navigate('CreateListing') };
   return (
-    <Grid
+    <ListingGrid
+      renderCard={renderListingCard}
       list={useOwnListings()}
+      header={
+        hasDrafts ? (
+          <Column gap={12} style={styles.drafts}>
+            <ListingDraftList />
+          </Column>
+        ) : undefined
+      }
       emptyState={
         <StatusMessage
           icon={Package}
@@ -53,7 +49,8 @@ function OwnBids(): ReactNode {
   const navigation = useNavigation();
   const action = { label: t('market.own.browse'), onPress: () => navigation.goBack() };
   return (
-    <Grid
+    <ListingGrid
+      renderCard={renderListingCard}
       list={useBidderAuctions()}
       emptyState={
         <StatusMessage
@@ -79,3 +76,5 @@ export function OwnMarketScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ drafts: { paddingBottom: 12 } });

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProjectFields } from '@lichthof/domain/projects/projects';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ProjectForm } from '@/components/projects/ProjectForm';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { useRequestPushPermission } from '@/queries/notifications/push';
 import { useCreateProject } from '@/queries/projects/projects';
 import { playHaptic } from '@/services/haptics';
@@ -14,28 +14,24 @@ const EMPTY_FIELDS: ProjectFields = { title: '', description: '', skills: [], op
 
 export function CreateProjectScreen(): ReactNode {
   const { t } = useTranslation();
-  // One id for every attempt, so that a retry after a lost response creates no second project.
-  const [id] = useState(() => randomUUID());
   const { mutate: createProject, isPending, error } = useCreateProject();
   const requestPushPermission = useRequestPushPermission();
 
   function publishProject(fields: ProjectFields, leaveForm: () => void): void {
-    createProject(
-      { ...fields, id },
-      {
-        onSuccess() {
-          playHaptic('success');
-          showToast(t('projects.form.published'));
-          requestPushPermission();
-          leaveForm();
-        },
+    createProject(fields, {
+      onSuccess() {
+        playHaptic('success');
+        showToast(t('projects.form.published'));
+        requestPushPermission();
+        leaveForm();
       },
-    );
+    });
   }
 
   return (
     <Screen background="surface">
       <TopBar isModal title={t('projects.form.newTitle')} />
+      <OfflineBanner detail={t('projects.form.offlineDetail')} />
       <ProjectForm
         initialFields={EMPTY_FIELDS}
         hasRolesField

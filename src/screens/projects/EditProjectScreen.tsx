@@ -4,8 +4,10 @@ import type { ProjectFields } from '@lichthof/domain/projects/projects';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ProjectForm } from '@/components/projects/ProjectForm';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { useUpdateProject } from '@/queries/projects/projects';
 import type { ScreenProps } from '@/screens/screenProps';
+import { showToast } from '@/stores/toast';
 
 export function EditProjectScreen({ route }: ScreenProps<'EditProject'>): ReactNode {
   const { id: projectId, title, description, skills, openRoles, status } = route.params.project;
@@ -16,12 +18,21 @@ export function EditProjectScreen({ route }: ScreenProps<'EditProject'>): ReactN
 
   function saveProject({ openRoles: chosenRoles, ...texts }: ProjectFields, leaveForm: () => void): void {
     const changes = chosenRoles === initialFields.openRoles ? texts : { ...texts, openRoles: chosenRoles };
-    updateProject({ ...changes, projectId }, { onSuccess: leaveForm });
+    updateProject(
+      { ...changes, projectId },
+      {
+        onSuccess() {
+          showToast(t('projects.form.saved'));
+          leaveForm();
+        },
+      },
+    );
   }
 
   return (
     <Screen background="surface">
       <TopBar isModal title={t('projects.form.editTitle')} />
+      <OfflineBanner detail={t('projects.form.offlineDetail')} />
       <ProjectForm
         initialFields={initialFields}
         hasRolesField={status === 'open'}

@@ -20,7 +20,7 @@ export function ProjectDetailScreen({ route, navigation }: ScreenProps<'ProjectD
 
   function leaveDeletedProject(): void {
     showToast(t('projects.delete.done'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   if (!project) {
