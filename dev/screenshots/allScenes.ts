@@ -3,6 +3,7 @@ import { ACCOUNT_DATA_SCENES } from './scenes/accountDataScenes';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { CHAT_SCENES } from './scenes/chatScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
+import { LISTING_SCENES } from './scenes/listingScenes';
 import { MARKET_SCENES } from './scenes/marketScenes';
 import { MODERATION_SCENES } from './scenes/moderationScenes';
 import { POLL_SCENES } from './scenes/pollScenes';
@@ -17,6 +18,7 @@ export const ALL_SCENES: Scene[] = [
   ...ACCOUNT_SCENES,
   ...FEED_SCENES,
   ...CHAT_SCENES,
+  ...LISTING_SCENES,
   ...MARKET_SCENES,
   ...MODERATION_SCENES,
   ...POLL_SCENES,

@@ -1,10 +1,13 @@
 import type { Locale } from '@lichthof/domain/core/locale';
 import { accountData } from './texts/accountData';
 import { accounts } from './texts/accounts';
+import { auctions } from './texts/auctions';
 import { chat } from './texts/chat';
 import { blocking } from './texts/blocking';
 import { common } from './texts/common';
 import { feed } from './texts/feed';
+import { listingDetail } from './texts/listingDetail';
+import { listingForm } from './texts/listingForm';
 import { market } from './texts/market';
 import { media } from './texts/media';
 import { moderation } from './texts/moderation';
@@ -21,10 +24,13 @@ import { sharing } from './texts/sharing';
 export const SECTIONS = {
   accountData,
   accounts,
+  auctions,
   blocking,
   chat,
   common,
   feed,
+  listingDetail,
+  listingForm,
   market,
   media,
   moderation,

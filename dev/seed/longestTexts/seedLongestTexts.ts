@@ -1,11 +1,15 @@
 import { backdateServices, type SeedContext } from '@lichthof/dev/seed/seedContext';
+import { seedLongestListings } from './seedLongestListings';
 import { seedLongestPost } from './seedLongestPost';
+import { seedLongestProject } from './seedLongestProject';
 
 // Old enough to follow the sample content in the lists of all universities.
 const AGE_MINUTES = 10 * 24 * 60;
 
 /** Creates content with every field at its limit, owned by the logins `longest` and `longestPartner`. */
 export async function seedLongestTexts(context: SeedContext): Promise<void> {
+  await seedLongestListings(context);
+  await seedLongestProject(context);
   const backdatedContext = { ...context, services: backdateServices(context.services, AGE_MINUTES) };
   await seedLongestPost(backdatedContext);
 }

@@ -2,8 +2,8 @@ import { z } from 'zod/v3';
 import { createLineSchema, normalizeLine, splitList } from '@lichthof/domain/core/text';
 import { encodeValidationError } from '@lichthof/domain/core/validation';
 
-const SKILL_MAX_COUNT = 10;
-const SKILL_MAX_LENGTH = 30;
+export const SKILL_MAX_COUNT = 10;
+export const SKILL_MAX_LENGTH = 30;
 
 /** Returns the form in which skills are compared, so that `UX-Design` and `ux design` are one skill. */
 export function getSkillKey(skill: string): string {

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { ContextRef } from '@lichthof/domain/chat/conversations';
-import { ListingContextCard, ListingThumbnail } from '@/components/market/ListingContextCard';
+import { ListingContextCard } from '@/components/market/ListingContextCard';
+import { ListingThumbnail } from '@/components/market/ListingThumbnail';
 import { ProjectContextCard } from '@/components/projects/ProjectContextCard';
 
 interface ThumbnailProps {
