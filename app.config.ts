@@ -1,10 +1,13 @@
 // Lets this file import TypeScript modules.
 import 'tsx/cjs';
 import { APP_LINK_PATH_PREFIXES, BUNDLE_ID } from '@lichthof/domain/core/appIdentity';
+import { ANDROID_CHANNEL_ID } from '@lichthof/domain/notifications/push';
 import type { ExpoConfig } from 'expo/config';
-import { withDangerousMod } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withDangerousMod } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#0A7548';
+/** Both stores need a higher number with each upload. */
+const BUILD_NUMBER = 1;
 
 const SETTING_NAMES = [
   'LICHTHOF_PUBLIC_ORIGIN',
@@ -28,6 +31,19 @@ function withRequiredSettings(config: ExpoConfig): ExpoConfig {
   return withDangerousMod(withDangerousMod(config, ['android', assertSettings]), ['ios', assertSettings]);
 }
 
+/** Keeps FCM from registering the phone with Google at launch, before the member has allowed pushes. */
+function withoutFcmAutoInit(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return modConfig;
+  });
+}
+
 const LINKED_DATA_TYPES = [
   'EmailAddress',
   'Name',
@@ -36,6 +52,7 @@ const LINKED_DATA_TYPES = [
   'PhotosorVideos',
   'EmailsOrTextMessages',
   'OtherUserContent',
+  'SearchHistory',
 ];
 // Apple's reason codes for the restricted APIs that React Native, AsyncStorage and expo-file-system call.
 const REQUIRED_API_REASONS = {
@@ -57,7 +74,7 @@ function describeCollectedData(type: string, isLinkedToMember: boolean) {
 const publicOrigin = process.env.LICHTHOF_PUBLIC_ORIGIN;
 const linkHosts = publicOrigin ? [new URL(publicOrigin).host] : [];
 
-export default withRequiredSettings({
+const appConfig: ExpoConfig = {
   name: 'Lichthof',
   slug: 'lichthof',
   scheme: 'lichthof',
@@ -69,6 +86,8 @@ export default withRequiredSettings({
   locales: { de: './assets/locales/de.json' },
   ios: {
     bundleIdentifier: BUNDLE_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.LICHTHOF_APPLE_TEAM_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -85,6 +104,7 @@ export default withRequiredSettings({
   },
   android: {
     package: BUNDLE_ID,
+    versionCode: BUILD_NUMBER,
     googleServicesFile: process.env.LICHTHOF_GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
@@ -92,7 +112,7 @@ export default withRequiredSettings({
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -102,7 +122,10 @@ export default withRequiredSettings({
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: ANDROID_CHANNEL_ID },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [
@@ -115,4 +138,6 @@ export default withRequiredSettings({
     ],
   ],
   extra: Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name]])),
-});
+};
+
+export default withRequiredSettings(withoutFcmAutoInit(appConfig));

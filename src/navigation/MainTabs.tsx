@@ -33,7 +33,11 @@ export function MainTabs(): ReactNode {
           getComponent={getComponent}
           options={{
             title: t(titleKey),
-            tabBarBadge: name === CHATS_TAB.name ? unreadCount : undefined,
+            ...(name === CHATS_TAB.name &&
+              unreadCount > 0 && {
+                tabBarBadge: unreadCount,
+                tabBarAccessibilityLabel: t('common.unreadTab', { title: t(titleKey), count: unreadCount }),
+              }),
             tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
           }}
         />

@@ -1,17 +1,24 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OfflineAnnouncer } from '@/components/app/OfflineAnnouncer';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { ToastHost } from '@/components/app/ToastHost';
 import { ModerationSheetHost } from '@/components/moderation/ModerationSheetHost';
+import { ModalBackground } from '@/components/ui/ModalPortal';
 import { AccountContext, useSessionSync } from '@/queries/accounts/session';
-import { useServices } from '@/services/services';
 import { useSessionStore } from '@/stores/session';
 import { useTheme } from '@/theme/theme';
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import { useAccountState, type AccountState } from './accountState';
-import { createLinking } from './linking';
 import { MEMBER_ROUTES } from './memberRoutes';
 import { MemberTasks } from './MemberTasks';
 import type { Route } from './routeTypes';
@@ -30,13 +37,12 @@ const ROUTES_BY_STATE: Record<AccountState, Record<string, Route>> = {
 
 const Stack = createNativeStackNavigator();
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ linking }: { linking: LinkingOptions<ParamListBase> }): ReactNode {
   useSessionSync();
-  const { publicOrigin } = useServices();
   const { colors, isDark } = useTheme();
   const account = useSessionStore((state) => state.account);
   const accountState = useAccountState();
-  const linking = useMemo(() => createLinking(publicOrigin), [publicOrigin]);
+  const isMotionReduced = useReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (
@@ -48,18 +54,26 @@ export function RootNavigator(): ReactNode {
       >
         {/* The key unmounts every screen and sheet of an account in the same render that removes the account. */}
         <Portal.Host key={account?.id}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Group navigationKey={accountState}>
-              {Object.entries(ROUTES_BY_STATE[accountState]).map(([name, route]) => (
-                <Stack.Screen key={name} name={name} {...route} />
-              ))}
-            </Stack.Group>
-          </Stack.Navigator>
+          <ModalBackground>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Group navigationKey={accountState}>
+                {Object.entries(ROUTES_BY_STATE[accountState]).map(([name, { getComponent, options }]) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    getComponent={getComponent}
+                    options={isMotionReduced ? { ...options, animation: 'none' } : options}
+                  />
+                ))}
+              </Stack.Group>
+            </Stack.Navigator>
+          </ModalBackground>
           <OverlayHost />
           {accountState === 'member' && <ModerationSheetHost />}
           {accountState === 'member' && <MemberTasks />}
         </Portal.Host>
         <ToastHost />
+        <OfflineAnnouncer />
       </NavigationContainer>
     </AccountContext>
   );

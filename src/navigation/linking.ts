@@ -7,6 +7,7 @@ import { setPendingLink } from '@/stores/pendingLink';
 
 export function createLinking(publicOrigin: string): LinkingOptions<ParamListBase> {
   const prefixes = [publicOrigin, createURL('/'), 'lichthof://'];
+  let hasReadLaunchUrl = false;
 
   /**
    * Returns whether `url` is a share link, and stores it for `usePendingLinkNavigation` if so.
@@ -22,6 +23,9 @@ export function createLinking(publicOrigin: string): LinkingOptions<ParamListBas
     prefixes,
     config: { screens: { SignInLink: SIGN_IN_PATH } },
     async getInitialURL() {
+      // The navigator asks again when it restarts after a crash, which the same link may have caused.
+      if (hasReadLaunchUrl) return null;
+      hasReadLaunchUrl = true;
       const url = await Linking.getInitialURL();
       return url && !deferShareLink(url) ? url : null;
     },

@@ -2,10 +2,11 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import type { NotificationTarget } from '@lichthof/domain/notifications/notifications';
 import type { PushData } from '@lichthof/domain/notifications/push';
-import { createOpenTargetAction, isTargetRoute } from '@/components/notifications/targetRoutes';
+import { isTargetRoute } from '@/components/notifications/targetRoutes';
 import { useAccount } from '@/queries/accounts/session';
 import { useMarkNotificationRead } from '@/queries/notifications/inbox';
 import { useServices } from '@/services/services';
+import { useOpenTarget } from './useOpenTarget';
 
 function getTarget({ targetType, targetId }: PushData): NotificationTarget {
   return { type: targetType, id: targetId };
@@ -16,6 +17,7 @@ export function usePushNavigation(): void {
   const { pushGateway } = useServices();
   const userId = useAccount().id;
   const navigation = use(NavigationContainerRefContext);
+  const openTarget = useOpenTarget();
   const markRead = useMarkNotificationRead();
 
   useEffect(() => {
@@ -24,11 +26,11 @@ export function usePushNavigation(): void {
     const removeOpenHandler = pushGateway.onOpen((data) => {
       if (data.userId !== userId) return;
       if (data.notificationId) markRead(data.notificationId);
-      if (!isOnScreen(data)) navigation?.dispatch(createOpenTargetAction(getTarget(data)));
+      openTarget(getTarget(data));
     });
     return () => {
       removeReceiveHandler();
       removeOpenHandler();
     };
-  }, [pushGateway, userId, navigation, markRead]);
+  }, [pushGateway, userId, navigation, openTarget, markRead]);
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -40,14 +40,28 @@ async function openPicker(source: FileSource, maxCount: number): Promise<PickedF
 }
 
 /** Converts a photo of any format, HEIC included, to a JPEG within `PHOTO_MAX_SIDE_PX`. */
-async function savePhoto(deviceFiles: DeviceFiles, { uri, fileName }: PickedFile): Promise<LocalFile> {
+async function convertPhoto(uri: string): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > PHOTO_MAX_SIDE_PX) {
     context.resize(width > height ? { width: PHOTO_MAX_SIDE_PX } : { height: PHOTO_MAX_SIDE_PX });
   }
-  const photo = await (await context.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return { ...(await deviceFiles.save(photo.uri)), fileName, contentType: 'image/jpeg', aspectRatio: width / height };
+  const resized = await context.renderAsync();
+  return resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 }).finally(() => {
+    // Each holds a native bitmap, which would otherwise stay until the next garbage collection.
+    for (const sharedObject of [context, original, resized]) sharedObject.release();
+  });
+}
+
+async function savePhoto(deviceFiles: DeviceFiles, { uri, fileName }: PickedFile): Promise<LocalFile> {
+  const photo = await convertPhoto(uri);
+  return {
+    ...(await deviceFiles.save(photo.uri)),
+    fileName,
+    contentType: 'image/jpeg',
+    aspectRatio: photo.width / photo.height,
+  };
 }
 
 async function savePdf(deviceFiles: DeviceFiles, { uri, fileName }: PickedFile): Promise<LocalFile> {

@@ -1,20 +1,32 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const HAPTIC_PLAYERS = {
+export type Haptic = 'selection' | 'impact' | 'success' | 'error';
+
+const IOS_PLAYERS: Record<Haptic, () => Promise<void>> = {
   selection: () => selectionAsync(),
   impact: () => impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export type Haptic = keyof typeof HAPTIC_PLAYERS;
+// On Android the calls above drive the vibrator directly. These follow the system's setting for touch feedback, and
+// exist on every supported version.
+const ANDROID_EFFECTS: Record<Haptic, AndroidHaptics> = {
+  selection: AndroidHaptics.Clock_Tick,
+  impact: AndroidHaptics.Virtual_Key,
+  success: AndroidHaptics.Context_Click,
+  error: AndroidHaptics.Long_Press,
+};
 
 export function playHaptic(haptic: Haptic): void {
-  void HAPTIC_PLAYERS[haptic]();
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(ANDROID_EFFECTS[haptic]) : IOS_PLAYERS[haptic]());
 }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Appearance } from 'react-native';
 import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
 import { createBackend } from './backend';
 import { expoPushGateway } from './expoPushGateway';
@@ -27,6 +28,7 @@ export function createProductionServices(): AppServices {
     mediaStore: createHttpMediaStore(backend, phoneFiles, functionsOrigin),
     pushGateway: expoPushGateway,
     publicOrigin: getSetting('LICHTHOF_PUBLIC_ORIGIN'),
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     operator: {
       name: getSetting('LICHTHOF_OPERATOR_NAME'),
       address: getSetting('LICHTHOF_OPERATOR_ADDRESS'),

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { Operator } from '@lichthof/domain/legal/types';
 import type { Backend } from './backend';
 import type { DeviceFiles } from './deviceFiles';
@@ -15,6 +16,8 @@ export interface AppServices {
   pushGateway: PushGateway;
   publicOrigin: string;
   operator: Operator;
+  /** Sets the appearance of what the system draws, such as date pickers and share sheets. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,7 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 // Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and importing one bundles all of Paper.
 import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { useServices } from '@/services/services';
 import { usePreferencesStore } from '@/stores/preferences';
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from './theme';
 import { FONTS } from './typography';
@@ -36,10 +37,12 @@ function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const { setColorScheme } = useServices();
   const preference = usePreferencesStore((state) => state.theme);
   const systemScheme = useColorScheme();
   const theme = (preference === 'system' ? systemScheme : preference) === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  useEffect(() => setColorScheme(preference === 'system' ? 'unspecified' : preference), [preference, setColorScheme]);
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import './removeNodeOnlyApis';
+import { BackHandler } from 'react-native';
 import { nativeState as mockState } from './nativeState';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -59,6 +61,10 @@ jest.mock('expo-crypto', () => ({
 
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: mockState.languageCode }] }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-linking', () => ({
   createURL: () => 'lichthof://',
@@ -88,11 +94,20 @@ jest.mock('expo-image-picker', () => {
   };
 });
 
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: (uri: string) => ({
-      renderAsync: async () => ({ width: 4, height: 3, saveAsync: async () => ({ uri }) }),
-    }),
-  },
-}));
+jest.mock('expo-image-manipulator', () => {
+  function createSharedObject(members: object) {
+    mockState.retainedBitmapCount += 1;
+    return { ...members, release: () => (mockState.retainedBitmapCount -= 1) };
+  }
+  const size = { width: 4, height: 3 };
+  const manipulate = (uri: string) =>
+    createSharedObject({
+      renderAsync: async () => createSharedObject({ ...size, saveAsync: async () => ({ ...size, uri }) }),
+    });
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+});
+
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
+  mockState.backListeners.add(listener as () => boolean);
+  return { remove: () => mockState.backListeners.delete(listener as () => boolean) };
+});

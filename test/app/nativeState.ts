@@ -5,6 +5,9 @@ export const nativeState = {
   secureStore: new Map<string, string>(),
   isOnline: true,
   networkListeners: new Set<(state: Partial<NetInfoState>) => void>(),
+  backListeners: new Set<() => boolean>(),
+  /** The image manipulator's native objects that were not released. */
+  retainedBitmapCount: 0,
   languageCode: 'en',
   isPhotoAccessGranted: true,
   /** The measured height of every list row. */
@@ -20,6 +23,7 @@ export function resetNativeState() {
     isOnline: true,
     languageCode: 'en',
     isPhotoAccessGranted: true,
+    retainedBitmapCount: 0,
     listRowHeight: 100,
     pickedFiles: [],
     sharedFileNames: [],

@@ -3,7 +3,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -33,6 +33,7 @@ interface PickerRange {
 
 /** Android has no combined picker, so the date dialog leads to the time dialog. */
 function openAndroidPickers(range: PickerRange, onPick: (date: Date) => void): void {
+  Keyboard.dismiss();
   DateTimePickerAndroid.open({
     ...range,
     mode: 'date',

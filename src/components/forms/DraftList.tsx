@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getRefusalMessage } from '@/i18n/errorMessages';
@@ -71,9 +72,9 @@ function DraftCard<Fields extends TitledFields>({
           <Text variant="label" numberOfLines={1}>
             {draft.fields.title.trim() || t('common.draft.untitled')}
           </Text>
-          <Text variant="caption" color={draft.refusal ? 'error' : 'textTertiary'} aria-live="polite">
+          <LiveText variant="caption" color={draft.refusal ? 'error' : 'textTertiary'}>
             {getStatusText()}
-          </Text>
+          </LiveText>
         </Column>
       </Touchable>
       <IconButton icon={Trash} label={t('common.draft.discard')} tone="plain" onPress={confirmDiscard} />

@@ -20,6 +20,7 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
       selectionColor={colors.chartMuted}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      returnKeyType={props.multiline ? 'default' : 'done'}
       {...props}
       style={[useStyles().input, style]}
     />

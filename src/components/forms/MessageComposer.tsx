@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { z } from 'zod/v3';
 import { ActionBar } from '@/components/layout/ActionBar';
@@ -13,6 +13,9 @@ import { saveTextDraft, useTextDraft, type TextDraft } from '@/stores/textDrafts
 import { createStyles } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
 import { Input } from './Input';
+
+const LINE_HEIGHT = 22;
+const INPUT_PADDING = 11;
 
 interface MessageComposerProps {
   /** The text is stored under this key as it is typed. The caller clears it once it is sent. */
@@ -32,6 +35,8 @@ export function MessageComposer(props: MessageComposerProps): ReactNode {
   const styles = useStyles();
   const draft = useTextDraft(draftKey);
   const [validationError, setValidationError] = useState<string>();
+  // A multiline input keeps its last height on iOS when its value is cleared by code.
+  const emptyHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * INPUT_PADDING;
 
   function sendDraft(): void {
     if (!draft) return;
@@ -50,7 +55,7 @@ export function MessageComposer(props: MessageComposerProps): ReactNode {
           aria-label={placeholder}
           placeholder={placeholder}
           value={draft?.text ?? ''}
-          style={[styles.input, !draft && styles.emptyInput]}
+          style={[styles.input, !draft && { height: emptyHeight }]}
           onChangeText={(text) => {
             setValidationError(undefined);
             saveTextDraft(draftKey, text);
@@ -82,13 +87,11 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 44,
     maxHeight: 132,
     paddingHorizontal: 16,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     borderRadius: 22,
     fontFamily: FONTS.medium,
     backgroundColor: colors.surfaceMuted,
   },
-  // A multiline input keeps its last height on iOS when its value is cleared by code.
-  emptyInput: { height: 44 },
   spinner: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -18,13 +17,8 @@ interface SelectFieldProps {
 }
 
 export function SelectField({ label, valueLabel, onPress, error, icon = ChevronDown }: SelectFieldProps): ReactNode {
-  function openChoice(): void {
-    void KeyboardController.dismiss();
-    onPress();
-  }
-
   return (
-    <Touchable aria-label={`${label}: ${valueLabel}`} onPress={openChoice}>
+    <Touchable aria-label={`${label}: ${valueLabel}`} accessibilityHint={error} onPress={onPress}>
       <View pointerEvents="none">
         <Field label={label} error={error} trailing={<Icon icon={icon} size={18} color="textTertiary" />}>
           <Text variant="bodyStrong">{valueLabel}</Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { RADII } from '@/theme/theme';
 import { Field } from './Field';
 
@@ -41,9 +41,7 @@ export function StepperField({ label, value, valueLabel, min, max, onChange }: S
   );
   return (
     <Field label={label} trailing={buttons}>
-      <Text variant="bodyStrong" aria-live="polite">
-        {valueLabel}
-      </Text>
+      <LiveText variant="bodyStrong">{valueLabel}</LiveText>
     </Field>
   );
 }

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { countCharacters } from '@lichthof/domain/core/text';
 import { Text } from '@/components/ui/Text';
+import { getTargetStyle } from '@/components/ui/touchTarget';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { formatNumber } from '@/i18n/format';
 import { FONTS } from '@/theme/typography';
@@ -55,8 +56,9 @@ export function TextField({
       <Input
         ref={inputRef}
         aria-label={label}
+        accessibilityHint={error ?? hint}
         {...inputProps}
-        style={[multiline && styles.multiline, inputProps.style]}
+        style={[multiline ? styles.multiline : styles.singleLine, inputProps.style]}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
@@ -98,6 +100,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  singleLine: getTargetStyle({ height: 22 }),
   multiline: { minHeight: 96, maxHeight: 220, fontFamily: FONTS.medium, lineHeight: 22, textAlignVertical: 'top' },
   counter: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -52,6 +52,7 @@ export function TokenField({ label, values, onChange, parseTokens, schema, prefi
         value={typed.text}
         error={getValidationMessage(error)}
         autoCapitalize="none"
+        autoCorrect={false}
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={(text) => changeText(text, text.endsWith(','))}

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/theme/theme';
-import { ActionBar } from './ActionBar';
+import { ActionBar, useKeyboardCoveredInset } from './ActionBar';
 
 // Keeps the counter or error below the focused input visible.
 const FIELD_CLEARANCE = 40;
@@ -17,12 +16,13 @@ interface FormLayoutProps {
 /** Scrolls the fields of a form, and keeps the focused one and the `footer` above the keyboard. */
 export function FormLayout({ footer, gutter = GUTTER, children }: FormLayoutProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
-  const coveredInset = Math.max(0, useSafeAreaInsets().bottom - 12);
+  const coveredInset = useKeyboardCoveredInset();
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       >
         {children}

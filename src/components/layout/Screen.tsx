@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButtonToneContext } from '@/components/ui/IconButton';
 import { GUTTER, useTheme } from '@/theme/theme';
+import { useKeyboardCoveredInset } from './ActionBar';
 
 interface ScreenProps {
   background?: 'background' | 'surface';
@@ -41,10 +42,9 @@ export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView>; chi
 
 /** Shrinks a list and the `ActionBar` below it to the space above the keyboard. */
 export function KeyboardLayout({ children }: { children: ReactNode }): ReactNode {
-  // The keyboard covers the bottom inset that the action bar includes.
-  const offset = Math.min(0, 12 - useSafeAreaInsets().bottom);
+  const coveredInset = useKeyboardCoveredInset();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-coveredInset} style={styles.fill}>
       {children}
     </KeyboardAvoidingView>
   );

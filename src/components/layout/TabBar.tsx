@@ -34,7 +34,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
       />
       <View role="tablist" style={[styles.bar, { bottom: offset }]}>
         {state.routes.map((route, index) => {
-          const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+          const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
           const focused = index === state.index;
           const color = focused ? 'onPrimaryContainer' : 'textTertiary';
 
@@ -47,7 +47,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={tabBarAccessibilityLabel}
               aria-selected={focused}
+              // The label barely scales, so iOS shows it enlarged on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
               haptic="selection"
               onPress={selectTab}
               style={[styles.tab, focused && styles.selectedTab]}

@@ -95,7 +95,7 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
             <HeaderActions />
           </Animated.View>
           <Animated.View
-            style={[styles.controls, controlsStyle]}
+            style={[styles.controls, isCollapsed && styles.untouchable, controlsStyle]}
             onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
           >
             {scopeControl}

@@ -5,7 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type { SearchType } from '@lichthof/domain/search/search';
 import { useListProps } from '@/components/status/useListProps';
 import { Chip } from '@/components/ui/Chip';
@@ -60,10 +60,11 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
   const listProps = useListProps(list, { skeleton, emptyState, refreshOffset: headerHeight });
   const tabBarClearance = useTabBarClearance();
   const isEmpty = list.status === 'ready' && list.items.length === 0;
+  const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 
   function showNewItems(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     void list.refresh?.();
   }
 

@@ -13,7 +13,7 @@ export function OfflineBanner({ detail }: { detail?: string }): ReactNode {
   const styles = useStyles();
   if (!useIsOffline()) return null;
   return (
-    <Row gap={6} accessible role="alert" aria-live="polite" style={styles.banner}>
+    <Row gap={6} accessible role="alert" style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="onInverseSurface" />
       <Text variant="captionStrong" color="onInverseSurface" style={styles.label}>
         {t('common.offline.label')}

@@ -37,7 +37,7 @@ export function Button(props: ButtonProps): ReactNode {
     shapeStyle,
   } = props;
   const { colors, tones } = useTheme();
-  const { fill, foreground } = isDisabled ? { fill: colors.skeleton, foreground: colors.textTertiary } : tones[tone];
+  const { fill, foreground } = isDisabled ? { fill: colors.skeleton, foreground: colors.textSecondary } : tones[tone];
   return (
     <Touchable
       aria-label={label}

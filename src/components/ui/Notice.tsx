@@ -7,6 +7,7 @@ import { RADII, useTheme, type ToneName } from '@/theme/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -28,9 +29,10 @@ export function Notice({ message, tone = 'neutral', icon: Glyph = Info }: Notice
 
 /** Shows `message` as an error beside its cause, and nothing without one. */
 export function ErrorText({ message }: { message: string | null | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap={6} role="alert" aria-live="polite" accessible>
+    <Row gap={6} role="alert" accessible>
       <Icon icon={CircleAlert} size={18} color="error" />
       <Text variant="label" color="error">
         {message}

@@ -1,6 +1,7 @@
 const de = {
   back: 'Zurück',
   close: 'Schließen',
+  closeDialog: 'Dialog schließen',
   cancel: 'Abbrechen',
   save: 'Speichern',
   edit: 'Bearbeiten',
@@ -25,6 +26,7 @@ const de = {
   options: 'Optionen',
   edited: 'bearbeitet',
   loading: 'Wird geladen',
+  unreadTab: '{{title}}, {{count}} ungelesen',
   allInstitutions: 'Alle Hochschulen',
   increase: '{{label}} erhöhen',
   decrease: '{{label}} verringern',
@@ -93,6 +95,7 @@ const de = {
 const en: typeof de = {
   back: 'Back',
   close: 'Close',
+  closeDialog: 'Dismiss dialog',
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',
@@ -117,6 +120,7 @@ const en: typeof de = {
   options: 'Options',
   edited: 'edited',
   loading: 'Loading',
+  unreadTab: '{{title}}, {{count}} unread',
   allInstitutions: 'All institutions',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
