@@ -14,6 +14,9 @@ export const FONTS = {
   extraBold: 'Manrope_800ExtraBold',
 };
 
+/** Limits the text of a header, which would otherwise leave no room for the content below it. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
   title1: { fontFamily: FONTS.extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { createStyles, GUTTER, RADII, useTheme } from '@/theme/theme';
 
 const TAB_BAR_HEIGHT = 64;
+// Below this width the longest label needs the gutters' space.
+const NARROW_SCREEN_WIDTH = 360;
 
 function useTabBarOffset(): number {
   const { bottom } = useSafeAreaInsets();
@@ -25,6 +27,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const { colors } = useTheme();
   const styles = useStyles();
   const offset = useTabBarOffset();
+  const marginHorizontal = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 6 : GUTTER;
   return (
     <>
       <LinearGradient
@@ -32,7 +35,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
         locations={[0, 0.7]}
         style={[styles.fade, { height: offset + TAB_BAR_HEIGHT }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom: offset }]}>
+      <View role="tablist" style={[styles.bar, { bottom: offset, marginHorizontal }]}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
           const focused = index === state.index;
@@ -75,8 +78,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   fade: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
-    right: GUTTER,
-    left: GUTTER,
+    right: 0,
+    left: 0,
     height: TAB_BAR_HEIGHT,
     padding: 4,
     flexDirection: 'row',

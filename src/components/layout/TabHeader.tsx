@@ -21,6 +21,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/queries/core/connectivity';
 import { createStyles, GUTTER } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 import { HeaderActions } from './HeaderActions';
 import { HeaderGradient } from './HeaderGradient';
 
@@ -82,7 +83,7 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
               numberOfLines={1}
               adjustsFontSizeToFit
               minimumFontScale={0.7}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               style={styles.title}
             >
               {title}

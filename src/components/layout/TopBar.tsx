@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 const BUTTON_GAP = 8;
 
@@ -39,7 +40,13 @@ export function TopBar({ title, isModal, quickActions, onBack, trailing, childre
         {children ?? (
           <Row gap={0} style={styles.title}>
             <View style={[styles.titleOffset, { width: quickActions ? quickActionsWidth + BUTTON_GAP : 0 }]} />
-            <Text variant="headline" role="heading" isCentered numberOfLines={2}>
+            <Text
+              variant="headline"
+              role="heading"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
           </Row>

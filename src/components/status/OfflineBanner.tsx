@@ -15,11 +15,11 @@ export function OfflineBanner({ detail }: { detail?: string }): ReactNode {
   return (
     <Row gap={6} accessible role="alert" style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="onInverseSurface" />
-      <Text variant="captionStrong" color="onInverseSurface" style={styles.label}>
-        {t('common.offline.label')}
-      </Text>
       <Text variant="caption" color="onInverseSurface">
-        {`· ${detail ?? t('common.offline.cachedContent')}`}
+        <Text variant="captionStrong" color="onInverseSurface">
+          {t('common.offline.label')}
+        </Text>
+        {` · ${detail ?? t('common.offline.cachedContent')}`}
       </Text>
     </Row>
   );
@@ -33,5 +33,4 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.inverseSurface,
   },
-  label: { flexShrink: 0 },
 }));

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: 24,
     maxWidth: '100%',
     paddingHorizontal: 9,
+    paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { createStyles, RADII } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 import { CountBadge, formatCount } from './Badge';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,7 +56,12 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               ]}
             >
               {segment.icon && <Icon icon={segment.icon} size={16} color={getColor(isSelected)} />}
-              <Text variant="label" color={getColor(isSelected)} isCentered>
+              <Text
+                variant="label"
+                color={getColor(isSelected)}
+                isCentered
+                maxFontSizeMultiplier={isOnHeader ? HEADER_MAX_FONT_SCALE : undefined}
+              >
                 {segment.label}
               </Text>
               {segment.itemCount ? (
@@ -76,16 +82,17 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   track: {
     padding: 3,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADII.field,
     backgroundColor: isDark ? colors.surfaceMuted : colors.border,
   },
   headerTrack: { borderRadius: RADII.bubble, backgroundColor: colors.headerTrack },
   raisedTrack: { padding: 5, backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
-  target: { flexGrow: 1, flexShrink: 1 },
+  target: { flexGrow: 1, maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     minHeight: SEGMENT_HEIGHT,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,7 +17,7 @@ export function Text({ variant = 'body', color = 'textPrimary', isCentered, styl
       {...props}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}
