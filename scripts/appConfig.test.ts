@@ -11,6 +11,7 @@ interface ManifestEntry {
 }
 
 let permissions: ManifestEntry[];
+let applicationMetaData: ManifestEntry[];
 let usageDescriptionKeys: string[];
 let associatedDomains: string[];
 
@@ -19,6 +20,7 @@ beforeAll(async () => {
   const config = JSON.parse(await runCommand('expo', ['config', '--type', 'introspect', '--json'], environment));
   const { android, ios } = config._internal.modResults;
   permissions = android.manifest.manifest['uses-permission'];
+  applicationMetaData = android.manifest.manifest.application[0]['meta-data'];
   usageDescriptionKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   associatedDomains = ios.entitlements['com.apple.developer.associated-domains'];
 });
@@ -29,6 +31,12 @@ it('declares only the Android permissions that the app uses', () => {
     .map(({ $ }) => $['android:name']?.split('.').at(-1));
   // The photo picker needs the storage permissions up to Android 12.
   expect(names.sort()).toEqual(['INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+});
+
+it('does not register with FCM at launch', () => {
+  expect(applicationMetaData).toContainEqual({
+    $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
+  });
 });
 
 it('declares only the iOS permissions that the app uses', () => {

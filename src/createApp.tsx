@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from '@/components/app/AppErrorBoundary';
 import { StartupGate } from '@/components/app/StartupGate';
+import { createLinking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createQueryClient } from '@/queries/core/queryClient';
 import { QueryProvider } from '@/queries/core/QueryProvider';
@@ -14,6 +15,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function createApp(services: AppServices, queryClient: QueryClient = createQueryClient()): ComponentType {
   void preventAutoHideAsync();
+  const linking = createLinking(services.publicOrigin);
   return function App(): ReactNode {
     return (
       <ServicesContext value={services}>
@@ -24,7 +26,7 @@ export function createApp(services: AppServices, queryClient: QueryClient = crea
                 <StartupGate>
                   <ThemeProvider>
                     <AppErrorBoundary>
-                      <RootNavigator />
+                      <RootNavigator linking={linking} />
                     </AppErrorBoundary>
                   </ThemeProvider>
                 </StartupGate>

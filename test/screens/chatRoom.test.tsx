@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
 import { createFakePushGateway } from '@lichthof/dev/fakePushGateway';
 import { fillField, pressControl } from '@test/app/actions';
 import {
@@ -25,6 +26,15 @@ let chat: DirectChat;
 
 beforeEach(async () => {
   chat = await createDirectChat();
+});
+
+it('offers the links of a message in its menu, where a screen reader reaches them', async () => {
+  await sendMessage(chat.tarek, chat.conversationId, 'See example.org/notes');
+  await startSignedInApp(chat.lena);
+  await openChatRoom('Tarek Haddad');
+  fireEvent(await screen.findByText('See example.org/notes'), 'longPress');
+  await pressControl('https://example.org/notes');
+  expect(openURL).toHaveBeenCalledWith('https://example.org/notes');
 });
 
 it('restores the draft and the messages after an offline restart', async () => {

@@ -125,6 +125,15 @@ describe('push', () => {
     expect(await screen.findByLabelText(COMMENT_INPUT)).toBeOnTheScreen();
   });
 
+  it('opens its target in front of an open dialog', async () => {
+    const gateway = await startWithGateway(author);
+    await openSettingsScreen();
+    await pressControl('Sign out');
+    await screen.findByText('Sign out?');
+    act(() => gateway.tapPush(postPush));
+    expect(await screen.findByLabelText(COMMENT_INPUT)).toBeOnTheScreen();
+  });
+
   it('opens its target after the sign-in that it had to wait for', async () => {
     const gateway = createFakePushGateway();
     gateway.tapPush(postPush);

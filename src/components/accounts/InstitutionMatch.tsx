@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { createStyles, RADII } from '@/theme/theme';
 
 export function InstitutionMatch({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(`${t('accounts.welcome.institutionFound')}: ${name}`);
   return (
-    <Row gap={12} accessible aria-live="polite" style={useStyles().match}>
+    <Row gap={12} accessible style={useStyles().match}>
       <IconTile icon={Landmark} tone="surface" size={40} />
       <Column fills>
         <Text variant="caption" color="onPrimaryContainer">

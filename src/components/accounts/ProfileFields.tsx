@@ -9,6 +9,7 @@ import {
   type ProfileRequest,
 } from '@lichthof/domain/accounts/users';
 import { Field } from '@/components/forms/Field';
+import { NEXT_FIELD_PROPS } from '@/components/forms/Input';
 import { StepperField } from '@/components/forms/StepperField';
 import { FormTextField } from '@/components/forms/TextField';
 import { Icon } from '@/components/ui/Icon';
@@ -31,6 +32,7 @@ export function ProfileFields({ control, institutionName }: ProfileFieldsProps):
         characterLimit={DISPLAY_NAME_MAX_LENGTH}
         autoComplete="name"
         autoCapitalize="words"
+        {...NEXT_FIELD_PROPS}
       />
       <FormTextField
         control={control}

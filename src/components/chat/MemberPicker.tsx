@@ -13,7 +13,7 @@ import { StatusMessage } from '@/components/status/StatusMessage';
 import { SectionHeader } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { SelectionMark } from '@/components/ui/RadioRow';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMemberCandidates } from '@/queries/search/memberCandidates';
 import { GUTTER } from '@/theme/theme';
@@ -63,9 +63,9 @@ export function MemberPicker({ selectedIds, onChange, excludedIds = [], header }
           {header}
           <SearchField value={query} onChangeText={setQuery} placeholder={t('search.placeholders.user')} />
           <SectionHeader title={t(isSearching ? 'search.members.title' : 'chat.group.candidates')}>
-            <Text variant="label" color={selectedIds.length > 0 ? 'primary' : 'textTertiary'} aria-live="polite">
+            <LiveText variant="label" color={selectedIds.length > 0 ? 'primary' : 'textTertiary'}>
               {t('chat.group.selectedCount', { count: selectedIds.length })}
-            </Text>
+            </LiveText>
           </SectionHeader>
         </Column>
       }

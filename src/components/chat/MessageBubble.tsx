@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ImageStyle } from 'react-native';
@@ -6,6 +7,7 @@ import type { ContextRef } from '@lichthof/domain/chat/conversations';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { LinkedText } from '@/components/ui/LinkedText';
+import { openLink, splitAtLinks } from '@/components/ui/links';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playHaptic } from '@/services/haptics';
@@ -27,6 +29,12 @@ const BUBBLE_COLORS = {
 /** Crops extreme panoramas and strips, which the photo viewer shows in full. */
 export function getPhotoStyle(aspectRatio: number | null): ImageStyle {
   return { width: '100%', aspectRatio: Math.min(Math.max(aspectRatio ?? 1, 0.7), 2), borderRadius: RADII.field };
+}
+
+/** A screen reader treats the bubble as one element, so it reaches the links in `text` only through the menu. */
+function createLinkActions(text: string): MenuAction[] {
+  const urls = new Set(splitAtLinks(text).flatMap(({ url }) => url ?? []));
+  return Array.from(urls, (url) => ({ label: url, icon: ExternalLink, onPress: () => openLink(url) }));
 }
 
 interface MessageBubbleProps {
@@ -53,7 +61,10 @@ export function MessageBubble({
 
   function openMenu(): void {
     playHaptic('selection');
-    showActionMenu({ title: t('chat.message.title'), actions: text ? [createCopyAction(text), ...actions] : actions });
+    showActionMenu({
+      title: t('chat.message.title'),
+      actions: text ? [...createLinkActions(text), createCopyAction(text), ...actions] : actions,
+    });
   }
 
   const menuProps = {

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
 import { ScreenScrollView } from '@/components/layout/Screen';
 import { ListStatus, NextPageStatus } from '@/components/status/LoadStatus';
@@ -46,6 +47,7 @@ function useOlderPageRequest({ nextPageStatus, loadNextPage }: ListState<unknown
 export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const messages = useMessages(conversation);
@@ -56,8 +58,8 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const lastQueuedId = lastUnsentMessage?.deliveryState === 'sending' ? lastUnsentMessage.id : null;
 
   useEffect(() => {
-    if (lastQueuedId !== null) listRef.current?.scrollToEnd({ animated: true });
-  }, [lastQueuedId]);
+    if (lastQueuedId !== null) listRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }, [lastQueuedId, isMotionReduced]);
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement {
     if (item.type === 'unsent') return <UnsentMessageRow message={item.message} />;
@@ -116,7 +118,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
           label={t('chat.room.scrollToLatest')}
           tone="surface"
           size={44}
-          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
           style={styles.latestButton}
           shapeStyle={styles.latestButtonShape}
         />

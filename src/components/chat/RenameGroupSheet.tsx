@@ -9,15 +9,25 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useUpdateGroup } from '@/queries/chat/groups';
+import { saveTextDraft, useTextDraft } from '@/stores/textDrafts';
 
+/** Saves the name as a draft while it is typed, so closing the sheet loses nothing. */
 export function RenameGroupSheet({ group, onClose }: { group: GroupConversation; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const draftKey = `groupName:${group.id}`;
+  const draft = useTextDraft(draftKey);
   const { mutate: updateGroup, isPending, error } = useUpdateGroup({ hasInlineError: true });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(updateGroupRequestSchema),
-    defaultValues: { conversationId: group.id, name: group.name },
+    defaultValues: { conversationId: group.id, name: draft?.text ?? group.name },
   });
-  const submitForm = handleSubmit((request) => updateGroup(request, { onSuccess: onClose }));
+
+  function finishRenaming(): void {
+    saveTextDraft(draftKey, '');
+    onClose();
+  }
+
+  const submitForm = handleSubmit((request) => updateGroup(request, { onSuccess: finishRenaming }));
   return (
     <Sheet title={t('chat.group.rename')} onClose={onClose}>
       <FormTextField
@@ -27,6 +37,7 @@ export function RenameGroupSheet({ group, onClose }: { group: GroupConversation;
         characterLimit={GROUP_NAME_MAX_LENGTH}
         error={error ? getErrorMessage(error) : undefined}
         autoFocus
+        onChangeText={(name) => saveTextDraft(draftKey, name === group.name ? '' : name)}
         onSubmitEditing={() => void submitForm()}
       />
       <Button label={t('common.save')} isBusy={isPending} onPress={() => void submitForm()} />

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { commentBodySchema, type Comment } from '@lichthof/domain/feed/comments';
 import type { Post } from '@lichthof/domain/feed/posts';
 import { MessageComposer } from '@/components/forms/MessageComposer';
@@ -23,6 +24,7 @@ import { PostArticle } from './PostArticle';
 export function CommentThread({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Comment>>(null);
+  const isMotionReduced = useReducedMotion();
   const isOwnPost = post.authorId === useAccount().id;
   const comments = useComments(post);
   const { mutate: createComment, isPending, error } = useCreateComment(post.id);
@@ -33,7 +35,7 @@ export function CommentThread({ post }: { post: Post }): ReactNode {
 
   function showSentComment(): void {
     void KeyboardController.dismiss();
-    if (comments.nextPageStatus === 'none') listRef.current?.scrollToEnd({ animated: true });
+    if (comments.nextPageStatus === 'none') listRef.current?.scrollToEnd({ animated: !isMotionReduced });
     else showToast(t('feed.comments.sent'));
   }
 

@@ -10,6 +10,7 @@ import { Card, SectionHeader } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { formatDateTime } from '@/i18n/format';
 import { formatAmount, formatBidCount, formatPrice, getAuctionPriceLabel } from '@/i18n/marketFormat';
 import { useAccount } from '@/queries/accounts/session';
@@ -64,10 +65,11 @@ export function AuctionCard({ auction }: { auction: Auction }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   useCloseWhenDue(auction);
+  useAnnouncement(`${getAuctionPriceLabel(auction)}: ${formatPrice(auction)}`);
   return (
     <Card style={styles.card}>
       <Row wraps style={styles.summary}>
-        <Column accessible aria-live="polite">
+        <Column accessible>
           <Text variant="caption" color="textTertiary">
             {getAuctionPriceLabel(auction)}
           </Text>

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
+import { openLink } from '@/components/ui/links';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/stores/toast';
 
 interface StatementCardProps {
   /** Each part is left out if it is empty. */
@@ -51,7 +50,7 @@ export function StatementCard({ excerpt = '', explanation = '', contactEmail = '
             tone="tonal"
             icon={Mail}
             label={contactEmail}
-            onPress={() => void openURL(`mailto:${contactEmail}`).catch(() => showToast(t('common.linkFailed')))}
+            onPress={() => openLink(`mailto:${contactEmail}`)}
             style={styles.contact}
           />
         </StatementPart>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Application } from '@lichthof/domain/projects/applications';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionHeader } from '@/components/ui/Card';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { useDecideApplication } from '@/queries/projects/applications';
 import { showConfirmation } from '@/stores/overlays';
@@ -32,9 +33,9 @@ export function ApplicationStatusCard({ application }: { application: Applicatio
       <SectionHeader title={t('projects.apply.title')}>
         <ApplicationStateBadge state={state} />
       </SectionHeader>
-      <Text variant="bodySmall" color="textSecondary" aria-live="polite">
+      <LiveText variant="bodySmall" color="textSecondary">
         {t(`projects.stateMessages.${state}`)}
-      </Text>
+      </LiveText>
       <View style={styles.pitch}>
         <Text variant="bodySmall" selectable>
           {pitch}

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles, RADII } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 export const SEARCH_CARD_HEIGHT = 48;
 
@@ -16,7 +17,7 @@ export function SearchCard({ type, onPress }: { type: SearchType; onPress: () =>
   return (
     <Touchable aria-label={t('search.cardLabel', { placeholder })} onPress={onPress} style={useStyles().card}>
       <Icon icon={Search} color="primary" />
-      <Text color="textTertiary" numberOfLines={1}>
+      <Text color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {placeholder}
       </Text>
     </Touchable>

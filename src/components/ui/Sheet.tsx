@@ -2,20 +2,22 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, GUTTER, RADII } from '@/theme/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const OPEN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const CLOSE_TIMING = { ...OPEN_TIMING, duration: 200 };
@@ -52,11 +54,15 @@ export function Sheet({ title, onClose, hasFixedContent, children }: SheetProps)
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => sheetRef.current?.close(CLOSE_TIMING);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { contentRef, revealFocusedInput } = useFocusedInputScroll((y) =>
+    scrollRef.current?.scrollTo({ y, animated: false }),
+  );
   useBackHandler(closeSheet);
 
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" aria-modal style={StyleSheet.absoluteFill}>
+    <ModalPortal title={title} onDismiss={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.container}>
           <BottomSheet
             ref={sheetRef}
@@ -70,22 +76,25 @@ export function Sheet({ title, onClose, hasFixedContent, children }: SheetProps)
             handleIndicatorStyle={styles.handle}
             onClose={onClose}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
-            >
-              <Row style={styles.titleRow}>
-                <Text variant="title2" role="heading" numberOfLines={2}>
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t('common.close')} tone="neutral" onPress={closeSheet} />
-              </Row>
-              {children}
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={revealFocusedInput}>
+              <View
+                ref={contentRef}
+                collapsable={false}
+                style={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+              >
+                <Row style={styles.titleRow}>
+                  <Text variant="title2" role="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label={t('common.close')} tone="neutral" onPress={closeSheet} />
+                </Row>
+                {children}
+              </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { MediaImage } from '@/components/media/MediaImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import type { ScreenProps } from '@/screens/screenProps';
 import { createStyles, GUTTER, RADII } from '@/theme/theme';
 
@@ -45,9 +45,9 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
       <Row style={[styles.controls, { top: insets.top + 4 }]}>
         <IconButton icon={X} label={t('common.close')} tone="photo" onPress={() => navigation.goBack()} />
         <View style={styles.position}>
-          <Text variant="label" color="onPhoto" aria-live="polite">
+          <LiveText variant="label" color="onPhoto">
             {t('media.photoPosition', { position: index + 1, total: photos.length })}
-          </Text>
+          </LiveText>
         </View>
       </Row>
     </Screen>

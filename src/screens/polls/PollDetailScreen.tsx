@@ -54,7 +54,7 @@ export function PollDetailScreen({ route, navigation }: ScreenProps<'PollDetail'
     const deleteAction = { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion };
     showActionMenu({
       title: t('polls.title'),
-      actions: liveTally?.totalVotes === 0 ? [editAction, deleteAction] : [deleteAction],
+      actions: liveTally?.totalVotes ? [deleteAction] : [editAction, deleteAction],
     });
   }
 
