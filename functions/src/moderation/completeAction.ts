@@ -6,7 +6,7 @@ import {
   getSuspendingCasesQuery,
 } from '@lichthof/domain/moderation/queries';
 import type { Report } from '@lichthof/domain/moderation/reports';
-import { getProfileRef } from '@lichthof/functions/accounts/references';
+import { getUserRef } from '@lichthof/functions/accounts/references';
 import { deleteAll, fetchItems, forEachPage } from '@lichthof/functions/core/firestore';
 import { createNotification } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
@@ -15,7 +15,8 @@ import { buildNotice } from './notices';
 import { getCaseRef, getLogEntryRef, getReportRef } from './references';
 
 async function hasAccount(firestore: Firestore, userId: string): Promise<boolean> {
-  return (await getProfileRef(firestore, userId).get()).exists;
+  const user = (await getUserRef(firestore, userId).get()).data();
+  return user !== undefined && user.status !== 'deleted';
 }
 
 /** The address record of a deleted account bars a new registration, which only a suspension justifies. */

@@ -2,6 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { addReport, createCase } from '@lichthof/domain/moderation/cases';
 import { createReportRequestSchema, type CreateReportResult, type Report } from '@lichthof/domain/moderation/reports';
 import { getTargetOwnerId } from '@lichthof/domain/moderation/targets';
+import { getAddressId, getUserRef } from '@lichthof/functions/accounts/references';
 import { isRepeatedRequest } from '@lichthof/functions/core/idempotency';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { getMediaRef } from '@lichthof/functions/media/references';
@@ -9,17 +10,25 @@ import { collectEvidence } from './evidence';
 import { getCaseRef, getReportedTargetRef, getReportRef } from './references';
 import { fetchVisibleTarget } from './targets';
 
+async function fetchAddressId(firestore: Firestore, userId: string | null): Promise<string | null> {
+  const email = userId === null ? undefined : (await getUserRef(firestore, userId).get()).data()?.email;
+  return email ? getAddressId(email) : null;
+}
+
 /** Adds the report to the open case of its target, or opens one. */
 async function storeReport(
   firestore: Firestore,
   transaction: Transaction,
   fields: Omit<Report, 'caseId'>,
+  ownerAddressId: string | null,
 ): Promise<void> {
   const reportedTargetRef = getReportedTargetRef(firestore, fields);
-  const { caseId, reporterIds } = (await transaction.get(reportedTargetRef)).data() ?? {
+  const reportedTarget = (await transaction.get(reportedTargetRef)).data() ?? {
     caseId: fields.id,
     reporterIds: [] as string[],
+    ownerAddressId,
   };
+  const { caseId, reporterIds } = reportedTarget;
   if (reporterIds.includes(fields.reporterId)) return;
   const caseRef = getCaseRef(firestore, caseId);
   const openCase = reporterIds.length > 0 ? (await transaction.get(caseRef)).data() : undefined;
@@ -30,7 +39,7 @@ async function storeReport(
   else transaction.create(caseRef, createCase(report));
   transaction
     .create(reportRef, report)
-    .set(reportedTargetRef, { caseId, reporterIds: [...reporterIds, report.reporterId] });
+    .set(reportedTargetRef, { ...reportedTarget, reporterIds: [...reporterIds, report.reporterId] });
   for (const { key } of report.evidence.files)
     transaction.update(getMediaRef(firestore, key), { attachedTo: reportRef.path });
 }
@@ -50,17 +59,19 @@ export const createReport = defineOperation(
     const ownerId = getTargetOwnerId(target, user.id);
     if (ownerId === user.id) return { status: 'ownContent' };
 
-    const evidence = await collectEvidence(services, target, ownerId);
-    await firestore.runTransaction((transaction) =>
-      storeReport(firestore, transaction, {
-        ...request,
-        details: request.details ?? '',
-        reporterId: user.id,
-        evidence,
-        state: 'open',
-        createdAtMs: clock.getTimeMs(),
-      }),
-    );
+    const [evidence, ownerAddressId] = await Promise.all([
+      collectEvidence(services, target, ownerId),
+      fetchAddressId(firestore, ownerId),
+    ]);
+    const report: Omit<Report, 'caseId'> = {
+      ...request,
+      details: request.details ?? '',
+      reporterId: user.id,
+      evidence,
+      state: 'open',
+      createdAtMs: clock.getTimeMs(),
+    };
+    await firestore.runTransaction((transaction) => storeReport(firestore, transaction, report, ownerAddressId));
     return { status: 'ok' };
   },
 );

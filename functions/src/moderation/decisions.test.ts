@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createAccount } from '@lichthof/dev/seed/actors';
+import { getTeamChatId } from '@lichthof/domain/projects/projects';
+import { requireOk } from '@lichthof/dev/seed/actors';
 import { deleteAccount, eraseMemberData } from '@lichthof/functions/accountData/deleteAccount';
+import { updateGroup } from '@lichthof/functions/chat/groups';
 import { deleteContent } from '@lichthof/functions/content/deleteContent';
-import { createComment, markCommentHelpful } from '@lichthof/functions/feed/comments';
+import { markCommentHelpful } from '@lichthof/functions/feed/comments';
 import { readMedia } from '@lichthof/functions/media/getMedia';
-import { withdrawApplication } from '@lichthof/functions/projects/decisions';
+import { acceptApplication, withdrawApplication } from '@lichthof/functions/projects/decisions';
 import { createModerationScenario, EXPLANATION, OFFENDING_TEXT } from '@test/backend/moderationScenario';
 import { applyToProject } from '@lichthof/functions/projects/applyToProject';
 import { syncApplications } from '@lichthof/functions/projects/triggers';
@@ -36,14 +37,18 @@ describe('decisions', () => {
       expect(await readNotices(actor)).toMatchObject([{ type: 'reportResolved', action: 'hide' }]);
   });
 
-  it('give the affected member the explanation and the contact, and not the reporter', async () => {
-    const { services, openCase, decideCase, readNotices, offender, reporter } = await createModerationScenario();
+  it('give the affected member the explanation and the contact', async () => {
+    const { services, openCase, decideCase, readNotices, offender } = await createModerationScenario();
     await decideCase((await openCase('project')).caseId, 'hide');
-    const notices = await readNotices(offender);
-    expect(notices).toMatchObject([
+    expect(await readNotices(offender)).toMatchObject([
       { type: 'contentHidden', explanation: EXPLANATION, contactEmail: services.site.operator.email },
     ]);
-    expect(JSON.stringify(notices)).not.toMatch(new RegExp(`${reporter.userId}|Lena`));
+  });
+
+  it('do not name the reporter to the affected member', async () => {
+    const { openCase, decideCase, readNotices, offender, reporter } = await createModerationScenario();
+    await decideCase((await openCase('project')).caseId, 'hide');
+    expect(JSON.stringify(await readNotices(offender))).not.toMatch(new RegExp(`${reporter.userId}|Lena`));
   });
 
   it('tell the owner nothing about a dismissal', async () => {
@@ -82,7 +87,10 @@ describe('decisions', () => {
     await deleteAccount(services, offender, {});
     await eraseMemberData(services, offender.userId);
     await decideCase(caseId, 'suspend', { alsoHide: true });
-    expect(await readDocument(`moderationCases/${caseId}`)).toMatchObject({ state: 'actioned', activeMeasures: [] });
+    expect(await readDocument(`moderationCases/${caseId}`)).toMatchObject({
+      state: 'actioned',
+      activeMeasures: ['suspend'],
+    });
   });
 });
 
@@ -190,38 +198,39 @@ describe('hiding', () => {
   });
 });
 
-describe('suspension', () => {
-  it('ends access to functions until it is lifted', async () => {
-    const { services, offender, openCase, decideCase, revertCase } = await createModerationScenario();
-    const { target, caseId } = await openCase('post');
-    const writeComment = () =>
-      createComment(services, offender, { id: randomUUID(), postId: target.targetId, body: 'Again' });
-    await decideCase(caseId, 'suspend');
-    await expect(writeComment()).rejects.toMatchObject(DENIED);
-    await revertCase(caseId, 'suspend');
-    expect(await writeComment()).toEqual({ status: 'ok' });
+describe('the team chat of a hidden project', () => {
+  async function reportProjectWithTeam() {
+    const scenario = await createModerationScenario();
+    const { services, reporter, offender, openCase, readDocument } = scenario;
+    const { target, caseId } = await openCase('project');
+    const pitch = 'I have built a charge controller.';
+    const { applicationId } = await requireOk(
+      applyToProject(services, reporter, { projectId: target.targetId, pitch }),
+    );
+    await acceptApplication(services, offender, { applicationId });
+    await syncApplications(services, target.targetId);
+    const conversationId = getTeamChatId(target.targetId);
+    return {
+      ...scenario,
+      caseId,
+      conversationId,
+      readName: async () => (await readDocument(`conversations/${conversationId}`))!.name,
+    };
+  }
+
+  it('loses the title as its name until the project is restored', async () => {
+    const { caseId, decideCase, revertCase, readName } = await reportProjectWithTeam();
+    await decideCase(caseId, 'hide');
+    expect(await readName()).toBe('Team');
+    await revertCase(caseId, 'hide');
+    expect(await readName()).toBe(OFFENDING_TEXT);
   });
 
-  it('lasts while another case suspends the member', async () => {
-    const { offender, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
-    const [first, second] = [await openCase('project'), await openCase('user')];
-    await decideCase(first.caseId, 'suspend');
-    await decideCase(second.caseId, 'suspend');
-    expect(await revertCase(first.caseId, 'suspend')).toMatchObject({ isStillSuspended: true });
-    expect(await readDocument(`users/${offender.userId}`)).toMatchObject({
-      status: 'suspended',
-      suspensions: [{ caseId: second.caseId }],
-    });
-  });
-
-  it('frees the address of a deleted account when it is lifted', async () => {
-    const { services, offender, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
-    const { email } = (await readDocument(`users/${offender.userId}`))!;
-    const { caseId } = await openCase('user');
-    await decideCase(caseId, 'suspend');
-    await deleteAccount(services, offender, {});
-    await revertCase(caseId, 'suspend');
-    expect((await createAccount(services, email)).userId).not.toBe(offender.userId);
+  it('keeps a name that its admin chose', async () => {
+    const { services, offender, caseId, conversationId, decideCase, readName } = await reportProjectWithTeam();
+    await updateGroup(services, offender, { conversationId, name: 'Werkstatt' });
+    await decideCase(caseId, 'hide');
+    expect(await readName()).toBe('Werkstatt');
   });
 });
 

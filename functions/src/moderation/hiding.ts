@@ -8,6 +8,7 @@ import { getCommentRef, getPostRef } from '@lichthof/functions/feed/references';
 import { getMediaRef } from '@lichthof/functions/media/references';
 import { redactNotifications, updateTargetSummary } from '@lichthof/functions/notifications/inbox';
 import { getProjectRef } from '@lichthof/functions/projects/references';
+import { updateTeamChatName } from '@lichthof/functions/projects/teamChat';
 import { getTargetItemRef, parseTarget } from './targets';
 
 /** Updates what the parent document holds about `item`, whose `hidden` is the new value. */
@@ -64,6 +65,7 @@ export async function setTargetHidden(
   if (target.type === 'comment') await updatePost(firestore, transaction, { ...target.item, hidden });
   if (target.type === 'message') await updateConversation(firestore, transaction, { ...target.item, hidden });
   if (target.type === 'application') await updateProject(firestore, transaction, { ...target.item, hidden });
+  if (target.type === 'project') await updateTeamChatName(firestore, transaction, { ...target.item, hidden });
 
   // The new version makes `onProjectUpdated` rewrite the summary that each application embeds.
   transaction.update(itemRef, target.type === 'project' ? { hidden, version: target.item.version + 1 } : { hidden });

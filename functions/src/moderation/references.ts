@@ -8,6 +8,8 @@ import { getDocumentRef } from '@lichthof/functions/core/firestore';
 interface ReportedTarget {
   caseId: string;
   reporterIds: string[];
+  /** Lets a suspension reach an owner who deletes their account. The case cannot hold it, because moderators read that. */
+  ownerAddressId?: string | null;
 }
 
 export function getReportRef(firestore: Firestore, reportId: string): DocumentReference<Report> {

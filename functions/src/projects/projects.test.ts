@@ -249,12 +249,17 @@ describe('with two pending applications', () => {
     expect(await readProject()).toMatchObject({ status: 'open', openRoles: 3, pendingCount: 0 });
   });
 
-  it('creates the team chat with the project pinned, and a name within the limit', async () => {
+  it('truncates a long title for the name of the team chat', async () => {
     await editProject({ title: 'a'.repeat(120) });
     await acceptApplicant(jonas);
     await runUpdateTrigger();
+    expect(await backend.readDocument(teamChatPath)).toMatchObject({ name: `${'a'.repeat(59)}…` });
+  });
+
+  it('creates the team chat with the project pinned', async () => {
+    await acceptApplicant(jonas);
+    await runUpdateTrigger();
     expect(await backend.readDocument(teamChatPath)).toMatchObject({
-      name: `${'a'.repeat(59)}…`,
       adminId: owner.userId,
       memberIds: [owner.userId, jonas.userId],
       contextRef: { type: 'project', id: projectId },

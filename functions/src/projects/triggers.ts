@@ -1,36 +1,11 @@
-import { GROUP_NAME_MAX_LENGTH } from '@lichthof/domain/chat/groups';
-import { truncateText } from '@lichthof/domain/core/text';
-import type { Application } from '@lichthof/domain/projects/applications';
-import { getProjectSummary, getTeamChatId, type Project } from '@lichthof/domain/projects/projects';
-import {
-  getAcceptedWithoutChatQuery,
-  getAllApplicationsQuery,
-  getOutdatedApplicationsQuery,
-} from '@lichthof/domain/projects/queries';
-import { ensureGroupMembers } from '@lichthof/functions/chat/groups';
-import { deleteAll, forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
+import { getProjectSummary, type Project } from '@lichthof/domain/projects/projects';
+import { getAllApplicationsQuery, getOutdatedApplicationsQuery } from '@lichthof/domain/projects/queries';
+import { deleteAll, forEachPage } from '@lichthof/functions/core/firestore';
 import { retryOnConflict } from '@lichthof/functions/core/retryOnConflict';
 import type { Services } from '@lichthof/functions/services/services';
 import { declinePendingApplications } from './decisions';
 import { getProjectRef } from './references';
-
-/** Marks each added application, so that a later run does not bring back a member who has left the chat. */
-function addAcceptedToTeamChat(services: Services, project: Project): Promise<void> {
-  const { firestore } = services;
-  const teamChatId = getTeamChatId(project.id);
-  return forEachPage<Application>(firestore, getAcceptedWithoutChatQuery(project.id), async (documents) => {
-    await ensureGroupMembers(services, {
-      id: teamChatId,
-      name: truncateText(project.title, GROUP_NAME_MAX_LENGTH),
-      adminId: project.ownerId,
-      memberIds: [project.ownerId, ...documents.map((document) => document.data().applicantId)],
-      contextRef: { type: 'project', id: project.id },
-    });
-    const batch = firestore.batch().update(getProjectRef(firestore, project.id), { teamChatId });
-    for (const { ref } of documents) batch.update(ref, { teamChatId });
-    await batch.commit().catch(ignoreStaleTarget);
-  });
-}
+import { addAcceptedToTeamChat } from './teamChat';
 
 /** The precondition keeps a slow run from overwriting the summary of a newer version. */
 function refreshProjectSummaries({ firestore }: Services, project: Project): Promise<void> {
