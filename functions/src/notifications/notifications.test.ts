@@ -10,8 +10,10 @@ import { createPost } from '@lichthof/functions/feed/posts';
 import type { PushSender } from '@lichthof/functions/services/pushSender';
 import { createTestBackend, type TestBackend } from '@test/backend/testBackend';
 import { createNotification, deliverNotification } from './inbox';
+import { MAX_RETRY_COUNT } from './pushReceipts';
 import { registerPushToken } from './pushTokens';
 
+const UNAVAILABLE_SENDER: PushSender = { send: () => Promise.reject(new Error('Unavailable')) };
 const postId = randomUUID();
 const commentId = randomUUID();
 const notificationId = `commentAdded_${commentId}`;
@@ -171,8 +173,28 @@ describe('deliverNotification', () => {
   });
 
   it('keeps the token if the transport is unavailable', async () => {
-    await deliver({ send: () => Promise.reject(new Error('Unavailable')) });
+    await expect(deliver(UNAVAILABLE_SENDER)).rejects.toThrow('1 of 1 pushes failed');
     expect(await backend.readCollection('pushTokens')).toHaveLength(1);
+  });
+
+  it('repeats only the push that failed when the trigger is retried', async () => {
+    await registerDevice(author, 'tablet');
+    const send: PushSender['send'] = (push) =>
+      (push.token === 'tablet' ? UNAVAILABLE_SENDER : backend.services.pushSender).send(push);
+    await expect(deliver({ send })).rejects.toThrow('1 of 2 pushes failed');
+
+    await deliver();
+    await deliver();
+
+    expect((await readPushes()).map((push) => push.token).sort()).toEqual(['phone', 'tablet']);
+  });
+
+  it('drops a push that fails in every retry', async () => {
+    for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount += 1) {
+      await expect(deliver(UNAVAILABLE_SENDER)).rejects.toThrow('pushes failed');
+    }
+    await deliver();
+    expect(await readPushes()).toEqual([]);
   });
 });
 

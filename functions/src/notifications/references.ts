@@ -11,6 +11,13 @@ export interface PushToken extends DeviceToken {
   registeredAtMs: number;
 }
 
+/** The document `pushReceipts/{eventId}`. The optional fields are absent until a transport fails. */
+interface PushReceipt {
+  expiresAtMs: number;
+  failedTokenHashes?: string[];
+  retryCount?: number;
+}
+
 export function getNotificationRef(firestore: Firestore, id: string): DocumentReference<InboxEntry> {
   return getDocumentRef(firestore, 'notifications', id);
 }
@@ -23,6 +30,6 @@ export function getPushTokenRef(firestore: Firestore, token: string): DocumentRe
   return getDocumentRef(firestore, 'pushTokens', hashSha256(token));
 }
 
-export function getPushReceiptRef(firestore: Firestore, eventId: string): DocumentReference<{ expiresAtMs: number }> {
+export function getPushReceiptRef(firestore: Firestore, eventId: string): DocumentReference<PushReceipt> {
   return getDocumentRef(firestore, 'pushReceipts', eventId);
 }

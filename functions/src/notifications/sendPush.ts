@@ -1,27 +1,24 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { Locale } from '@lichthof/domain/core/locale';
 import { truncateText } from '@lichthof/domain/core/text';
-import { DAY_MS } from '@lichthof/domain/core/time';
 import type { NotificationTarget } from '@lichthof/domain/notifications/notifications';
 import { getPushTokensQuery } from '@lichthof/domain/notifications/queries';
 import { resolveSettings, type PushCategory } from '@lichthof/domain/notifications/settings';
 import type { NotificationText } from '@lichthof/domain/notifications/texts';
 import { getUserRef } from '@lichthof/functions/accounts/references';
 import { hasBlocked } from '@lichthof/functions/blocking/blocks';
-import { fetchItems, hasErrorCode } from '@lichthof/functions/core/firestore';
+import { fetchItems } from '@lichthof/functions/core/firestore';
 import type { Push } from '@lichthof/functions/services/pushSender';
 import type { Services } from '@lichthof/functions/services/services';
-import { getPushReceiptRef, getPushTokenRef, getSettingsRef, type PushToken } from './references';
+import { claimPushes, releasePushes } from './pushReceipts';
+import { getPushTokenRef, getSettingsRef, type PushToken } from './references';
 
 const DEVICE_MAX_COUNT = 10;
 // Both transports limit a payload to 4 KB, and a code point takes up to 4 bytes.
 const TEXT_MAX_LENGTH = 240;
-// Longer than Cloud Functions retries a trigger.
-const RECEIPT_LIFETIME_MS = 8 * DAY_MS;
 
 export interface PushEvent {
-  /** Unique per event, such as `message_{id}`. An event is pushed at most once. */
+  /** Unique per event, such as `message_{id}`. A device that has received an event does not receive it again. */
   eventId: string;
   /** Neither the actor nor a member who has blocked the actor receives the push. */
   actorId: string | null;
@@ -57,29 +54,28 @@ async function preparePushes({ firestore }: Services, userId: string, event: Pus
   }));
 }
 
-/** Returns false if an earlier run has claimed `eventId`. */
-async function claimEvent({ firestore, clock }: Services, eventId: string): Promise<boolean> {
-  try {
-    await getPushReceiptRef(firestore, eventId).create({ expiresAtMs: clock.getTimeMs() + RECEIPT_LIFETIME_MS });
-    return true;
-  } catch (error) {
-    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return false;
-    throw error;
-  }
-}
-
-async function sendToDevice({ firestore, pushSender }: Services, push: Push): Promise<void> {
+/** Returns false if the transport failed. */
+async function sendToDevice({ firestore, pushSender }: Services, push: Push): Promise<boolean> {
   try {
     if ((await pushSender.send(push)) === 'tokenRejected') await getPushTokenRef(firestore, push.token).delete();
+    return true;
   } catch (error) {
-    // The event is claimed, so a retry of the trigger would send nothing.
     warn(`A push for platform "${push.platform}" failed.`, error);
+    return false;
   }
 }
 
-/** Pushes `event` to every device of `userIds`, in each recipient's language and according to their toggles. */
+/**
+ * Pushes `event` to every device of `userIds`, in each recipient's language and according to their toggles.
+ * Rejects if a transport fails, so that the trigger is retried. The retry sends only the pushes that failed.
+ */
 export async function sendPush(services: Services, userIds: string[], event: PushEvent): Promise<void> {
   const pushes = (await Promise.all(userIds.map((userId) => preparePushes(services, userId, event)))).flat();
-  if (pushes.length === 0 || !(await claimEvent(services, event.eventId))) return;
-  await Promise.all(pushes.map((push) => sendToDevice(services, push)));
+  if (pushes.length === 0) return;
+  const claimedPushes = await claimPushes(services, event.eventId, pushes);
+  const sentFlags = await Promise.all(claimedPushes.map((push) => sendToDevice(services, push)));
+  const failedPushes = claimedPushes.filter((_push, index) => !sentFlags[index]);
+  if (failedPushes.length === 0) return;
+  await releasePushes(services, event.eventId, failedPushes);
+  throw new Error(`${failedPushes.length} of ${claimedPushes.length} pushes failed for event ${event.eventId}.`);
 }

@@ -2,8 +2,11 @@ import type { App } from 'firebase-admin/app';
 import { ANDROID_CHANNEL_ID } from '@lichthof/domain/notifications/push';
 import type { PushSender } from './pushSender';
 
+// The payload has a fixed shape and a bounded size, so the token is the only argument that can be invalid.
+const TOKEN_REJECTION_CODES: unknown[] = ['messaging/registration-token-not-registered', 'messaging/invalid-argument'];
+
 function isTokenRejection(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'messaging/registration-token-not-registered';
+  return error instanceof Error && 'code' in error && TOKEN_REJECTION_CODES.includes(error.code);
 }
 
 /** Sends to Android devices with the credentials of the Firebase project. */

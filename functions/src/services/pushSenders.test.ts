@@ -45,8 +45,11 @@ describe('FCM', () => {
     ]);
   });
 
-  it('reports an unregistered token', async () => {
-    expect((await sendToMock(createErrorResponse(404, 'UNREGISTERED'))).result).toBe('tokenRejected');
+  it.each([
+    [404, 'UNREGISTERED'],
+    [400, 'INVALID_ARGUMENT'],
+  ])('reports status %i %s as a rejected token', async (status, errorCode) => {
+    expect((await sendToMock(createErrorResponse(status, errorCode))).result).toBe('tokenRejected');
   });
 
   it('rejects if the quota is exceeded', async () => {
