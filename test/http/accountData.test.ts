@@ -21,6 +21,12 @@ it('serves the export to a suspended member', async () => {
   expect(await response.json()).toMatchObject({ account: [{ email: member.email }] });
 });
 
+it('compresses the export, so that it stays below the size limit of a streamed response', async () => {
+  const member = await createMember(await createInstitution());
+  const response = await fetchExport({ ...member.headers, 'Accept-Encoding': 'gzip' });
+  expect(response.headers.get('Content-Encoding')).toBe('gzip');
+});
+
 it('refuses an export without an ID token', async () => {
   expect((await fetchExport()).status).toBe(401);
 });

@@ -14,7 +14,5 @@ export function createContentStep(
     // A run that follows a crash finds only the items that still exist, so this call precedes the deletion.
     await redactNotifications(services.firestore, { type, id });
     await deleteItem(services, user, id);
-    // The deletion of a running auction notifies its bidders.
-    if (type === 'listing') await redactNotifications(services.firestore, { type, id });
   });
 }

@@ -1,8 +1,9 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { ANONYMOUS_CALLER, createAccount } from '@lichthof/dev/seed/actors';
 import { getSignInToken } from '@lichthof/dev/seed/signInMail';
 import { requestSignup } from '@lichthof/functions/accounts/requestSignup';
 import { verifyLink } from '@lichthof/functions/accounts/verifyLink';
+import { refreshEmbeddedProfiles } from '@lichthof/functions/content/refreshEmbeddedProfiles';
 import {
   cloneDocument,
   createAccountDataBackend,
@@ -11,6 +12,7 @@ import {
   type AccountDataBackend,
 } from '@test/backend/accountDataBackend';
 import { findStoredTexts, readAllFiles, runWithTriggers } from '@test/backend/storedData';
+import { runBeforeNextCommit, runUntilCrash } from '@test/backend/writeFaults';
 import { deleteAccount, eraseMemberData, FINAL_PASS_DELAY_MS, finishAccountDeletions } from './deleteAccount';
 
 const PERSONAL_TEXTS = [...MEMBER_LOGIN.displayName.split(' '), MEMBER_LOGIN.email, MEMBER_LOGIN.program];
@@ -116,15 +118,16 @@ describe('an account that used every feature', () => {
     );
   });
 
-  it('is completed by the job after a crash', async () => {
+  it('is erased completely although one run after another crashes', async () => {
     const { services, member, other } = backend;
     const conversationId = [member.userId, other.userId].sort().join('_');
     await requestDeletion();
     await runWithTriggers(services, async () => {
-      vi.spyOn(services.firestore, 'batch').mockImplementationOnce(() => {
-        throw new Error('Simulated crash');
-      });
-      await expect(eraseMemberData(services, member.userId)).rejects.toThrow('Simulated crash');
+      // Each run repeats a few commits of the earlier ones, so it needs a higher limit to get further.
+      let commitCount = 0;
+      while (await runUntilCrash(services.firestore, commitCount, () => eraseMemberData(services, member.userId)))
+        commitCount += 1;
+      expect(commitCount).toBeGreaterThan(3);
     });
 
     await runWithTriggers(services, runFinalPass);
@@ -152,15 +155,40 @@ it('deletes the settings', async () => {
   expect(await backend.readCollection('settings')).toEqual([]);
 });
 
-it('removes in the final pass what a request in flight wrote after the trigger', async () => {
-  const postPath = `posts/${await backend.createPost(backend.member)}`;
-  const post = await backend.readDocument(postPath);
+it.each([
+  ['post', async () => `posts/${await backend.createPost(backend.member)}`],
+  ['profile', async () => `profiles/${backend.member.userId}`],
+])('removes in the final pass a %s that a request in flight wrote after the trigger', async (_name, createDocument) => {
+  const documentPath = await createDocument();
+  const fields = await backend.readDocument(documentPath);
   await backend.deleteMember();
-  await backend.services.firestore.doc(postPath).set(post!);
+  await backend.services.firestore.doc(documentPath).set(fields!);
 
   await runFinalPass();
 
-  expect(await backend.readCollection('posts')).toEqual([]);
+  expect(await backend.readDocument(documentPath)).toBeUndefined();
+});
+
+it('keeps the name out of a message although the deletion overtakes a profile refresh', async () => {
+  const { services, member, other, call, createGroup, sendMessage } = backend;
+  await sendMessage(member, await createGroup(other, [member]));
+  await call(member, 'updateProfile', { displayName: MEMBER_LOGIN.displayName, program: 'Physik' });
+  runBeforeNextCommit(services.firestore, () => backend.deleteMember());
+
+  await refreshEmbeddedProfiles(services, member.userId);
+
+  expect(await findPersonalData()).toEqual([]);
+});
+
+it("keeps an auction's title out of the notifications of its bidders after a crash", async () => {
+  const { services, member, other, createAuction, placeBid } = backend;
+  await placeBid(other, await createAuction(member, MEMBER_LOGIN.displayName), 1000);
+  await requestDeletion();
+  await runUntilCrash(services.firestore, 1, () => eraseMemberData(services, member.userId));
+
+  await runFinalPass();
+
+  expect(await backend.readCollection('notifications')).toMatchObject([{ type: 'auctionWithdrawn', title: null }]);
 });
 
 it('copes with 10,000 documents', { timeout: 180_000 }, async () => {

@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { HttpsError } from 'firebase-functions/https';
 import type { User } from '@lichthof/domain/accounts/users';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
@@ -34,8 +35,11 @@ export const exportAccountData: HttpHandler = async (services, request, response
   const counter = await readRateCounter(services, 'exports', user.id);
   const refusal = await counter.runWithinLimit(() => {
     response.attachment('lichthof-export.json').set('Cache-Control', 'no-store');
+    const chunks = serializeAccountData(services, user);
     // On an error `pipeline` destroys the connection, so the app cannot take a truncated file for a complete one.
-    return pipeline(serializeAccountData(services, user), response);
+    if (!request.acceptsEncodings('gzip')) return pipeline(chunks, response);
+    // Cloud Functions limits a streamed response to 10 MB.
+    return pipeline(chunks, createGzip(), response.set('Content-Encoding', 'gzip'));
   });
   if (refusal) throw new HttpsError('resource-exhausted', `User ${user.id} exceeded the export rate limit.`);
 };

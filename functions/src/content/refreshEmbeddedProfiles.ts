@@ -3,7 +3,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { createFieldQuery } from '@lichthof/domain/core/querySpec';
 import { getProfileRef } from '@lichthof/functions/accounts/references';
-import { forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
+import { forEachPage } from '@lichthof/functions/core/firestore';
+import { retryOnConflict } from '@lichthof/functions/core/retryOnConflict';
 import type { Services } from '@lichthof/functions/services/services';
 import type { EmbeddedProfile } from './contentDefinition';
 import { refreshMemberNames } from './refreshMemberNames';
@@ -23,13 +24,22 @@ const EMBEDDED_PROFILES: EmbeddedProfile[] = [
   { collection: 'bids', userIdField: 'bidderId', profileField: 'bidder' },
 ];
 
-async function writeCopies(firestore: Firestore, profile: Profile): Promise<void> {
-  for (const { collection, userIdField, profileField } of EMBEDDED_PROFILES) {
-    await forEachPage(firestore, createFieldQuery(collection, userIdField, '==', profile.id), (documents) => {
+/** The precondition keeps the profile out of a document that an account deletion anonymized after it was read. */
+function writeCopies(
+  firestore: Firestore,
+  profile: Profile,
+  { collection, userIdField, profileField }: EmbeddedProfile,
+): Promise<void> {
+  return retryOnConflict(() =>
+    forEachPage(firestore, createFieldQuery(collection, userIdField, '==', profile.id), async (documents) => {
       const outdated = documents.filter((document) => !isDeepStrictEqual(document.get(profileField), profile));
-      return Promise.all(outdated.map(({ ref }) => ref.update({ [profileField]: profile }).catch(ignoreStaleTarget)));
-    });
-  }
+      if (outdated.length === 0) return;
+      const batch = firestore.batch();
+      for (const { ref, updateTime } of outdated)
+        batch.update(ref, { [profileField]: profile }, { lastUpdateTime: updateTime });
+      await batch.commit();
+    }),
+  );
 }
 
 /** Copies the current profile of `userId` into the content that embeds it. */
@@ -37,7 +47,7 @@ export async function refreshEmbeddedProfiles(services: Services, userId: string
   const profileRef = getProfileRef(services.firestore, userId);
   const profile = (await profileRef.get()).data();
   if (!profile) return;
-  await writeCopies(services.firestore, profile);
+  for (const embeddedProfile of EMBEDDED_PROFILES) await writeCopies(services.firestore, profile, embeddedProfile);
   await refreshMemberNames(services.firestore, profile);
   // If the profile changed meanwhile, this run may have overwritten the copies of the newer run.
   if (!isDeepStrictEqual((await profileRef.get()).data(), profile)) await refreshEmbeddedProfiles(services, userId);

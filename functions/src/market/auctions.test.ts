@@ -4,6 +4,7 @@ import { getBlockId } from '@lichthof/domain/core/ids';
 import { DAY_MS, MINUTE_MS } from '@lichthof/domain/core/time';
 import type { Actor } from '@lichthof/dev/seed/actors';
 import { createMarketBackend, type MarketBackend } from '@test/backend/marketBackend';
+import { runUntilCrash } from '@test/backend/writeFaults';
 import { closeAuction, closeDueAuctions } from './closeAuction';
 
 let market: MarketBackend;
@@ -44,9 +45,14 @@ describe('placeBid', () => {
     expect(await market.readListing()).toMatchObject({ bidCount: 1 });
   });
 
-  it('notifies a member who is outbid by another, and not one who raises their own bid', async () => {
+  it('does not notify a member who raises their own bid', async () => {
     await market.sendBid(market.elif, 1500);
     await market.sendBid(market.elif, 1600);
+    expect(await market.readCollection('notifications')).toEqual([]);
+  });
+
+  it('notifies a member who is outbid', async () => {
+    await market.sendBid(market.elif, 1500);
     await market.sendBid(market.paul, 1700);
     expect(await market.readCollection('notifications')).toMatchObject([
       { userId: market.elif.userId, type: 'outbid', amountCents: 1700 },
@@ -116,13 +122,18 @@ describe('closing with bids', () => {
     expect(await market.readListing()).toMatchObject({ winnerId: market.elif.userId });
   });
 
-  it('opens the chat that an interrupted closing left pending', async () => {
-    await updateDocument(`listings/${market.listingId}`, {
-      state: 'ended',
-      winnerId: market.elif.userId,
-      isChatPending: true,
-    });
-    await closeDueAuctions(market.services);
+  it.each([0, 1, 2])('is completed by the next run after a crash that follows %i commits', async (commitCount) => {
+    const { services, seller, elif, paul } = market;
+    expect(await runUntilCrash(services.firestore, commitCount, () => closeDueAuctions(services))).toBe(true);
+
+    await closeDueAuctions(services);
+
+    expect(await market.readListing()).toMatchObject({ state: 'ended', winnerId: elif.userId, isChatPending: false });
     expect(await market.readCollection('conversations')).toHaveLength(1);
+    expect(await Promise.all([seller, elif, paul].map((actor) => market.readNotificationTypes(actor)))).toEqual([
+      ['auctionSold'],
+      ['auctionWon'],
+      ['outbid'],
+    ]);
   });
 });

@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import {
   ACTION_CHANGES,
   getActionRefusal,
@@ -7,6 +6,7 @@ import {
 } from '@lichthof/domain/market/listingActions';
 import { getOpenBidderIds, type Listing } from '@lichthof/domain/market/listings';
 import { getAllBidsQuery } from '@lichthof/domain/market/queries';
+import type { NewNotification } from '@lichthof/domain/notifications/notifications';
 import type { ContentDeleter } from '@lichthof/functions/content/contentDefinition';
 import { assertOwner } from '@lichthof/functions/core/access';
 import { deleteAll } from '@lichthof/functions/core/firestore';
@@ -19,14 +19,10 @@ import { buildNotification } from './notifications';
 import { getListingRef } from './references';
 import { readOwnListing } from './saveListing';
 
-function notifyOfWithdrawal({ firestore, clock }: Services, transaction: Transaction, listing: Listing): void {
-  for (const bidderId of getOpenBidderIds(listing)) {
-    addNotification(
-      firestore,
-      transaction,
-      buildNotification(listing, bidderId, { type: 'auctionWithdrawn' }, clock.getTimeMs()),
-    );
-  }
+function buildWithdrawalNotifications(listing: Listing, nowMs: number): NewNotification[] {
+  return getOpenBidderIds(listing).map((bidderId) =>
+    buildNotification(listing, bidderId, { type: 'auctionWithdrawn' }, nowMs),
+  );
 }
 
 export const changeListingState = defineOperation(
@@ -41,7 +37,9 @@ export const changeListingState = defineOperation(
       if (refusal) return refusal;
 
       transaction.update(getListingRef(services.firestore, listingId), changes);
-      notifyOfWithdrawal(services, transaction, listing);
+      for (const notification of buildWithdrawalNotifications(listing, services.clock.getTimeMs())) {
+        addNotification(services.firestore, transaction, notification);
+      }
       return { status: 'ok' };
     }),
 );
@@ -53,7 +51,9 @@ export const deleteListing: ContentDeleter = (services, user, listingId) =>
     const listing = (await transaction.get(listingRef)).data();
     if (!listing) return;
     assertOwner(user, listing.sellerId);
-    notifyOfWithdrawal(services, transaction, listing);
+    for (const notification of buildWithdrawalNotifications(listing, services.clock.getTimeMs())) {
+      addNotification(services.firestore, transaction, { ...notification, title: null, imageKey: null });
+    }
     deleteAttachments(services.firestore, transaction, listing.photoKeys);
     deleteWithTombstone(transaction, listingRef);
   });

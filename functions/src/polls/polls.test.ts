@@ -9,6 +9,7 @@ import { readMedia } from '@lichthof/functions/media/getMedia';
 import { renderPollCheckPage } from '@lichthof/functions/site/pollCheckPage';
 import { extractPdfLines } from '@test/backend/pdfText';
 import { createTestBackend, type TestBackend } from '@test/backend/testBackend';
+import { runBeforeNextCommit, runUntilCrash } from '@test/backend/writeFaults';
 import { closeDuePolls, closePoll } from './closePoll';
 import { createPoll, updatePoll } from './polls';
 import { castVote, deletePollVotes } from './votes';
@@ -61,18 +62,6 @@ async function downloadPdf({ userId }: Actor) {
   return (await readMedia(backend.services, userId, { key: (await readPoll())!.pdfKey, size: 'original' })).bytes;
 }
 
-/** Runs `action` after the next operation has read its documents and before its batch commits. */
-function runBeforeNextCommit(action: () => Promise<unknown>) {
-  const { firestore } = backend.services;
-  const batch = firestore.batch();
-  const commitBatch = batch.commit.bind(batch);
-  batch.commit = async () => {
-    await action();
-    return commitBatch();
-  };
-  vi.spyOn(firestore, 'batch').mockReturnValueOnce(batch);
-}
-
 describe('createPoll', () => {
   it('refuses a closing time in the past', async () => {
     backend.advanceTime(HOUR_MS);
@@ -116,24 +105,26 @@ describe('an open poll', () => {
   });
 
   it('refuses an edit that a vote overtakes', async () => {
-    runBeforeNextCommit(sendVote);
+    runBeforeNextCommit(backend.services.firestore, sendVote);
     expect(await editPoll()).toEqual({ status: 'pollHasVotes' });
   });
 
   it('refuses a vote that an edit overtakes', async () => {
-    runBeforeNextCommit(editPoll);
+    runBeforeNextCommit(backend.services.firestore, editPoll);
     expect(await sendVote()).toEqual({ status: 'pollChanged' });
   });
 
   it('refuses a vote that the close overtakes', async () => {
-    runBeforeNextCommit(finishPoll);
+    runBeforeNextCommit(backend.services.firestore, finishPoll);
     expect(await sendVote()).toEqual({ status: 'pollClosed' });
     expect(await backend.readCollection('votes')).toEqual([]);
   });
 
   it('counts a vote that overtakes the close', async () => {
     const laggingServices = { ...backend.services, clock: { getTimeMs: () => CONTENT.closesAtMs - 1 } };
-    runBeforeNextCommit(() => castVote(laggingServices, voter, { pollId, optionIds: ['b'] }));
+    runBeforeNextCommit(backend.services.firestore, () =>
+      castVote(laggingServices, voter, { pollId, optionIds: ['b'] }),
+    );
     expect(await finishPoll()).toMatchObject({ counts: { a: 0, b: 1 }, totalVotes: 1 });
   });
 
@@ -249,6 +240,24 @@ describe('closing', () => {
     expect(await finishPoll()).toMatchObject({ state: 'closed', pdfKey: null });
     await closeDuePolls(backend.services);
     expect(await readPoll()).toMatchObject({ pdfKey: expect.any(String), isPdfPending: false });
+  });
+
+  it.each([0, 1, 2])('is completed by the next run after a crash that follows %i commits', async (commitCount) => {
+    const { services, advanceTime, readCollection } = backend;
+    await sendVote();
+    advanceTime(HOUR_MS);
+    expect(await runUntilCrash(services.firestore, commitCount, () => closeDuePolls(services))).toBe(true);
+
+    await closeDuePolls(services);
+
+    expect(await readPoll()).toMatchObject({ state: 'closed', totalVotes: 1, pdfKey: expect.any(String) });
+    expect(await readCollection('notifications')).toMatchObject([{ type: 'pollClosed', totalVotes: 1 }]);
+  });
+
+  it('leaves a notification that a deletion request from another institution does not redact', async () => {
+    const { question } = await finishPoll();
+    await deletePoll(await backend.createMember('Noah', 'lmu.de'));
+    expect(await backend.readCollection('notifications')).toMatchObject([{ title: question }]);
   });
 
   it('is done by the job for a poll without a creator', async () => {
