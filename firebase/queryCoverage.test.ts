@@ -1,12 +1,9 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { isIndexed } from '@test/backend/queryIndexes';
+import { findSourcePaths } from '@test/backend/sourceFiles';
 
-const sourcePaths = ['src', 'domain/src', 'functions/src']
-  .flatMap((directory) =>
-    readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) => `${directory}/${name}`),
-  )
-  .filter((path) => /(?<!\.test)\.tsx?$/.test(path));
+const sourcePaths = findSourcePaths();
 
 function findSources(pattern: RegExp) {
   return sourcePaths.filter((path) => pattern.test(readFileSync(path, 'utf8')));

@@ -1,15 +1,20 @@
 import { emailSchema } from '@lichthof/domain/accounts/email';
+import { idSchema } from '@lichthof/domain/core/ids';
 import { requestAccountDeletion } from '@lichthof/functions/accountData/deleteAccount';
-import { getAddressId, getEmailAddressRef } from '@lichthof/functions/accounts/references';
+import { findUserId } from '@lichthof/functions/accounts/lookups';
+import { getUserRef } from '@lichthof/functions/accounts/references';
 import { connectOperatorFirestore } from './lib/operatorFirestore';
 import { runScript, ScriptError } from './lib/runScript';
 
 runScript(async () => {
-  const { data: email } = emailSchema.safeParse(process.argv[2]);
-  if (email === undefined) throw new ScriptError('Usage: npm run delete:account -- <email>');
+  const account = process.argv[2];
+  if (account === undefined) throw new ScriptError('Usage: npm run delete:account -- <e-mail address or user id>');
   const firestore = connectOperatorFirestore();
-  const address = (await getEmailAddressRef(firestore, getAddressId(email)).get()).data();
-  if (!address) throw new ScriptError(`No account has the address ${email}.`);
-  await requestAccountDeletion(firestore, address.userId, Date.now());
-  console.log(`Requested the deletion of account ${address.userId}.`);
+  const email = emailSchema.safeParse(account).data;
+  const userId = email === undefined ? idSchema.safeParse(account).data : await findUserId(firestore, email);
+  if (userId === undefined || !(await getUserRef(firestore, userId).get()).exists) {
+    throw new ScriptError(`No account has the address or id ${account}.`);
+  }
+  await requestAccountDeletion(firestore, userId, Date.now());
+  console.log(`Requested the deletion of account ${userId}.`);
 });

@@ -1,14 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { Agent } from 'node:https';
-import { connect, type AddressInfo, type Server, type Socket } from 'node:net';
+import { connect } from 'node:net';
 import type { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
-
-const LOOPBACK_HOST = '127.0.0.1';
+import { listenOnLoopback, LOOPBACK_HOST } from './loopbackServer';
 
 export interface MockResponse {
   status: number;
@@ -28,17 +25,6 @@ function createRecorder({ status, body }: MockResponse) {
     });
   }
   return { requests, handleRequest };
-}
-
-async function listenOnLoopback(server: Server) {
-  const sockets: Socket[] = [];
-  server.on('connection', (socket) => sockets.push(socket));
-  onTestFinished(() => {
-    server.close();
-    for (const socket of sockets) socket.destroy();
-  });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
-  return (server.address() as AddressInfo).port;
 }
 
 /** firebase-admin has no setting for the FCM host, so `httpAgent` connects each of its requests to the mock. */

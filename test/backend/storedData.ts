@@ -2,13 +2,20 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentTrigger } from '@lichthof/functions/core/feature';
 import { FEATURES } from '@lichthof/functions/features';
 import type { Services } from '@lichthof/functions/services/services';
 import { backendSettings } from '@test/backendSettings';
 
 type Documents = Map<string, DocumentData>;
 
-const TRIGGERS = FEATURES.flatMap(({ triggers = {} }) => Object.values(triggers));
+export interface TriggerEvent {
+  name: string;
+  trigger: DocumentTrigger;
+  documentId: string;
+}
+
+const TRIGGERS = FEATURES.flatMap(({ triggers = {} }) => Object.entries(triggers));
 
 async function readChildDocuments(parent: Firestore | DocumentReference): Promise<Documents> {
   const snapshots = await Promise.all((await parent.listCollections()).map((collection) => collection.get()));
@@ -34,6 +41,14 @@ export function readAllFiles({ auth }: Services): Map<string, Buffer> {
   return new Map(filePaths.map((filePath) => [path.relative(directory, filePath), readFileSync(filePath)]));
 }
 
+/** Returns every file and document but the rate counters, which also count refused requests. */
+export async function readStoredState(services: Services) {
+  const documents = [...(await readAllDocuments(services.firestore))].filter(
+    ([documentPath]) => !documentPath.startsWith('rateCounters/'),
+  );
+  return { documents: new Map(documents), filePaths: [...readAllFiles(services).keys()] };
+}
+
 /** Returns the paths of the documents and files that contain one of `texts`, in any letter case. */
 export async function findStoredTexts(services: Services, texts: string[]): Promise<string[]> {
   const documents = [...(await readAllDocuments(services.firestore))].map(
@@ -51,20 +66,25 @@ function getEvent(before: DocumentData | undefined, after: DocumentData | undefi
 }
 
 /** Runs `action`, then the triggers that its writes would fire in a deployed project, until no document changes. */
-export async function runWithTriggers(services: Services, action: () => Promise<unknown>): Promise<void> {
+export async function runWithTriggers<Result>(
+  services: Services,
+  action: () => Promise<Result>,
+  deliverEvent = ({ trigger, documentId }: TriggerEvent): Promise<unknown> => trigger.run(services, documentId),
+): Promise<Result> {
   const before = await readChildDocuments(services.firestore);
-  await action();
+  const result = await action();
   const after = await readChildDocuments(services.firestore);
-  const invocations = [...new Set([...before.keys(), ...after.keys()])].flatMap((documentPath) => {
+  const events = [...new Set([...before.keys(), ...after.keys()])].flatMap((documentPath) => {
     const event = getEvent(before.get(documentPath), after.get(documentPath));
     if (event === null) return [];
     const triggers = TRIGGERS.filter(
-      (trigger) => trigger.collection === path.dirname(documentPath) && [event, 'written'].includes(trigger.event),
+      ([, trigger]) => trigger.collection === path.dirname(documentPath) && [event, 'written'].includes(trigger.event),
     );
-    return triggers.map((trigger) => ({ trigger, documentId: path.basename(documentPath) }));
+    return triggers.map(([name, trigger]) => ({ name, trigger, documentId: path.basename(documentPath) }));
   });
-  if (invocations.length === 0) return;
-  await runWithTriggers(services, async () => {
-    for (const { trigger, documentId } of invocations) await trigger.run(services, documentId);
-  });
+  async function deliverEvents() {
+    for (const event of events) await deliverEvent(event);
+  }
+  if (events.length > 0) await runWithTriggers(services, deliverEvents, deliverEvent);
+  return result;
 }

@@ -199,11 +199,20 @@ describe('pushMessage', () => {
     await sendAs(lena);
   });
 
-  it('pushes once, only to the recipient, and without the text', async () => {
-    await pushMessage(backend.services, messageId);
+  it('names the sender and leaves out the text', async () => {
     await pushMessage(backend.services, messageId);
     expect(await readPushes(tarek)).toMatchObject([{ title: 'Lena Hoffmann', body: 'hat eine Nachricht gesendet.' }]);
+  });
+
+  it('skips the sender', async () => {
+    await pushMessage(backend.services, messageId);
     expect(await readPushes(lena)).toEqual([]);
+  });
+
+  it('pushes once if the trigger runs twice', async () => {
+    await pushMessage(backend.services, messageId);
+    await pushMessage(backend.services, messageId);
+    expect(await readPushes(tarek)).toHaveLength(1);
   });
 
   it.each([

@@ -22,7 +22,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       });
-      await transport.sendMail({ ...mail, from });
+      // The header keeps out-of-office replies from answering the mail (RFC 3834).
+      await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
     },
   };
 }
