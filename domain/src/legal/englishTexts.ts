@@ -3,7 +3,7 @@ import type { LegalDocuments, Operator } from './types';
 const DELETED_DATA =
   'We delete your address, profile, posts, comments, listings, bids, projects, applications, files, notifications, device tokens, settings, saved items and blocks. Your running auctions end without a winner. Your access ends at once, and the deletion is usually complete within half an hour.';
 const RETAINED_DATA =
-  'The text of your messages stays in its chats, and your polls and the counts of your votes stay, all without your profile. Delete a message or poll beforehand if it should not stay. Reports and their evidence stay with the moderators until six months after their decision; the decision itself stays, with the random id of your account. If your account was suspended, we keep a hash of your address so that it cannot register again, until an objection succeeds (Art. 6(1)(f) GDPR).';
+  'The text of your messages stays in its chats, and your polls and the counts of your votes stay, all without your profile. Delete a message or poll beforehand if it should not stay. Reports and their evidence stay with the moderators until six months after their decision; the decision itself stays, with the random id of your account. While a report about you is undecided, we keep a hash of your address so that a suspension can still apply to it. If your account was or is then suspended, we keep that hash so that the address cannot register again, until an objection succeeds (Art. 6(1)(f) GDPR). Backups are deleted after 14 days.';
 
 export function getEnglishLegalDocuments({ name, address, email }: Operator): LegalDocuments {
   return {

@@ -6,6 +6,7 @@ testQueryIndexes(queries, {
   getDecidedCasesQuery: [[]],
   getExpiredCasesQuery: [[0]],
   getSuspendingCasesQuery: [['user']],
+  getActiveModeratorsQuery: [[]],
   getMemberAddressQuery: [['user']],
   getCaseReportsQuery: [['case']],
   getCaseLogQuery: [['case']],

@@ -23,6 +23,16 @@ export function getSuspendingCasesQuery(ownerId: string): QuerySpec {
   };
 }
 
+export function getActiveModeratorsQuery(): QuerySpec {
+  return {
+    collection: 'users',
+    filters: [
+      ['role', '==', 'moderator'],
+      ['status', '==', 'active'],
+    ],
+  };
+}
+
 export function getMemberAddressQuery(userId: string): QuerySpec {
   return createFieldQuery('emailAddresses', 'userId', '==', userId);
 }

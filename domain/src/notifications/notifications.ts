@@ -7,7 +7,7 @@ import type { PushCategory } from './settings';
 export const NOTIFICATION_LIFETIME_MS = 90 * DAY_MS;
 
 export const notificationTargetSchema = z.object({
-  type: z.enum(['post', 'conversation', 'listing', 'project', 'poll', 'moderationNotice']),
+  type: z.enum(['post', 'conversation', 'listing', 'project', 'poll', 'moderationNotice', 'moderationCase']),
   id: idSchema,
 });
 /** The item that a tap opens. */
@@ -30,6 +30,8 @@ export interface NotificationParams extends NoticeParams {
   applicationDeclined: object;
   applicationWithdrawn: { actorName: string };
   pollClosed: { totalVotes: number };
+  /** Only moderators receive it. */
+  caseOpened: object;
 }
 
 export type NotificationType = keyof NotificationParams;
@@ -88,4 +90,5 @@ export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null
   accountSuspended: null,
   suspensionLifted: null,
   reportResolved: null,
+  caseOpened: null,
 };

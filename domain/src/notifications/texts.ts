@@ -19,6 +19,7 @@ type Templates = {
 
 const de: Templates = {
   ...GERMAN_NOTICE_TEMPLATES,
+  caseOpened: () => ({ title: 'Neue Meldung.', body: 'Ein Fall wurde zur Prüfung eingereicht.' }),
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `hat deinen Beitrag ${subject} kommentiert.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,
@@ -73,6 +74,7 @@ const de: Templates = {
 
 const en: Templates = {
   ...ENGLISH_NOTICE_TEMPLATES,
+  caseOpened: () => ({ title: 'New report.', body: 'A case was submitted for review.' }),
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `commented on your post ${subject}.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,

@@ -33,6 +33,8 @@ const TRIGGER_CONSTRUCTORS: Record<DocumentTrigger['event'], TriggerConstructor>
   written: onDocumentWritten,
 };
 const BACKGROUND_TIMEOUT_SECONDS = 540;
+// Cloud Functions accepts 32 MB, and normalizing that much text would exhaust the memory of an instance.
+const CALLABLE_MAX_LENGTH = 1_000_000;
 
 /** Google's front end appends the peer address to `X-Forwarded-For`; the client controls the earlier entries. */
 function getIpAddress(request: Request): string {
@@ -51,9 +53,12 @@ export function createFunctionBuilder(
   const getServices = (): Services => (services ??= createServices());
 
   function buildCallable(operation: Operation<OperationResult>, options: FunctionOptions): unknown {
-    return onCall({ ...commonOptions, ...options }, ({ auth, rawRequest, data }) =>
-      operation(getServices(), { userId: auth?.uid, ipAddress: getIpAddress(rawRequest) }, data),
-    );
+    return onCall({ ...commonOptions, ...options }, async ({ auth, rawRequest, data }) => {
+      if (JSON.stringify(data).length > CALLABLE_MAX_LENGTH) {
+        throw new HttpsError('invalid-argument', `The request exceeds ${CALLABLE_MAX_LENGTH} characters.`);
+      }
+      return operation(getServices(), { userId: auth?.uid, ipAddress: getIpAddress(rawRequest) }, data);
+    });
   }
 
   function buildHttpFunction(handler: HttpHandler, options: FunctionOptions): unknown {

@@ -3,10 +3,14 @@ import { completeAction } from './completeAction';
 import { createReport } from './createReport';
 import { resolveReport, revertMeasure } from './decisions';
 import { purgeEvidence } from './evidence';
+import { notifyModerators } from './notifyModerators';
 
 export const moderationFeature: Feature = {
   operations: { createReport, resolveReport, revertMeasure },
-  triggers: { onModerationLogged: { collection: 'moderationLog', event: 'created', run: completeAction } },
+  triggers: {
+    onCaseCreated: { collection: 'moderationCases', event: 'created', run: notifyModerators },
+    onModerationLogged: { collection: 'moderationLog', event: 'created', run: completeAction },
+  },
   scheduledJobs: { purgeEvidence: { schedule: 'every day 03:30', run: purgeEvidence } },
   // A report holds up to six files of 10 MB in memory while it copies them.
   runtimeOptions: { createReport: { memory: '1GiB', concurrency: 10 } },

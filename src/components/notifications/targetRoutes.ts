@@ -10,6 +10,7 @@ const TARGET_ROUTES: Record<
   listing: { name: 'ListingDetail', idParam: 'listingId' },
   project: { name: 'ProjectDetail', idParam: 'projectId' },
   poll: { name: 'PollDetail', idParam: 'pollId' },
+  moderationCase: { name: 'ModerationCase', idParam: 'caseId' },
   moderationNotice: { name: 'ModerationNotice', idParam: 'notificationId' },
 };
 
