@@ -15,6 +15,9 @@ import { backdateServices, type SeedContext } from './seedContext';
 const CONTENT_AGE_MINUTES = 12 * 24 * 60;
 const DECISION_AGE_MINUTES = 2 * 24 * 60;
 
+/** No list shows a hidden post, so a scene opens this one by its id. */
+export const HIDDEN_POST_ID = '5d0c7a4e-1b2f-4c63-9a8d-3e7f6b1c2d90';
+
 interface SampleReport {
   reporter: TestLoginName;
   ageMinutes: number;
@@ -27,8 +30,8 @@ async function seedPost(
   author: TestLoginName,
   title: string,
   body: string,
+  id: string = randomUUID(),
 ): Promise<TargetRef> {
-  const id = randomUUID();
   await requireOk(
     createPost(backdateServices(services, CONTENT_AGE_MINUTES), members[author], {
       id,
@@ -115,6 +118,7 @@ export async function seedModeration(context: SeedContext): Promise<void> {
     'marc',
     'Klausur Mechanik II vorab zu verkaufen',
     'Mit Lösungen, 50 € pro Kopie.',
+    HIDDEN_POST_ID,
   );
   await seedDecision(context, examOffer, 'illegal', {
     action: 'hide',

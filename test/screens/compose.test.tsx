@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { FILE_MAX_BYTE_COUNT } from '@lichthof/domain/media/media';
+import { postDrafts } from '@/stores/postDrafts';
 import { createFakeMediaStore, type FakeMediaStore, type FakeMediaStoreMode } from '@lichthof/dev/fakeMediaStore';
 import { fillField, PDF_BYTES, PHOTO_BYTES, pressControl } from '@test/app/actions';
 import { attachFiles, startPost } from '@test/app/feedActions';
@@ -99,6 +100,25 @@ it('publishes an offline draft with its photo after a restart', async () => {
 
   await pressControl('0 comments');
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
+async function reopenQueuedDraft() {
+  await startComposing();
+  await setOnline(false);
+  await pressControl('Publish');
+  await pressControl(/My question/);
+  await screen.findByLabelText('Title');
+}
+
+it('holds a queued draft back while its form is open', async () => {
+  await reopenQueuedDraft();
+  expect(Object.values(postDrafts.useStore.getState().drafts)).toMatchObject([{ state: 'editing' }]);
+});
+
+it('queues a draft again that was opened and left unchanged', async () => {
+  await reopenQueuedDraft();
+  await pressControl('Close');
+  expect(await screen.findByText('Draft · will be published when you are online')).toBeOnTheScreen();
 });
 
 it('uploads a photo again if the server has purged it', async () => {

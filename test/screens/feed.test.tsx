@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { pressControl } from '@test/app/actions';
+import { PHOTO_BYTES, pressControl } from '@test/app/actions';
 import { createPost, startPost } from '@test/app/feedActions';
 import { nativeState } from '@test/app/nativeState';
 import { readPhoneStorage, restartApp, setOnline, startSignedInApp, waitUntilStored } from '@test/app/phone';
@@ -62,6 +62,31 @@ it('loads the next page at the end of the list', async () => {
   });
 });
 
+it('deletes an own post from its card', async () => {
+  await createPost(member, { title: 'Own post' });
+  await startSignedInApp(member);
+  await pressControl('Post options');
+  await pressControl('Delete');
+  await screen.findByText('Delete this post?');
+  await pressControl('Delete');
+  expect(await screen.findByText('No posts yet — share something first.')).toBeOnTheScreen();
+});
+
+it('loads an image again that failed offline', async () => {
+  const { key } = await (await member.upload('post', PHOTO_BYTES)).json();
+  await createPost(member, { title: 'With photo', attachmentKeys: [key] });
+  await startSignedInApp(member);
+  await screen.findByText('With photo');
+  await setOnline(false);
+  const queryImage = () => screen.UNSAFE_queryByType(Image);
+  fireEvent(queryImage()!, 'error');
+  await waitFor(() => expect(queryImage()).toBeNull());
+
+  await setOnline(true);
+
+  await waitFor(() => expect(queryImage()).not.toBeNull());
+});
+
 it('starts offline with the cached feed and the banner', async () => {
   await createPost(member, { title: 'Cached post' });
   await startSignedInApp(member);
@@ -74,23 +99,34 @@ it('starts offline with the cached feed and the banner', async () => {
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
-it('erases session, cache, drafts and images at sign-out, after a warning', async () => {
-  await createPost(member, { title: 'Cached post' });
-  await startSignedInApp(member);
-  await waitUntilStored('Cached post');
-  await startPost('Unsent draft');
-  await pressControl('Close');
-  jest.mocked(Image).clearDiskCache.mockClear();
+describe('signing out', () => {
+  async function requestSignOutWithDraft() {
+    await createPost(member, { title: 'Cached post' });
+    await startSignedInApp(member);
+    await waitUntilStored('Cached post');
+    await startPost('Unsent draft');
+    await pressControl('Close');
+    await openSettingsScreen();
+    await pressControl('Sign out');
+  }
 
-  await openSettingsScreen();
-  await pressControl('Sign out');
-  await screen.findByText(/You have unsent content/);
-  await pressControl('Sign out');
+  it('warns of an unsent draft', async () => {
+    await requestSignOutWithDraft();
+    expect(await screen.findByText(/You have unsent content/)).toBeOnTheScreen();
+  });
 
-  await screen.findByLabelText('University e-mail');
-  await waitFor(async () =>
-    expect(await readPhoneStorage()).not.toMatch(new RegExp(`Cached post|Unsent draft|${member.id}`)),
-  );
-  expect(nativeState.secureStore.size).toBe(0);
-  expect(jest.mocked(Image).clearDiskCache.mock.calls).toHaveLength(1);
+  it('erases session, cache, drafts and images', async () => {
+    await requestSignOutWithDraft();
+    await screen.findByText(/You have unsent content/);
+    jest.mocked(Image).clearDiskCache.mockClear();
+
+    await pressControl('Sign out');
+
+    await screen.findByLabelText('University e-mail');
+    await waitFor(async () =>
+      expect(await readPhoneStorage()).not.toMatch(new RegExp(`Cached post|Unsent draft|${member.id}`)),
+    );
+    expect(nativeState.secureStore.size).toBe(0);
+    expect(jest.mocked(Image).clearDiskCache.mock.calls).toHaveLength(1);
+  });
 });

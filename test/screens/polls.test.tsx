@@ -41,7 +41,7 @@ describe('the form', () => {
     }
   }
 
-  it('opens the new poll, with markup in an option shown literally', async () => {
+  it('shows markup in an option of the new poll literally', async () => {
     await fillForm('Rostock', 'Spandau', '<b>x</b> {{count}} $t(a)');
     await pressControl('Start poll');
     expect(await screen.findByLabelText('<b>x</b> {{count}} $t(a), 0 votes, 0%')).toBeOnTheScreen();
@@ -113,7 +113,8 @@ describe('voting', () => {
     await pressControl('Cast vote');
     await screen.findByLabelText('Monday, 1 vote, 100%, your choice');
     await pressControl('Who voted?');
-    await pressControl('Friday');
+    await pressControl('Answer: Monday');
+    await pressControl('Friday', 'radio');
     expect(await screen.findByText('Elif Yılmaz')).toBeOnTheScreen();
   });
 
@@ -171,6 +172,12 @@ describe('a closed poll', () => {
     await pressControl('Verify');
     expect(await screen.findByText('Hash does not match')).toBeOnTheScreen();
   });
+});
+
+it('offers no ballot to the creator of a hidden poll', async () => {
+  await writeStoredFields(`polls/${await showPoll(creator)}`, { hidden: true });
+  await screen.findByText(/The moderators have hidden this content/);
+  expect(screen.queryByRole('button', { name: 'Vote' })).toBeNull();
 });
 
 it('removes a deleted poll from the list', async () => {

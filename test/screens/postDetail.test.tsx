@@ -4,7 +4,13 @@ import { fillField, PDF_BYTES, pressControl } from '@test/app/actions';
 import { createComment, createPost } from '@test/app/feedActions';
 import { nativeState } from '@test/app/nativeState';
 import { loseNextResponse, setAppState, startSignedInApp } from '@test/app/phone';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import {
+  createInstitution,
+  createMember,
+  findStoredIds,
+  writeStoredFields,
+  type TestMember,
+} from '@test/http/httpClient';
 
 let author: TestMember;
 let reader: TestMember;
@@ -129,6 +135,12 @@ it('removes a deleted post from the feed', async () => {
   await screen.findByText('Delete this post?');
   await pressControl('Delete');
   expect(await screen.findByText('No posts yet — share something first.')).toBeOnTheScreen();
+});
+
+it('tells the author that the post is hidden', async () => {
+  await openPost(author);
+  await writeStoredFields(`posts/${postId}`, { hidden: true });
+  expect(await screen.findByText(/The moderators have hidden this content/)).toBeOnTheScreen();
 });
 
 it('says that a post is gone when its author deletes it', async () => {

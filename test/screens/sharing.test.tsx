@@ -1,13 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Share } from 'react-native';
+import { Linking, NativeModules, Share } from 'react-native';
 import { getShareUrl, type ShareTarget } from '@lichthof/domain/sharing/shareLinks';
 import { getPublicOrigin } from '@lichthof/dev/backendSettings';
 import { getSignInLink } from '@lichthof/dev/seed/signInMail';
-import { fillField, pressControl } from '@test/app/actions';
+import { fillField, PHOTO_BYTES, pressControl } from '@test/app/actions';
 import { createPost } from '@test/app/feedActions';
 import { createListing, createTraders } from '@test/app/marketActions';
+import { nativeState } from '@test/app/nativeState';
 import { openLink, restartApp, startApp, startSignedInApp, waitUntilStored } from '@test/app/phone';
 import { createPoll, POLL_CONTENT } from '@test/app/pollActions';
 import { createProject } from '@test/app/projectActions';
@@ -42,17 +43,30 @@ it.each(['post', 'listing', 'project'] as const)('shares the link that opened a 
   await waitFor(() => expect(share).toHaveBeenCalledWith({ message: url }));
 });
 
-it('copies the link of a poll from its QR code', async () => {
+async function openQrCode() {
   const { url, recipient } = await createSharedItem('poll');
   await startSignedInApp(recipient);
-
   act(() => openLink(url));
   await pressControl('Share');
   await pressControl('QR code for slides');
   await screen.findByRole('img', { name: 'QR code with the link to the poll' });
-  await pressControl('Copy link');
+  return url;
+}
 
+it('copies the link of a poll from its QR code', async () => {
+  const url = await openQrCode();
+  await pressControl('Copy link');
   expect(setStringAsync).toHaveBeenCalledWith(url);
+});
+
+it('shares the QR code as an image', async () => {
+  NativeModules.RNSVGSvgViewModule = {
+    toDataURL: (_viewTag: number, _options: unknown, onRender: (base64: string) => void) =>
+      onRender(PHOTO_BYTES.toString('base64')),
+  };
+  await openQrCode();
+  await pressControl('Share image');
+  await waitFor(() => expect(nativeState.sharedFileNames).toEqual(['Lichthof-poll-QR-code']));
 });
 
 it('opens a link from a cold start, above the tabs', async () => {

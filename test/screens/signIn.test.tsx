@@ -73,6 +73,13 @@ it('shows a wrong code beside the input', async () => {
   expect(await screen.findByText(/This code is not correct/)).toBeOnTheScreen();
 });
 
+it('replaces a partly typed code with a pasted one', async () => {
+  const { code } = await requestMail();
+  await fillField('Code from the e-mail', '123');
+  await fillField('Code from the e-mail', `123${code}`);
+  expect(await screen.findByText('Introduce yourself')).toBeOnTheScreen();
+});
+
 it('offers a new link for one that was used', async () => {
   await startApp();
   await screen.findByLabelText('University e-mail');

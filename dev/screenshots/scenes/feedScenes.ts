@@ -1,21 +1,23 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  chooseFile,
-  fillField,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
-import { renderIllustration, renderPdf } from '@lichthof/dev/seed/sampleFiles';
+import { findControl, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import { HIDDEN_POST_ID } from '@lichthof/dev/seed/seedModeration';
+import { openShareLink } from './shareLinkActions';
 
 const QUESTION_TITLE = /Wieso schwingt/;
+const LONGEST_TITLE = /Längster Beitrag/;
 
-async function writePost({ page, texts }: SceneContext): Promise<void> {
-  await pressControl(page, texts.feed.write);
-  await fillField(page, texts.feed.form.title, 'Tragwerk für einen Lernpavillon');
-  await fillField(page, texts.feed.form.body, 'Unser Entwurf steht. Reichen vier Bögen für die Dachlast?');
-  await fillField(page, texts.feed.form.addTag, 'tragwerk, holzbau,');
+function openQuestion({ page }: SceneContext): Promise<void> {
+  return pressControl(page, QUESTION_TITLE);
+}
+
+async function openPostMenu({ page, texts }: SceneContext, title: RegExp): Promise<void> {
+  await pressControl(page, title);
+  await pressControl(page, new RegExp(`^${texts.common.options}$`));
+}
+
+async function showComments({ page, texts }: SceneContext, title: RegExp): Promise<void> {
+  await pressControl(page, title);
+  await findControl(page, texts.feed.comments.options).scrollIntoViewIfNeeded();
 }
 
 export const FEED_SCENES: Scene[] = [
@@ -36,22 +38,53 @@ export const FEED_SCENES: Scene[] = [
   { name: 'feed-empty', login: 'newcomer' },
   { name: 'feed-longest', login: 'longest' },
   { name: 'feed-no-match', login: 'noah', open: ({ page, texts }) => pressControl(page, texts.feed.typeFilters.idea) },
+  { name: 'post', login: 'jonas', open: openQuestion },
+  ...createLoadStateScenes({
+    name: 'post',
+    login: 'noah',
+    isLive: true,
+    open: ({ page }) => pressControl(page, /Steckregal/),
+  }),
+  { name: 'post-comments', login: 'jonas', open: (context) => showComments(context, QUESTION_TITLE) },
   {
-    name: 'feed-offline-draft',
-    login: 'lena',
-    async open(context) {
-      await writePost(context);
-      await goOffline(context.page);
-      await pressControl(context.page, context.texts.feed.form.publish);
+    name: 'post-empty',
+    login: 'marc',
+    async open({ page, texts }) {
+      await page.getByText(QUESTION_TITLE).hover();
+      await page.mouse.wheel(0, 5000);
+      await pressControl(page, /Hausarbeit in 48 Stunden/);
+      await page.getByText(texts.feed.comments.empty).waitFor();
     },
   },
-  { name: 'post', login: 'jonas', open: ({ page }) => pressControl(page, QUESTION_TITLE) },
+  { name: 'post-longest', login: 'longest', open: ({ page }) => pressControl(page, LONGEST_TITLE) },
+  { name: 'post-longest-comments', login: 'longest', open: (context) => showComments(context, LONGEST_TITLE) },
   {
-    name: 'post-menu',
-    login: 'jonas',
+    name: 'post-hidden',
+    login: 'marc',
     async open({ page, texts }) {
-      await pressControl(page, QUESTION_TITLE);
-      await pressControl(page, new RegExp(`^${texts.common.options}$`));
+      await openShareLink(page, { type: 'post', id: HIDDEN_POST_ID });
+      await page.getByText(texts.moderation.hide.notice).waitFor();
+    },
+  },
+  { name: 'post-menu', login: 'jonas', open: (context) => openPostMenu(context, QUESTION_TITLE) },
+  {
+    name: 'post-edit-longest',
+    login: 'longest',
+    async open(context) {
+      await openPostMenu(context, LONGEST_TITLE);
+      await pressControl(context.page, context.texts.common.edit);
+      await findControl(context.page, /#?0wahrscheinlichkeit/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'post-edit-comment-offline',
+    login: 'longestPartner',
+    async open({ page, texts }) {
+      await pressControl(page, LONGEST_TITLE);
+      await pressControl(page, texts.feed.comments.options);
+      await pressControl(page, texts.common.edit);
+      await goOffline(page);
+      await pressControl(page, texts.common.save);
     },
   },
   {
@@ -60,37 +93,6 @@ export const FEED_SCENES: Scene[] = [
     async open({ page }) {
       await pressControl(page, /Leuchte für/);
       await pressControl(page, /(Foto|Photo) 1/);
-    },
-  },
-  {
-    name: 'compose',
-    login: 'lena',
-    async open(context) {
-      const { page, texts } = context;
-      await writePost(context);
-      await pressControl(page, texts.feed.form.addAttachment);
-      await chooseFile(page, texts.media.sources.library, {
-        name: 'regal.jpg',
-        mimeType: 'image/jpeg',
-        buffer: await renderIllustration('shelf'),
-      });
-      await page.waitForResponse(/uploadMedia/);
-      await page.route(/uploadMedia/, (route) => route.abort());
-      await pressControl(page, texts.feed.form.addAttachment);
-      await chooseFile(page, texts.media.sources.pdf, {
-        name: 'Statik.pdf',
-        mimeType: 'application/pdf',
-        buffer: await renderPdf('Statik', ''),
-      });
-      await page.getByText(texts.media.uploadFailed).waitFor();
-    },
-  },
-  {
-    name: 'compose-invalid',
-    login: 'lena',
-    async open({ page, texts }) {
-      await pressControl(page, texts.feed.write);
-      await pressControl(page, texts.feed.form.publish);
     },
   },
 ];

@@ -1,7 +1,15 @@
-import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
-import { goOffline, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
+import {
+  findControl,
+  goOffline,
+  openSettings,
+  pressControl,
+  type Scene,
+  type SceneContext,
+} from '@lichthof/dev/screenshots/scene';
 
 const REPORTED_LISTING = /Laptop, neu/;
+const LONGEST_CASE = /Gemeldete Umfrage/;
 const SHEET_OPENING_TIME_MS = 1500;
 
 async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
@@ -16,9 +24,10 @@ async function chooseReason({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.moderation.reasons.fraud, 'radio');
 }
 
-async function openQueue(context: SceneContext): Promise<void> {
+async function loadQueue(context: SceneContext): Promise<void> {
   await openSettings(context);
   await pressControl(context.page, context.texts.moderation.title);
+  await context.page.getByText(REPORTED_LISTING).waitFor();
 }
 
 /** Returns a scene of the moderator that starts in the loaded queue. */
@@ -27,11 +36,15 @@ function createQueueScene(name: string, open?: Scene['open']): Scene {
     name,
     login: 'moderator',
     async open(context) {
-      await openQueue(context);
-      await context.page.getByText(REPORTED_LISTING).waitFor();
+      await loadQueue(context);
       await open?.(context);
     },
   };
+}
+
+async function openNotice({ page, texts }: SceneContext): Promise<void> {
+  await pressControl(page, new RegExp(`^${texts.notifications.title}`));
+  await pressControl(page, /wurde ausgeblendet|was hidden/);
 }
 
 function openHistory({ page, texts }: SceneContext): Promise<void> {
@@ -50,22 +63,38 @@ export const MODERATION_SCENES: Scene[] = [
   createQueueScene('moderation-queue'),
   createQueueScene('moderation-queue-offline', ({ page }) => goOffline(page)),
   createQueueScene('moderation-history', openHistory),
-  createQueueScene('moderation-history-loading', async (context) => {
-    await stallBackend(context.page);
-    await openHistory(context);
+  ...createLoadStateScenes({
+    name: 'moderation-history',
+    login: 'moderator',
+    isLive: true,
+    prepare: loadQueue,
+    open: openHistory,
   }),
+  ...createLoadStateScenes({
+    name: 'moderation-case',
+    login: 'moderator',
+    isLive: true,
+    prepare: loadQueue,
+    open: ({ page }) => pressControl(page, REPORTED_LISTING),
+  }),
+  createQueueScene('moderation-queue-longest', ({ page }) => findControl(page, LONGEST_CASE).scrollIntoViewIfNeeded()),
+  createQueueScene('moderation-case-longest', ({ page }) => pressControl(page, LONGEST_CASE)),
   createQueueScene('moderation-case', ({ page }) => pressControl(page, REPORTED_LISTING)),
   createQueueScene('moderation-case-decided', async (context) => {
     await openHistory(context);
     await pressControl(context.page, /Wer so fragt/);
   }),
   createQueueScene('moderation-suspend', ({ page, texts }) => pressControl(page, texts.moderation.suspend.label)),
+  { name: 'moderation-notice', login: 'marc', open: openNotice },
+  { name: 'moderation-notice-longest', login: 'longestPartner', open: openNotice },
   {
-    name: 'moderation-notice',
-    login: 'marc',
+    name: 'moderation-report-longest-invalid',
+    login: 'longestPartner',
     async open({ page, texts }) {
-      await pressControl(page, new RegExp(`^${texts.notifications.title}`));
-      await pressControl(page, /ausgeblendet|hidden/);
+      await pressControl(page, texts.feed.post.options);
+      await pressControl(page, texts.moderation.report.titles.post);
+      await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+      await pressControl(page, texts.moderation.report.submit);
     },
   },
   {

@@ -1,4 +1,4 @@
-import { stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import {
   fillField,
   findControl,
@@ -13,6 +13,20 @@ const STUDY_GROUP_POLL = /Wann passt euch die Lerngruppe/;
 
 function openPolls({ page, texts }: SceneContext): Promise<void> {
   return pressControl(page, texts.polls.tab, 'tab');
+}
+
+async function loadPolls(context: SceneContext): Promise<void> {
+  await openPolls(context);
+  await findControl(context.page, LIBRARY_POLL).waitFor();
+}
+
+async function openLongestPoll(context: SceneContext): Promise<void> {
+  await openPolls(context);
+  await pressControl(context.page, /Längste Umfrage/);
+}
+
+function openVoters({ page, texts }: SceneContext): Promise<void> {
+  return pressControl(page, texts.polls.voters.title);
 }
 
 async function openScope(context: SceneContext, scope: 'closed' | 'mine'): Promise<void> {
@@ -55,12 +69,23 @@ export const POLL_SCENES: Scene[] = [
   { name: 'polls', login: 'lena', open: openPolls },
   { name: 'polls-closed', login: 'lena', open: (context) => openScope(context, 'closed') },
   { name: 'polls-empty', login: 'noah', open: (context) => openScope(context, 'mine') },
+  ...createLoadStateScenes({ name: 'polls', login: 'lena', isLive: true, open: openPolls }),
+  { name: 'polls-longest', login: 'longest', open: (context) => openScope(context, 'mine') },
+  ...createLoadStateScenes({
+    name: 'poll',
+    login: 'jonas',
+    isLive: true,
+    prepare: loadPolls,
+    open: ({ page }) => pressControl(page, LIBRARY_POLL),
+  }),
+  { name: 'poll-ballot-longest', login: 'longest', open: openLongestPoll },
+  { name: 'poll-voted-longest', login: 'longestPartner', open: openLongestPoll },
   {
-    name: 'polls-loading',
-    login: 'lena',
+    name: 'poll-hidden',
+    login: 'longestPartner',
     async open(context) {
-      await stallBackend(context.page);
-      await openPolls(context);
+      await openScope(context, 'mine');
+      await pressControl(context.page, /Ausgeblendete Umfrage/);
     },
   },
   { name: 'poll-ballot', login: 'lena', open: chooseLibraryOption },
@@ -87,8 +112,26 @@ export const POLL_SCENES: Scene[] = [
     login: 'lena',
     async open(context) {
       await openStudyGroupPoll(context);
-      await pressControl(context.page, context.texts.polls.voters.title);
-      await pressControl(context.page, /^Mittwoch/);
+      await openVoters(context);
+    },
+  },
+  ...createLoadStateScenes({
+    name: 'poll-voters',
+    login: 'lena',
+    isLive: true,
+    prepare: openStudyGroupPoll,
+    open: openVoters,
+  }),
+  {
+    name: 'poll-voters-longest-empty',
+    login: 'longest',
+    async open(context) {
+      const { page, texts } = context;
+      await openLongestPoll(context);
+      await openVoters(context);
+      await pressControl(page, new RegExp(`^${texts.polls.voters.option}:`));
+      await page.getByRole('radio', { name: /^2\./ }).dispatchEvent('click');
+      await page.getByText(texts.polls.voters.emptyTitle).waitFor();
     },
   },
   { name: 'poll-result', login: 'lena', open: openBudgetPoll },

@@ -1,32 +1,36 @@
 import { pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import { MISSING_ID, openShareLink } from './shareLinkActions';
 
-async function openShareMenu({ page, texts }: SceneContext): Promise<void> {
+const LIBRARY_POLL = /Wie lange soll die Bib/;
+
+async function openShareMenu({ page, texts }: SceneContext, question: RegExp): Promise<void> {
   await pressControl(page, texts.polls.tab, 'tab');
-  await pressControl(page, /Wie lange soll die Bib/);
+  await pressControl(page, question);
   await pressControl(page, texts.sharing.share);
 }
 
+async function openQrCode(context: SceneContext, question: RegExp): Promise<void> {
+  await openShareMenu(context, question);
+  await pressControl(context.page, context.texts.sharing.qrCode.show);
+}
+
 export const SHARING_SCENES: Scene[] = [
-  { name: 'share-poll-menu', login: 'lena', open: openShareMenu },
-  {
-    name: 'share-poll-qr-code',
-    login: 'lena',
-    async open(context) {
-      await openShareMenu(context);
-      await pressControl(context.page, context.texts.sharing.qrCode.show);
-    },
-  },
+  { name: 'share-poll-menu', login: 'lena', open: (context) => openShareMenu(context, LIBRARY_POLL) },
+  { name: 'share-poll-qr-code', login: 'lena', open: (context) => openQrCode(context, LIBRARY_POLL) },
+  { name: 'share-poll-qr-code-longest', login: 'longest', open: (context) => openQrCode(context, /Längste Umfrage/) },
   {
     name: 'share-link-signed-out',
     async open({ page, texts }) {
-      // The browser preview receives no app links, so the scene stores what the phone would have stored.
-      const state = { link: { target: { type: 'poll', id: 'example' }, receivedAtMs: Date.now() } };
-      await page.evaluate(
-        (json) => localStorage.setItem('lichthof.pendingLink', json),
-        JSON.stringify({ state, version: 1 }),
-      );
-      await page.reload();
+      await openShareLink(page, { type: 'poll', id: MISSING_ID });
       await page.getByText(texts.sharing.signInFirst.poll).waitFor();
+    },
+  },
+  {
+    name: 'share-link-gone',
+    login: 'lena',
+    async open({ page, texts }) {
+      await openShareLink(page, { type: 'post', id: MISSING_ID });
+      await page.getByText(texts.common.gone.title).waitFor();
     },
   },
 ];

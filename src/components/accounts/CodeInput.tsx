@@ -13,6 +13,13 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** A whole code that is pasted after `previousCode` replaces it. Other input beyond the last box is dropped. */
+function getNextCode(previousCode: string, text: string): string {
+  const digits = normalizeSignInCode(text);
+  const isPastedCode = digits.length === previousCode.length + SIGN_IN_CODE_LENGTH;
+  return isPastedCode ? digits.slice(-SIGN_IN_CODE_LENGTH) : digits.slice(0, SIGN_IN_CODE_LENGTH);
+}
+
 /** Draws one box per digit under a single transparent input, so that pasting and autofill work. */
 export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps): ReactNode {
   const styles = useStyles();
@@ -41,10 +48,11 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
         value={code}
         keyboardType="number-pad"
         autoComplete="one-time-code"
-        caretHidden
+        // With `caretHidden`, Android shows no paste menu.
+        cursorColor="transparent"
         selectionColor="transparent"
         style={styles.input}
-        onChangeText={(text) => onChange(normalizeSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) => onChange(getNextCode(code, text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

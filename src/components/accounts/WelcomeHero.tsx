@@ -12,6 +12,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getTargetStyle } from '@/components/ui/touchTarget';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { getLocale } from '@/i18n/i18n';
 import { usePreferencesStore } from '@/stores/preferences';
 import { createStyles, RADII } from '@/theme/theme';
@@ -23,13 +24,14 @@ function switchLanguage(): void {
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.hero, { paddingTop: useSafeAreaInsets().top + 12 }]}>
       <HeaderGradient />
       <Column style={styles.text}>
         <Row style={styles.brandRow}>
           <Logo />
-          <Text variant="title2" color="onHeader" style={styles.brand}>
+          <Text variant="title2" color="onHeader" maxFontSizeMultiplier={1.4} style={styles.brand}>
             Lichthof
           </Text>
           <Touchable onPress={switchLanguage} style={getTargetStyle({ height: 32 })}>
@@ -41,17 +43,17 @@ export function WelcomeHero(): ReactNode {
             </View>
           </Touchable>
         </Row>
-        <Text variant="display" color="onHeader" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" color="onHeader" role="heading" maxFontSizeMultiplier={1.2}>
           {t('accounts.welcome.headline')}
         </Text>
-        <Text variant="display" color="accent" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" color="accent" maxFontSizeMultiplier={1.2}>
           {t('accounts.welcome.headlineAccent')}
         </Text>
         <Text color="onHeaderMuted" style={styles.tagline}>
           {t('accounts.welcome.tagline')}
         </Text>
       </Column>
-      <Image source={courtyardImage} style={styles.artwork} />
+      {isShortScreen ? <View style={styles.formOverlap} /> : <Image source={courtyardImage} style={styles.artwork} />}
     </View>
   );
 }
@@ -73,5 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.headerControl,
   },
   tagline: { marginTop: 8 },
+  formOverlap: { height: RADII.sheet },
   artwork: { width: '100%', aspectRatio: 390 / 230 },
 }));

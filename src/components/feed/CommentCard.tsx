@@ -4,10 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Comment } from '@lichthof/domain/feed/comments';
+import { createDeleteAction } from '@/components/forms/deleteAction';
 import { AuthorRow } from '@/components/members/AuthorRow';
 import { createReportAction } from '@/components/moderation/reportAction';
 import { Badge } from '@/components/ui/Badge';
@@ -19,7 +19,7 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { formatAge, joinDetails } from '@/i18n/format';
 import { useAccount } from '@/queries/accounts/session';
 import { useDeleteComment, useMarkCommentHelpful } from '@/queries/feed/comments';
-import { showActionMenu, showConfirmation, type MenuAction } from '@/stores/overlays';
+import { showActionMenu, type MenuAction } from '@/stores/overlays';
 import { createStyles } from '@/theme/theme';
 
 interface CommentCardProps {
@@ -36,16 +36,6 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
   const { mutate: markHelpful } = useMarkCommentHelpful(comment.postId);
   const { mutate: deleteComment } = useDeleteComment();
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('feed.comments.deleteTitle'),
-      message: t('feed.comments.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteComment(comment.id),
-    });
-  }
-
   const actions: MenuAction[] = [];
   if (isOwnPost && isHelpful) {
     actions.push({ label: t('feed.comments.clearHelpful'), icon: CircleX, onPress: () => markHelpful(null) });
@@ -57,7 +47,11 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
         icon: Pencil,
         onPress: () => navigation.navigate('EditComment', { commentId: comment.id, body: comment.body }),
       },
-      { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      createDeleteAction({
+        title: t('feed.comments.deleteTitle'),
+        message: t('feed.comments.deleteMessage'),
+        onConfirm: () => deleteComment(comment.id),
+      }),
     );
   } else {
     actions.push(createReportAction({ type: 'comment', item: comment }));
@@ -76,6 +70,7 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
           label={t('feed.comments.options')}
           tone="plain"
           size={32}
+          style={styles.menuButton}
           onPress={() => showActionMenu({ title: t('feed.comments.title'), actions })}
         />
       </AuthorRow>
@@ -91,5 +86,6 @@ export const CommentCard = memo(function CommentCard({ comment, isHelpful, isOwn
 
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: 14.5, gap: 10, borderWidth: 1.5, borderColor: 'transparent' },
+  menuButton: { alignSelf: 'flex-start', marginTop: -10, marginRight: -12 },
   helpfulCard: { borderColor: colors.primary },
 }));

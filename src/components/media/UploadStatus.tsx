@@ -60,8 +60,8 @@ export function UploadFailure({ file, kind }: UploadStatusProps): ReactNode {
   const upload = useUpload(file, kind);
   if (upload.status !== 'failed' && upload.status !== 'refused') return null;
   return (
-    <Row role="alert" style={styles.failure}>
-      <Column fills>
+    <Row wraps style={styles.failure}>
+      <Column accessible role="alert" style={styles.failureText}>
         <Text variant="label" numberOfLines={1}>
           {file.fileName}
         </Text>
@@ -86,6 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   track: { width: '70%', height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.headerControlOutline },
   progress: { height: 6, borderRadius: 3, backgroundColor: colors.onPhoto },
+  failureText: { flexGrow: 1, flexBasis: 140 },
   failure: {
     minHeight: 56,
     paddingLeft: 14,

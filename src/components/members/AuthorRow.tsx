@@ -34,14 +34,14 @@ export function AuthorRow({ profile, details, badge, children }: AuthorRowProps)
       >
         <Avatar profile={member} />
         <Column fills>
-          <Row style={styles.nameLine}>
+          <Row gap={2} style={styles.nameLine}>
             <Text variant="label" numberOfLines={1}>
               {member.displayName}
             </Text>
             {badge}
           </Row>
-          <Row wraps style={styles.detailsLine}>
-            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          <Row wraps gap={0}>
+            <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.program}>
               {details ? `${member.program} ·` : member.program}
             </Text>
             {details ? (
@@ -59,6 +59,6 @@ export function AuthorRow({ profile, details, badge, children }: AuthorRowProps)
 
 const styles = StyleSheet.create({
   member: { ...getTargetStyle({ height: 36 }), flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  nameLine: { flexWrap: 'wrap-reverse', justifyContent: 'space-between', rowGap: 2 },
-  detailsLine: { columnGap: 3, rowGap: 0 },
+  nameLine: { flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
+  program: { paddingRight: 3 },
 });

@@ -25,12 +25,13 @@ export function Avatar({ profile, size = 36 }: AvatarProps): ReactNode {
       >
         {getInitials(profile.displayName)}
       </Text>
-      {profile.avatarKey !== null && <MediaImage mediaKey={profile.avatarKey} style={styles.photo} />}
+      {profile.avatarKey !== null && (
+        <MediaImage mediaKey={profile.avatarKey} isOverlay style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
 });

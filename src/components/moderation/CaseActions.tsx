@@ -14,56 +14,27 @@ import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/queries/accounts/session';
 import { useResolveReport, useRevertMeasure } from '@/queries/moderation/moderation';
 import { showMeasureSheet } from '@/stores/moderationSheet';
-import { showConfirmation } from '@/stores/overlays';
 import { ACTION_STYLES } from './actionStyles';
+import { ConfirmedActionButton } from './ConfirmedActionButton';
 
 function DismissButton({ caseId }: { caseId: string }): ReactNode {
-  const { t } = useTranslation();
   const { mutate: resolveReport, isPending } = useResolveReport({ hasInlineError: false });
-
-  function confirmDismissal(): void {
-    showConfirmation({
-      title: t('moderation.dismiss.title'),
-      message: t('moderation.dismiss.message'),
-      confirmLabel: t('moderation.dismiss.label'),
-      onConfirm: () => resolveReport({ reportId: caseId, action: 'dismiss' }),
-    });
-  }
-
   return (
-    <Button
-      isSmall
-      tone="neutral"
-      label={t('moderation.dismiss.label')}
+    <ConfirmedActionButton
+      action="dismiss"
       isBusy={isPending}
-      onPress={confirmDismissal}
-      style={styles.button}
+      onConfirm={() => resolveReport({ reportId: caseId, action: 'dismiss' })}
     />
   );
 }
 
 function RevertButton({ caseId, measure }: { caseId: string; measure: Measure }): ReactNode {
-  const { t } = useTranslation();
   const { mutate: revertMeasure, isPending } = useRevertMeasure();
-  const action = REVERSALS[measure];
-
-  function confirmReversal(): void {
-    showConfirmation({
-      title: t(`moderation.${action}.title`),
-      message: t(`moderation.${action}.message`),
-      confirmLabel: t(`moderation.${action}.label`),
-      onConfirm: () => revertMeasure({ caseId, measure }),
-    });
-  }
-
   return (
-    <Button
-      isSmall
-      {...ACTION_STYLES[action]}
-      label={t(`moderation.${action}.label`)}
+    <ConfirmedActionButton
+      action={REVERSALS[measure]}
       isBusy={isPending}
-      onPress={confirmReversal}
-      style={styles.button}
+      onConfirm={() => revertMeasure({ caseId, measure })}
     />
   );
 }

@@ -1,15 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type ViewProps } from 'react-native';
+import { copyText } from '@/components/sharing/copyText';
 import { Card, SectionHeader } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/stores/toast';
 import { createStyles, RADII } from '@/theme/theme';
 import { PollStatusRow } from './PollStatusRow';
 
@@ -51,11 +50,6 @@ export function HashCard({ resultHash, isMatch, onLayout }: HashCardProps): Reac
   const styles = useStyles();
   const groups = resultHash.match(HASH_GROUP_PATTERN) ?? [];
 
-  async function copyHash(): Promise<void> {
-    await setStringAsync(resultHash);
-    showToast(t('polls.result.copied'));
-  }
-
   return (
     <Card onLayout={onLayout}>
       <SectionHeader title={t('polls.result.hash')}>
@@ -68,7 +62,7 @@ export function HashCard({ resultHash, isMatch, onLayout }: HashCardProps): Reac
             label={t('polls.result.copy')}
             tone="plain"
             style={styles.copyButton}
-            onPress={() => void copyHash()}
+            onPress={() => void copyText(resultHash, t('polls.result.copied'))}
           />
         </Row>
       </SectionHeader>

@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Radio from 'lucide-react-native/icons/radio';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -12,14 +13,18 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/i18n/format';
 import { useIsAcceptingVotes } from '@/queries/polls/votes';
 
+function PollStateBadge({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const isAcceptingVotes = useIsAcceptingVotes(poll);
+  if (poll.hidden) return <Badge icon={EyeOff} tone="danger" label={t('moderation.hide.state')} />;
+  if (isAcceptingVotes) return <Badge icon={Radio} label={t('polls.live')} />;
+  return <Badge icon={Lock} tone="neutral" label={t('polls.closed')} />;
+}
+
 export function PollCreatorRow({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
   const { creator, institution, editedAtMs } = poll;
-  const stateBadge = useIsAcceptingVotes(poll) ? (
-    <Badge icon={Radio} label={t('polls.live')} />
-  ) : (
-    <Badge icon={Lock} tone="neutral" label={t('polls.closed')} />
-  );
+  const stateBadge = <PollStateBadge poll={poll} />;
 
   if (creator) {
     const details = joinDetails(institution.shortName, editedAtMs !== null && t('common.edited'));

@@ -7,6 +7,8 @@ const de = {
     email: 'Hochschul-E-Mail',
     emailPlaceholder: 'name@deine-hochschule.de',
     institutionFound: 'Hochschule erkannt',
+    unsupportedHint:
+      'Nutze die Adresse, die du für dein Studium bekommen hast. Fehlt deine Hochschule? Schreib an {{email}}.',
     submit: 'Bestätigungslink senden',
     verified: 'Verifiziert',
     noAds: 'Keine Werbung',
@@ -50,6 +52,7 @@ const de = {
     termsNotice: 'Mit „Los geht’s“ akzeptierst du die Nutzungsbedingungen.',
     submit: 'Los geht’s',
   },
+  directory: { searchForMore: 'Nicht dabei? Über die Suche findest du alle anderen.' },
   refusals: {
     unsupported: 'Hochschule nicht unterstützt',
     mailFailed: 'Die E-Mail konnte nicht gesendet werden. Versuch es bitte noch einmal.',
@@ -69,6 +72,8 @@ const en: typeof de = {
     email: 'University e-mail',
     emailPlaceholder: 'name@your-university.de',
     institutionFound: 'Institution recognised',
+    unsupportedHint:
+      'Use the address that you were given as a student. Is your institution missing? Write to {{email}}.',
     submit: 'Send verification link',
     verified: 'Verified',
     noAds: 'No ads',
@@ -112,6 +117,7 @@ const en: typeof de = {
     termsNotice: 'By tapping “Let’s go” you accept the terms of use.',
     submit: 'Let’s go',
   },
+  directory: { searchForMore: 'Not listed? Search to find all the others.' },
   refusals: {
     unsupported: 'Institution not supported',
     mailFailed: 'The e-mail could not be sent. Please try again.',

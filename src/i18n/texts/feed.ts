@@ -15,6 +15,7 @@ const de = {
   },
   post: {
     title: 'Beitrag',
+    options: 'Optionen zum Beitrag',
     hasHelpfulComment: 'Hilfreiche Antwort',
     deleteTitle: 'Beitrag löschen?',
     deleteMessage: 'Auch alle Kommentare und Anhänge werden gelöscht. Das lässt sich nicht rückgängig machen.',
@@ -33,6 +34,7 @@ const de = {
     tags: 'Tags',
     addTag: 'Tag hinzufügen',
     publish: 'Veröffentlichen',
+    editOfflineDetail: 'Zum Speichern brauchst du eine Verbindung',
     offlineDetail: 'Dein Beitrag wird später veröffentlicht',
   },
   comments: {
@@ -69,6 +71,7 @@ const en: typeof de = {
   },
   post: {
     title: 'Post',
+    options: 'Post options',
     hasHelpfulComment: 'Helpful answer',
     deleteTitle: 'Delete this post?',
     deleteMessage: 'Its comments and attachments are deleted too. This cannot be undone.',
@@ -87,6 +90,7 @@ const en: typeof de = {
     tags: 'Tags',
     addTag: 'Add a tag',
     publish: 'Publish',
+    editOfflineDetail: 'You need a connection to save',
     offlineDetail: 'Your post will be published later',
   },
   comments: {

@@ -79,6 +79,7 @@ const de = {
     title: 'Inhalt ausblenden',
     done: 'Der Inhalt ist ausgeblendet.',
     state: 'Ausgeblendet',
+    notice: 'Die Moderation hat diesen Inhalt ausgeblendet. Andere Mitglieder sehen ihn nicht.',
   },
   suspend: {
     label: 'Sperren',
@@ -190,7 +191,13 @@ const en: typeof de = {
     message: 'The content stays visible. Whoever reported it learns that it breaks no rule.',
     state: 'Dismissed',
   },
-  hide: { label: 'Hide', title: 'Hide content', done: 'The content is hidden.', state: 'Hidden' },
+  hide: {
+    label: 'Hide',
+    title: 'Hide content',
+    done: 'The content is hidden.',
+    state: 'Hidden',
+    notice: 'The moderators have hidden this content. Other members cannot see it.',
+  },
   suspend: {
     label: 'Suspend',
     title: 'Suspend account',

@@ -68,6 +68,7 @@ const de = {
   },
   voters: {
     title: 'Wer hat abgestimmt?',
+    option: 'Antwort',
     emptyTitle: 'Keine Stimmen',
     emptyMessage: 'Diese Antwort hat niemand gewählt.',
   },
@@ -180,6 +181,7 @@ const en: typeof de = {
   },
   voters: {
     title: 'Who voted?',
+    option: 'Answer',
     emptyTitle: 'No votes',
     emptyMessage: 'Nobody has chosen this option.',
   },

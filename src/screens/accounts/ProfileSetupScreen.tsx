@@ -51,7 +51,7 @@ export function ProfileSetupScreen(): ReactNode {
     <Screen background="surface">
       <FormLayout gutter={24} footer={footer}>
         <Column gap={4}>
-          <Row style={styles.topRow}>
+          <Row wraps style={styles.topRow}>
             <Badge icon={BadgeCheck} label={t('accounts.profile.emailConfirmed')} />
             <TextButton isSmall label={signOutAction.label} onPress={signOutAction.onPress} />
           </Row>

@@ -3,12 +3,10 @@ import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { SigningInStatus } from '@/components/accounts/SigningInStatus';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { StatusMessage } from '@/components/status/StatusMessage';
-import { Column } from '@/components/ui/Layout';
 import { ErrorText } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useRequestSignup, useSignIn } from '@/queries/accounts/signIn';
 import { isTransientError } from '@/queries/core/retry';
@@ -37,16 +35,7 @@ export function SignInLinkScreen({ route, navigation }: ScreenProps<'SignInLink'
 
   function renderStatus(): ReactNode {
     const link = { label: t('common.back'), onPress: leaveScreen };
-    if (!error) {
-      return (
-        <Column fills gap={16} style={{ justifyContent: 'center' }}>
-          <ActivityIndicator size={32} />
-          <Text color="textSecondary" isCentered>
-            {t('accounts.link.signingIn')}
-          </Text>
-        </Column>
-      );
-    }
+    if (!error) return <SigningInStatus />;
     if (isTransientError(error)) {
       const action = { label: t('common.tryAgain'), onPress: () => signIn({ token }) };
       return (

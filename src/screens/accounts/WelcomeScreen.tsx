@@ -17,9 +17,12 @@ import { PendingLinkNotice } from '@/components/sharing/PendingLinkNotice';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useInstitutionLookup, useRequestSignup } from '@/queries/accounts/signIn';
+import { getRefusal } from '@/services/refusalError';
+import { useServices } from '@/services/services';
 import { useSignInStore } from '@/stores/signIn';
 import { createStyles, RADII } from '@/theme/theme';
 
@@ -37,6 +40,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { operator } = useServices();
   const lastEmail = useSignInStore((state) => state.email);
   const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: lastEmail } });
   const institution = useInstitutionLookup(useWatch({ control, name: 'email' }));
@@ -71,6 +75,13 @@ export function WelcomeScreen(): ReactNode {
             onChangeText={() => signup.isError && signup.reset()}
             onSubmitEditing={submitForm}
           />
+          {getRefusal(signup.error, 'unsupported') && (
+            <LinkedText
+              text={t('accounts.welcome.unsupportedHint', { email: operator.email })}
+              variant="bodySmall"
+              color="textSecondary"
+            />
+          )}
           {institution && <InstitutionMatch name={institution.name} />}
           <Button label={t('accounts.welcome.submit')} isBusy={signup.isPending} onPress={submitForm} />
           <Row wraps style={styles.principles}>

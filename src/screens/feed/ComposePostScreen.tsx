@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostForm } from '@/components/feed/PostForm';
+import { usePausedDraft } from '@/components/forms/usePausedDraft';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -19,6 +20,7 @@ export function ComposePostScreen({ route, navigation }: ScreenProps<'ComposePos
   const { t } = useTranslation();
   const requestPushPermission = useRequestPushPermission();
   const [draft] = useState(() => openDraft(route.params?.draftId));
+  usePausedDraft(postDrafts, draft.id);
 
   function publishPost(content: PostContent): void {
     postDrafts.queueDraft(draft.id, content);

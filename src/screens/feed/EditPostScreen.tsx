@@ -4,6 +4,7 @@ import { PostForm } from '@/components/feed/PostForm';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useUpdatePost } from '@/queries/feed/posts';
 import { useUploader } from '@/queries/media/uploads';
@@ -20,6 +21,7 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   return (
     <Screen background="surface">
       <TopBar isModal title={t('feed.form.editTitle')} />
+      <OfflineBanner detail={t('feed.form.editOfflineDetail')} />
       <PostForm
         initialContent={{ fields: { type, title, body, tags }, files: attachments }}
         submitLabel={t('common.save')}

@@ -1,53 +1,37 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Post } from '@lichthof/domain/feed/posts';
 import { CommentThread } from '@/components/feed/CommentThread';
-import { KeyboardLayout, Screen } from '@/components/layout/Screen';
+import { PostArticle } from '@/components/feed/PostArticle';
+import { usePostActions } from '@/components/feed/usePostActions';
+import { KeyboardLayout, Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAccount } from '@/queries/accounts/session';
-import { useDeletePost, usePost } from '@/queries/feed/posts';
+import { usePost } from '@/queries/feed/posts';
 import type { ScreenProps } from '@/screens/screenProps';
-import { showActionMenu, showConfirmation } from '@/stores/overlays';
-import { showToast } from '@/stores/toast';
+import { showActionMenu } from '@/stores/overlays';
 
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactNode {
-  const { postId } = route.params;
   const { t } = useTranslation();
   const account = useAccount();
-  const post = usePost(postId);
-  const { mutate: deletePost } = useDeletePost();
+  const post = usePost(route.params.postId);
+  const getActions = usePostActions(() => navigation.goBack());
 
-  function leaveDeletedPost(): void {
-    showToast(t('feed.post.deleted'));
-    navigation.goBack();
-  }
-
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('feed.post.deleteTitle'),
-      message: t('feed.post.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deletePost(postId, { onSuccess: leaveDeletedPost }),
-    });
-  }
-
-  function openMenu(ownPost: Post): void {
-    showActionMenu({
-      title: t('feed.post.title'),
-      actions: [
-        { label: t('common.edit'), icon: Pencil, onPress: () => navigation.navigate('EditPost', { post: ownPost }) },
-        { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
-      ],
-    });
+  function renderPost(): ReactNode {
+    if (!post) return <DocumentStatus document={post} />;
+    if (!post.hidden) return <CommentThread post={post} />;
+    return (
+      <ScreenScrollView>
+        <HiddenNotice />
+        <PostArticle post={post} />
+      </ScreenScrollView>
+    );
   }
 
   return (
@@ -58,14 +42,18 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
           title={t('feed.post.title')}
           trailing={
             post?.authorId === account.id ? (
-              <IconButton icon={Ellipsis} label={t('common.options')} onPress={() => openMenu(post)} />
+              <IconButton
+                icon={Ellipsis}
+                label={t('common.options')}
+                onPress={() => showActionMenu({ title: t('feed.post.title'), actions: getActions(post) })}
+              />
             ) : (
               post && <ReportButton target={{ type: 'post', item: post }} />
             )
           }
         />
         <OfflineBanner />
-        {post ? <CommentThread post={post} /> : <DocumentStatus document={post} />}
+        {renderPost()}
       </KeyboardLayout>
     </Screen>
   );

@@ -1,13 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Poll } from '@lichthof/domain/polls/polls';
+import { createDeleteAction } from '@/components/forms/deleteAction';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { ClosedPollView } from '@/components/polls/ClosedPollView';
+import { HiddenPollView } from '@/components/polls/HiddenPollView';
 import { OpenPollView } from '@/components/polls/OpenPollView';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
@@ -18,7 +19,7 @@ import { useDeletePoll, usePoll } from '@/queries/polls/polls';
 import { useLiveTally } from '@/queries/polls/results';
 import { useOwnVote } from '@/queries/polls/votes';
 import type { ScreenProps } from '@/screens/screenProps';
-import { showActionMenu, showConfirmation } from '@/stores/overlays';
+import { showActionMenu } from '@/stores/overlays';
 import { showToast } from '@/stores/toast';
 
 export function PollDetailScreen({ route, navigation }: ScreenProps<'PollDetail'>): ReactNode {
@@ -35,31 +36,27 @@ export function PollDetailScreen({ route, navigation }: ScreenProps<'PollDetail'
     navigation.goBack();
   }
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('polls.deleteTitle'),
-      message: t('polls.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deletePoll(undefined, { onSuccess: leaveDeletedPoll }),
-    });
-  }
-
   function openMenu(ownPoll: Poll): void {
     const editAction = {
       label: t('common.edit'),
       icon: Pencil,
       onPress: () => navigation.navigate('EditPoll', { poll: ownPoll }),
     };
-    const deleteAction = { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion };
+    const deleteAction = createDeleteAction({
+      title: t('polls.deleteTitle'),
+      message: t('polls.deleteMessage'),
+      onConfirm: () => deletePoll(undefined, { onSuccess: leaveDeletedPoll }),
+    });
+    const canEdit = ownPoll.state === 'open' && !ownPoll.hidden && !liveTally?.totalVotes;
     showActionMenu({
       title: t('polls.title'),
-      actions: liveTally?.totalVotes ? [deleteAction] : [editAction, deleteAction],
+      actions: canEdit ? [editAction, deleteAction] : [deleteAction],
     });
   }
 
   function renderPoll(): ReactNode {
     if (!poll) return <DocumentStatus document={poll} />;
+    if (poll.hidden) return <HiddenPollView poll={poll} tally={poll.state === 'closed' ? poll : liveTally} />;
     if (poll.state === 'closed') return <ClosedPollView poll={poll} ownVote={ownVote} />;
     return <OpenPollView poll={poll} tally={liveTally} ownVote={ownVote} />;
   }

@@ -1,38 +1,35 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { NamedVote } from '@lichthof/domain/polls/votes';
+import type { Profile } from '@lichthof/domain/accounts/users';
+import { SelectField } from '@/components/forms/SelectField';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { AuthorRow } from '@/components/members/AuthorRow';
+import { MemberSummary } from '@/components/members/MemberSummary';
+import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
-import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { CardRow, getRowPosition, type RowPosition } from '@/components/ui/CardRow';
+import { Touchable } from '@/components/ui/Touchable';
 import { useOptionVotes } from '@/queries/polls/votes';
 import type { ScreenProps } from '@/screens/screenProps';
-import { GUTTER, RADII } from '@/theme/theme';
+import { showChoiceMenu } from '@/stores/overlays';
+import { GUTTER } from '@/theme/theme';
 
-const SKELETON_ROW_COUNT = 4;
-
-const renderVote: ListRenderItem<NamedVote> = ({ item: { voter } }) => (
-  <Card>
-    <AuthorRow profile={voter} details={voter.institution.shortName} />
-  </Card>
-);
-
-function VotersSkeleton(): ReactNode {
+function VoterRow({ voter, ...position }: RowPosition & { voter: Profile }): ReactNode {
+  const navigation = useNavigation();
   return (
-    <Skeleton>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <SkeletonBar key={index} height={68} radius={RADII.card} />
-      ))}
-    </Skeleton>
+    <CardRow {...position}>
+      <Touchable role="link" onPress={() => navigation.navigate('MemberProfile', { userId: voter.id })}>
+        <MemberSummary profile={voter} />
+      </Touchable>
+    </CardRow>
   );
 }
 
@@ -40,31 +37,43 @@ export function PollVotersScreen({ route }: ScreenProps<'PollVoters'>): ReactNod
   const { pollId, options } = route.params;
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
-  const [optionId, setOptionId] = useState(options[0]?.id ?? '');
-  const listProps = useListProps(useOptionVotes(pollId, optionId), {
-    skeleton: <VotersSkeleton />,
+  const [option, setOption] = useState(options[0]);
+  const votes = useOptionVotes(pollId, option?.id ?? '');
+  const listProps = useListProps(votes, {
+    skeleton: <CardRowsSkeleton />,
     emptyState: (
       <StatusMessage icon={Users} title={t('polls.voters.emptyTitle')} message={t('polls.voters.emptyMessage')} />
     ),
   });
+
+  function chooseOption(): void {
+    showChoiceMenu({
+      title: t('polls.voters.option'),
+      values: options,
+      selectedValue: option,
+      getLabel: ({ label }) => label,
+      onSelect: setOption,
+    });
+  }
+
   return (
     <Screen>
       <TopBar title={t('polls.voters.title')} />
       <OfflineBanner />
-      <View style={styles.options}>
-        <ChipRow>
-          {options.map(({ id, label }) => (
-            <Chip key={id} label={label} isSelected={id === optionId} onPress={() => setOptionId(id)} />
-          ))}
-        </ChipRow>
-      </View>
       <FlashList
         {...listProps}
-        renderItem={renderVote}
+        ItemSeparatorComponent={null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Card style={styles.optionCard}>
+            <SelectField label={t('polls.voters.option')} valueLabel={option?.label ?? ''} onPress={chooseOption} />
+          </Card>
+        }
+        renderItem={({ item, index }) => <VoterRow voter={item.voter} {...getRowPosition(index, votes.items.length)} />}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ options: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 } });
+const styles = StyleSheet.create({ optionCard: { marginTop: 4, marginBottom: 12, padding: 8 } });

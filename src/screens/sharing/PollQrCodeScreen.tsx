@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import ImageDown from 'lucide-react-native/icons/image-down';
@@ -11,6 +10,7 @@ import type { Poll } from '@lichthof/domain/polls/polls';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { copyText } from '@/components/sharing/copyText';
 import { QrCode } from '@/components/sharing/QrCode';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { Button } from '@/components/ui/Button';
@@ -22,7 +22,6 @@ import { Text } from '@/components/ui/Text';
 import { usePoll } from '@/queries/polls/polls';
 import { useShareImage, useShareUrl } from '@/queries/sharing/sharing';
 import type { ScreenProps } from '@/screens/screenProps';
-import { showToast } from '@/stores/toast';
 
 function AudienceNotice({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
@@ -36,16 +35,11 @@ function PollQrCode({ poll }: { poll: Poll }): ReactNode {
   const url = useShareUrl({ type: 'poll', id: poll.id });
   const { mutate: shareImage, isPending } = useShareImage(t('sharing.qrCode.fileName'));
 
-  async function copyLink(): Promise<void> {
-    await setStringAsync(url);
-    showToast(t('sharing.linkCopied'));
-  }
-
   return (
     <>
       <ScreenScrollView>
         <Card style={styles.card}>
-          <Text variant="title2" role="heading" isCentered>
+          <Text variant="title2" role="heading" isCentered numberOfLines={3}>
             {poll.question}
           </Text>
           <QrCode ref={svgRef} text={url} label={t('sharing.qrCode.label')} />
@@ -64,7 +58,7 @@ function PollQrCode({ poll }: { poll: Poll }): ReactNode {
             tone="tonal"
             icon={Copy}
             label={t('sharing.copyLink')}
-            onPress={() => void copyLink()}
+            onPress={() => void copyText(url, t('sharing.linkCopied'))}
             style={styles.action}
           />
           <Button
