@@ -162,6 +162,14 @@ describe('a closed poll', () => {
     expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();
   });
 
+  it('cannot be edited', async () => {
+    await expirePoll(await showPoll(creator));
+    await screen.findByRole('button', { name: 'Verify' });
+    await pressControl('Options');
+    await screen.findByRole('button', { name: 'Delete' });
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
   it('reports a mismatch if a count was altered', async () => {
     const pollId = await createPoll(creator);
     await expirePoll(pollId);

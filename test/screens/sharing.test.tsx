@@ -60,10 +60,11 @@ it('copies the link of a poll from its QR code', async () => {
 });
 
 it('shares the QR code as an image', async () => {
-  NativeModules.RNSVGSvgViewModule = {
-    toDataURL: (_viewTag: number, _options: unknown, onRender: (base64: string) => void) =>
-      onRender(PHOTO_BYTES.toString('base64')),
-  };
+  jest
+    .spyOn(NativeModules.RNSVGSvgViewModule, 'toDataURL')
+    .mockImplementation((_viewTag, _options, onRender) =>
+      (onRender as (base64: string) => void)(PHOTO_BYTES.toString('base64')),
+    );
   await openQrCode();
   await pressControl('Share image');
   await waitFor(() => expect(nativeState.sharedFileNames).toEqual(['Lichthof-poll-QR-code']));

@@ -41,9 +41,9 @@ export const FEED_SCENES: Scene[] = [
   { name: 'post', login: 'jonas', open: openQuestion },
   ...createLoadStateScenes({
     name: 'post',
-    login: 'noah',
+    login: 'lena',
     isLive: true,
-    open: ({ page }) => pressControl(page, /Steckregal/),
+    open: ({ page }) => pressControl(page, /Thermo II/),
   }),
   { name: 'post-comments', login: 'jonas', open: (context) => showComments(context, QUESTION_TITLE) },
   {

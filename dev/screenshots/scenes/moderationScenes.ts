@@ -1,12 +1,5 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  findControl,
-  goOffline,
-  openSettings,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import { goOffline, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
 
 const REPORTED_LISTING = /Laptop, neu/;
 const LONGEST_CASE = /Gemeldete Umfrage/;
@@ -77,7 +70,6 @@ export const MODERATION_SCENES: Scene[] = [
     prepare: loadQueue,
     open: ({ page }) => pressControl(page, REPORTED_LISTING),
   }),
-  createQueueScene('moderation-queue-longest', ({ page }) => findControl(page, LONGEST_CASE).scrollIntoViewIfNeeded()),
   createQueueScene('moderation-case-longest', ({ page }) => pressControl(page, LONGEST_CASE)),
   createQueueScene('moderation-case', ({ page }) => pressControl(page, REPORTED_LISTING)),
   createQueueScene('moderation-case-decided', async (context) => {

@@ -27,7 +27,7 @@ export function WelcomeHero(): ReactNode {
   const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.hero, { paddingTop: useSafeAreaInsets().top + 12 }]}>
-      <HeaderGradient />
+      <HeaderGradient style={isShortScreen && styles.extendedGradient} />
       <Column style={styles.text}>
         <Row style={styles.brandRow}>
           <Logo />
@@ -75,6 +75,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.headerControl,
   },
   tagline: { marginTop: 8 },
+  // Moves the bright end of the gradient from behind the tagline to behind the form.
+  extendedGradient: { bottom: -140 },
   formOverlap: { height: RADII.sheet },
   artwork: { width: '100%', aspectRatio: 390 / 230 },
 }));

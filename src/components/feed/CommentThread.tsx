@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,7 @@ import { CardListSkeleton } from '@/components/status/Skeleton';
 import { useListProps } from '@/components/status/useListProps';
 import { SectionHeader } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Notice } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useAccount } from '@/queries/accounts/session';
 import { getCommentDraftKey, useComments, useCreateComment } from '@/queries/feed/comments';
@@ -30,7 +31,7 @@ export function CommentThread({ post }: { post: Post }): ReactNode {
   const { mutate: createComment, isPending, error } = useCreateComment(post.id);
   const listProps = useListProps(comments, {
     skeleton: <CardListSkeleton count={1} />,
-    emptyState: <Text color="textSecondary">{t('feed.comments.empty')}</Text>,
+    emptyState: <Notice tone="surface" icon={MessageSquare} message={t('feed.comments.empty')} />,
   });
 
   function showSentComment(): void {

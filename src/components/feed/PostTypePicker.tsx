@@ -18,7 +18,7 @@ export function PostTypePicker({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
-    <Row wraps role="radiogroup">
+    <Row wraps role="radiogroup" aria-label={t('feed.form.type')}>
       {POST_TYPES.map((type) => {
         const { icon: Glyph, tone } = POST_TYPE_STYLES[type];
         const isSelected = type === value;

@@ -1,21 +1,22 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { InstitutionSummary } from '@lichthof/domain/accounts/institutions';
 import { containsAllWords } from '@lichthof/domain/core/folding';
 import { TextField } from '@/components/forms/TextField';
 import { PendingStatus } from '@/components/status/LoadStatus';
 import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
-import { TextButton } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
-import { ErrorText, Notice } from '@/components/ui/Notice';
+import { StatusMessage } from '@/components/status/StatusMessage';
+import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useInstitutionDirectory } from '@/queries/accounts/institutions';
 import { useAccount } from '@/queries/accounts/session';
 
 const MAX_OPTION_COUNT = 20;
+const OPTIONS_HEIGHT_RATIO = 0.8;
 const SKELETON_ROW_COUNT = 6;
 
 export interface Option {
@@ -46,21 +47,27 @@ function OptionsSkeleton(): ReactNode {
 export function DirectorySheet({ title, getOptions, onClose }: DirectorySheetProps): ReactNode {
   const { t } = useTranslation();
   const { city } = useAccount().institution;
+  const { height: windowHeight } = useWindowDimensions();
   const [typedText, setTypedText] = useState('');
   const { data: institutions, isError, refetch } = useInstitutionDirectory();
 
   function renderOptions(): ReactNode {
     if (!institutions && !isError) return <PendingStatus skeleton={<OptionsSkeleton />} />;
     if (!institutions) {
+      const action = { label: t('common.tryAgain'), onPress: () => void refetch() };
       return (
-        <>
-          <ErrorText message={t('common.loadFailed.message')} />
-          <TextButton label={t('common.tryAgain')} onPress={() => void refetch()} />
-        </>
+        <StatusMessage
+          icon={CloudOff}
+          title={t('common.loadFailed.title')}
+          message={t('common.loadFailed.message')}
+          action={action}
+        />
       );
     }
     const localFirst = [...institutions].sort((a, b) => Number(b.city === city) - Number(a.city === city));
-    const options = getOptions(localFirst).filter((option) => containsAllWords(option.searchText, typedText));
+    const options = getOptions(localFirst)
+      .filter((option) => containsAllWords(option.searchText, typedText))
+      .sort((a, b) => Number(b.isSelected) - Number(a.isSelected));
     if (options.length === 0) return <Notice icon={Search} message={t('common.noMatches')} />;
     return (
       <>
@@ -82,11 +89,15 @@ export function DirectorySheet({ title, getOptions, onClose }: DirectorySheetPro
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <TextField label={t('common.search')} value={typedText} autoCorrect={false} onChangeText={setTypedText} />
-      <Column style={styles.options}>{renderOptions()}</Column>
+      <TextField
+        label={t('common.search')}
+        value={typedText}
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={setTypedText}
+      />
+      {/* The minimum height keeps the sheet from resizing with every keystroke. */}
+      <View style={{ minHeight: windowHeight * OPTIONS_HEIGHT_RATIO }}>{renderOptions()}</View>
     </Sheet>
   );
 }
-
-// The minimum height keeps the sheet from resizing with every keystroke.
-const styles = StyleSheet.create({ options: { minHeight: 480 } });

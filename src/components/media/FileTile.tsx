@@ -15,6 +15,9 @@ import { createStyles, RADII } from '@/theme/theme';
 import { FormFileImage } from './MediaImage';
 import { UploadOverlay } from './UploadStatus';
 
+// The width of a tile does not grow with the text.
+const LABEL_MAX_FONT_SCALE = 1.4;
+
 interface FileTileProps {
   file: FormFile;
   kind: UploadKind;
@@ -33,7 +36,7 @@ export function FileTile({ file, kind, onRemove, children }: FileTileProps): Rea
       ) : (
         <>
           <IconTile icon={FileText} tone="coral" />
-          <Text variant="captionStrong" numberOfLines={2}>
+          <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
             {file.fileName}
           </Text>
         </>
@@ -64,7 +67,7 @@ export function AddTile({ icon, label, isBusy, onPress }: AddTileProps): ReactNo
   return (
     <Touchable disabled={isBusy} onPress={onPress} style={[styles.tile, styles.addTile]}>
       {isBusy ? <ActivityIndicator size={22} /> : <Icon icon={icon} size={22} color="primary" />}
-      <Text variant="captionStrong" color="primary" isCentered>
+      <Text variant="captionStrong" color="primary" isCentered maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -35,7 +35,7 @@ export function AuthorRow({ profile, details, badge, children }: AuthorRowProps)
         <Avatar profile={member} />
         <Column fills>
           <Row gap={2} style={styles.nameLine}>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
               {member.displayName}
             </Text>
             {badge}
@@ -60,5 +60,6 @@ export function AuthorRow({ profile, details, badge, children }: AuthorRowProps)
 const styles = StyleSheet.create({
   member: { ...getTargetStyle({ height: 36 }), flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   nameLine: { flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
+  name: { paddingRight: 6 },
   program: { paddingRight: 3 },
 });

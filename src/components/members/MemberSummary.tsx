@@ -38,7 +38,7 @@ export function MemberSummary({ profile, children }: MemberSummaryProps): ReactN
           </Text>
         )}
         {profile && (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          <Text variant="caption" color="textTertiary" numberOfLines={2}>
             {joinDetails(profile.program, profile.institution.shortName)}
           </Text>
         )}

@@ -29,8 +29,8 @@ export const OptionResultRow = memo(function OptionResultRow({
   const summary = [label, votes, share, isOwnChoice && t('polls.ownChoice')].filter(Boolean).join(', ');
   return (
     <Column gap={6} accessible aria-label={summary}>
-      <Row>
-        <Row fills gap={6}>
+      <Row wraps gap={0}>
+        <Row gap={6} style={styles.label}>
           <Text variant="bodyStrong">{label}</Text>
           {isOwnChoice && (
             <View style={styles.ownChoice}>
@@ -38,12 +38,14 @@ export const OptionResultRow = memo(function OptionResultRow({
             </View>
           )}
         </Row>
-        <Text variant="caption" color="textTertiary" style={styles.number}>
-          {formatNumber(count)}
-        </Text>
-        <Text variant="sectionTitle" style={[styles.number, styles.share]}>
-          {share}
-        </Text>
+        <Row gap={10} style={styles.figures}>
+          <Text variant="caption" color="textTertiary" style={styles.number}>
+            {formatNumber(count)}
+          </Text>
+          <Text variant="sectionTitle" style={[styles.number, styles.share]}>
+            {share}
+          </Text>
+        </Row>
       </Row>
       <ResultBar percentage={percentage} isLeading={isLeading} />
     </Column>
@@ -51,6 +53,8 @@ export const OptionResultRow = memo(function OptionResultRow({
 });
 
 const useStyles = createStyles(({ colors }) => ({
+  label: { maxWidth: '100%' },
+  figures: { marginLeft: 'auto', paddingLeft: 8 },
   ownChoice: { padding: 3, borderRadius: RADII.round, backgroundColor: colors.primary },
   number: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   share: { minWidth: 44, textAlign: 'right' },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Poll } from '@lichthof/domain/polls/polls';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { TITLE_MAX_FONT_SCALE } from '@/theme/typography';
 import { PollCreatorRow } from './PollCreatorRow';
 
 /** The first card of a poll. Its `children` are the ballot or the results. */
@@ -9,7 +10,7 @@ export function QuestionCard({ poll, children }: { poll: Poll; children: ReactNo
   return (
     <Card>
       <PollCreatorRow poll={poll} />
-      <Text variant="title2" role="heading">
+      <Text variant="title2" role="heading" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
         {poll.question}
       </Text>
       {children}

@@ -24,6 +24,7 @@ const de = {
   form: {
     newTitle: 'Neuer Beitrag',
     editTitle: 'Beitrag bearbeiten',
+    type: 'Art des Beitrags',
     title: 'Titel',
     titlePlaceholder: 'Worum geht es?',
     body: 'Text',
@@ -80,6 +81,7 @@ const en: typeof de = {
   form: {
     newTitle: 'New post',
     editTitle: 'Edit post',
+    type: 'Type of post',
     title: 'Title',
     titlePlaceholder: 'What is it about?',
     body: 'Text',

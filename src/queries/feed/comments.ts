@@ -25,7 +25,7 @@ export function getCommentDraftKey(postId: string): string {
 }
 
 /** Returns the comments of `post`: the helpful one first, even if its page is not loaded, then oldest first. */
-export function useComments({ id: postId, helpfulCommentId }: Post): ListState<Comment> {
+export function useComments({ id: postId, helpfulCommentId, commentCount }: Post): ListState<Comment> {
   const blockedUserIds = useBlockedUserIds();
   const list = useLiveList({
     queryKey: commentKeys.getListKey(postId),
@@ -38,6 +38,8 @@ export function useComments({ id: postId, helpfulCommentId }: Post): ListState<C
     isEnabled: helpfulCommentId !== null && !loadedHelpfulComment && list.nextPageStatus !== 'none',
   });
 
+  // A post without comments needs no response to show that, which also holds offline.
+  if (commentCount === 0 && list.status === 'loading') return { ...list, status: 'ready' };
   const helpfulComment = loadedHelpfulComment ?? laterHelpfulComment;
   if (!helpfulComment || blockedUserIds.includes(helpfulComment.authorId)) return list;
   return { ...list, items: [helpfulComment, ...list.items.filter((comment) => comment.id !== helpfulCommentId)] };

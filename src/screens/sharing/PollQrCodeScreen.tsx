@@ -22,6 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { usePoll } from '@/queries/polls/polls';
 import { useShareImage, useShareUrl } from '@/queries/sharing/sharing';
 import type { ScreenProps } from '@/screens/screenProps';
+import { TITLE_MAX_FONT_SCALE } from '@/theme/typography';
 
 function AudienceNotice({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,13 @@ function PollQrCode({ poll }: { poll: Poll }): ReactNode {
     <>
       <ScreenScrollView>
         <Card style={styles.card}>
-          <Text variant="title2" role="heading" isCentered numberOfLines={3}>
+          <Text
+            variant="title2"
+            role="heading"
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            isCentered
+            numberOfLines={3}
+          >
             {poll.question}
           </Text>
           <QrCode ref={svgRef} text={url} label={t('sharing.qrCode.label')} />
@@ -51,24 +58,20 @@ function PollQrCode({ poll }: { poll: Poll }): ReactNode {
           </Row>
         </Card>
         <AudienceNotice poll={poll} />
+        <Button
+          tone="surface"
+          icon={Copy}
+          label={t('sharing.copyLink')}
+          onPress={() => void copyText(url, t('sharing.linkCopied'))}
+        />
       </ScreenScrollView>
       <ActionBar>
-        <Row wraps>
-          <Button
-            tone="tonal"
-            icon={Copy}
-            label={t('sharing.copyLink')}
-            onPress={() => void copyText(url, t('sharing.linkCopied'))}
-            style={styles.action}
-          />
-          <Button
-            icon={ImageDown}
-            label={t('sharing.qrCode.shareImage')}
-            isBusy={isPending}
-            onPress={() => svgRef.current?.toDataURL((base64) => shareImage(base64))}
-            style={styles.action}
-          />
-        </Row>
+        <Button
+          icon={ImageDown}
+          label={t('sharing.qrCode.shareImage')}
+          isBusy={isPending}
+          onPress={() => svgRef.current?.toDataURL((base64) => shareImage(base64))}
+        />
       </ActionBar>
     </>
   );
@@ -85,4 +88,4 @@ export function PollQrCodeScreen({ route }: ScreenProps<'PollQrCode'>): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 20, alignItems: 'center' }, action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { paddingVertical: 20, alignItems: 'center' } });
