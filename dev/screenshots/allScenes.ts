@@ -2,7 +2,9 @@ import type { Scene } from './scene';
 import { ACCOUNT_DATA_SCENES } from './scenes/accountDataScenes';
 import { ACCOUNT_SCENES } from './scenes/accountScenes';
 import { CHAT_SCENES } from './scenes/chatScenes';
+import { COMPOSE_SCENES } from './scenes/composeScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
+import { INSTITUTION_SCENES } from './scenes/institutionScenes';
 import { LISTING_SCENES } from './scenes/listingScenes';
 import { MARKET_SCENES } from './scenes/marketScenes';
 import { MODERATION_SCENES } from './scenes/moderationScenes';
@@ -17,6 +19,8 @@ export const ALL_SCENES: Scene[] = [
   ...ACCOUNT_DATA_SCENES,
   ...ACCOUNT_SCENES,
   ...FEED_SCENES,
+  ...COMPOSE_SCENES,
+  ...INSTITUTION_SCENES,
   ...CHAT_SCENES,
   ...LISTING_SCENES,
   ...MARKET_SCENES,

@@ -37,7 +37,7 @@ export function fillField(page: Page, label: string, text: string): Promise<void
 
 export async function goOffline(page: Page): Promise<void> {
   await page.context().setOffline(true);
-  await page.getByText('Offline', { exact: true }).filter({ visible: true }).waitFor({ timeout: 60_000 });
+  await page.getByText('Offline', { exact: true }).filter({ visible: true }).last().waitFor({ timeout: 60_000 });
 }
 
 export async function chooseFile(

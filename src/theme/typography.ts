@@ -17,6 +17,9 @@ export const FONTS = {
 /** Limits the text of a header, which would otherwise leave no room for the content below it. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 
+/** Limits a title that a member wrote, so that a long German word still fits on one line. */
+export const TITLE_MAX_FONT_SCALE = 1.6;
+
 export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
   title1: { fontFamily: FONTS.extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },

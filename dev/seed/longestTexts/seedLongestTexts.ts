@@ -1,5 +1,7 @@
 import { backdateServices, type SeedContext } from '@lichthof/dev/seed/seedContext';
 import { seedLongestListings } from './seedLongestListings';
+import { seedLongestCases } from './seedLongestCases';
+import { seedLongestPolls } from './seedLongestPolls';
 import { seedLongestPost } from './seedLongestPost';
 import { seedLongestProject } from './seedLongestProject';
 
@@ -11,5 +13,7 @@ export async function seedLongestTexts(context: SeedContext): Promise<void> {
   await seedLongestListings(context);
   await seedLongestProject(context);
   const backdatedContext = { ...context, services: backdateServices(context.services, AGE_MINUTES) };
+  await seedLongestPolls(backdatedContext);
+  await seedLongestCases(backdatedContext);
   await seedLongestPost(backdatedContext);
 }

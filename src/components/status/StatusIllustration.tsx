@@ -2,10 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { createStyles } from '@/theme/theme';
 
 export function StatusIllustration({ icon }: { icon: LucideIcon }): ReactNode {
   const styles = useStyles();
+  if (useIsShortScreen()) return null;
   return (
     <View aria-hidden style={styles.circle}>
       <View style={styles.sun} />

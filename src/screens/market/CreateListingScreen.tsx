@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createBlankFields } from '@lichthof/domain/market/listingForm';
 import type { ListingCategory } from '@lichthof/domain/market/listings';
+import { usePausedDraft } from '@/components/forms/usePausedDraft';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ListingForm } from '@/components/market/ListingForm';
@@ -30,6 +31,7 @@ export function CreateListingScreen({ route, navigation }: ScreenProps<'CreateLi
   const { institution } = useAccount();
   const requestPushPermission = useRequestPushPermission();
   const [draft, setDraft] = useState(() => openDraft(route.params?.draftId, institution.city));
+  usePausedDraft(listingDrafts, draft.id);
 
   function queueListing(content: ListingContent): void {
     listingDrafts.queueDraft(draft.id, content);
