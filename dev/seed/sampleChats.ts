@@ -12,6 +12,8 @@ export interface SampleChat {
   /** Present for a group, whose first member is its admin. */
   groupName?: string;
   members: [TestLoginName, TestLoginName, ...TestLoginName[]];
+  /** Is added to the group and removed again. */
+  removedMember?: TestLoginName;
   /** The title of the sample listing that the chat is about. */
   listingTitle?: string;
   /** Oldest first. */
@@ -46,6 +48,7 @@ export const SAMPLE_CHATS: SampleChat[] = [
   {
     groupName: 'Lerngruppe Thermo II',
     members: ['lena', 'paul', 'elif', 'jonas'],
+    removedMember: 'marc',
     unreadCount: 3,
     messages: [
       {

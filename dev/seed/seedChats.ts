@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ContextRef } from '@lichthof/domain/chat/conversations';
 import { getReadPositionId } from '@lichthof/domain/chat/readPositions';
 import { openDirectConversation } from '@lichthof/functions/chat/directConversations';
-import { createGroup } from '@lichthof/functions/chat/groups';
+import { createGroup, updateGroup } from '@lichthof/functions/chat/groups';
 import { sendMessage } from '@lichthof/functions/chat/messages';
 import { getConversationRef } from '@lichthof/functions/chat/references';
 import { deleteContent } from '@lichthof/functions/content/deleteContent';
@@ -28,6 +28,12 @@ async function createConversation({ services, members }: SeedContext, sample: Sa
   }
   const request = { id: randomUUID(), name: sample.groupName, memberIds: others.map((name) => members[name].userId) };
   await requireOk(createGroup(earlierServices, members[creator], request));
+  if (sample.removedMember !== undefined) {
+    const { userId } = members[sample.removedMember];
+    for (const change of [{ addedMemberIds: [userId] }, { removedMemberId: userId }]) {
+      await requireOk(updateGroup(earlierServices, members[creator], { conversationId: request.id, ...change }));
+    }
+  }
   return request.id;
 }
 

@@ -3,10 +3,21 @@ import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import type { InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { getInboxQuery } from '@lichthof/domain/notifications/queries';
 import { buildQuery } from '@lichthof/functions/core/firestore';
+import type { Services } from '@lichthof/functions/services/services';
+import type { Actor } from './actors';
 import type { SeedContext } from './seedContext';
 
 const UNREAD_COUNT = 3;
 const INBOX_MAX_SIZE = 200;
+
+/** No function writes a block, so this stores what the blocker's app would. */
+export async function storeBlock(
+  { firestore }: Services,
+  { userId }: Actor,
+  { userId: blockedId }: Actor,
+): Promise<void> {
+  await firestore.collection('blocks').doc(getBlockId(userId, blockedId)).set({ userId, blockedId });
+}
 
 /** Adds what members write themselves: read marks and a block. The other seeds cause the notifications, so it runs last. */
 export async function seedNotifications({ services, members }: SeedContext): Promise<void> {
@@ -17,7 +28,6 @@ export async function seedNotifications({ services, members }: SeedContext): Pro
     for (const { ref } of inbox.docs.slice(UNREAD_COUNT))
       batch.update(ref, toStoredFields({ readAtMs: clock.getTimeMs() }));
   }
-  const block = { userId: members.hannah.userId, blockedId: members.paul.userId };
-  batch.set(firestore.collection('blocks').doc(getBlockId(block.userId, block.blockedId)), block);
   await batch.commit();
+  await storeBlock(services, members.hannah, members.paul);
 }

@@ -50,14 +50,23 @@ async function writeComment() {
 }
 
 describe('inbox', () => {
-  it('counts a new entry on the bell, opens its post and marks it as read', async () => {
-    await startSignedInApp(author);
-    await createComment(reader, postId, 'An answer');
-    await pressControl('Notifications, 1 unread');
-    await pressControl(/^Unread · Elif Yılmaz commented on your post “My question”/);
-    expect(await screen.findByText('An answer')).toBeOnTheScreen();
-    await pressControl('Back');
-    expect(await screen.findByRole('heading', { name: 'Earlier' })).toBeOnTheScreen();
+  describe('a new entry', () => {
+    beforeEach(async () => {
+      await startSignedInApp(author);
+      await createComment(reader, postId, 'An answer');
+      await pressControl('Notifications, 1 unread');
+      await pressControl(/^Unread · Elif Yılmaz commented on your post “My question”/);
+    });
+
+    it('opens its post', async () => {
+      expect(await screen.findByText('An answer')).toBeOnTheScreen();
+    });
+
+    it('is read once it was opened', async () => {
+      await screen.findByLabelText(COMMENT_INPUT);
+      await pressControl('Back');
+      expect(await screen.findByRole('heading', { name: 'Earlier' })).toBeOnTheScreen();
+    });
   });
 
   it('marks every entry as read', async () => {

@@ -25,7 +25,7 @@ export const ACCOUNT_DATA_SCENES: Scene[] = [
   { name: 'delete-account', login: 'lena', open: openDeletionScreen },
   {
     name: 'delete-account-confirmation',
-    login: 'lena',
+    login: 'longest',
     async open(context) {
       await openDeletionScreen(context);
       await pressControl(context.page, context.texts.accountData.deletion.label);

@@ -1,3 +1,5 @@
+import { MESSAGE_MAX_LENGTH } from '@lichthof/domain/chat/messages';
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import {
   chooseFile,
   fillField,
@@ -6,38 +8,87 @@ import {
   type Scene,
   type SceneContext,
 } from '@lichthof/dev/screenshots/scene';
+import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
 import { renderIllustration } from '@lichthof/dev/seed/sampleFiles';
+import { TEST_LOGINS } from '@lichthof/dev/testLogins';
+import {
+  DIRECT_CHAT_TITLE,
+  GROUP_TITLE,
+  LONGEST_DIRECT_CHAT_TITLE,
+  LONGEST_GROUP_TITLE,
+  openChats,
+  openGroupChats,
+  openRoom,
+  writeMessage,
+  writeRefusedMessage,
+} from './chatActions';
 
-const DIRECT_CHAT_TITLE = /^Tarek Haddad · /;
-const GROUP_TITLE = /^Lerngruppe Thermo II · /;
+const LONG_PRESS_MS = 800;
+const UNSENT_TEXT = 'Ich bringe das Geld passend mit.';
 
-function openChats({ page }: SceneContext): Promise<void> {
-  return pressControl(page, /Chats/, 'tab');
+async function openChatsWithRefusedMessage(
+  context: SceneContext,
+  title = DIRECT_CHAT_TITLE,
+  text = UNSENT_TEXT,
+): Promise<void> {
+  await openRoom(context, title);
+  await writeRefusedMessage(context, text);
+  await pressControl(context.page, context.texts.common.back);
 }
 
-async function openRoom(context: SceneContext, title: RegExp): Promise<void> {
-  await openChats(context);
-  await pressControl(context.page, title);
-  await context.page
-    .getByRole('heading', { name: new RegExp(`${context.texts.chat.room.today}|${context.texts.chat.room.yesterday}`) })
-    .first()
-    .waitFor();
+function openOutbox({ page, texts }: SceneContext): Promise<void> {
+  return pressControl(page, texts.chat.outbox.link_one);
 }
 
-async function writeMessage({ page, texts }: SceneContext, text: string): Promise<void> {
-  await fillField(page, texts.chat.room.placeholder, text);
-  await pressControl(page, new RegExp(`^${texts.common.send}$`));
-}
-
-export const CHAT_SCENES: Scene[] = [
+const LIST_SCENES: Scene[] = [
   { name: 'chats', login: 'lena', open: openChats },
-  { name: 'chats-empty', login: 'moderator', open: openChats },
+  { name: 'chats-empty', login: 'newcomer', open: openChats },
+  { name: 'chats-groups-empty', login: 'newcomer', open: openGroupChats },
+  { name: 'chats-longest', login: 'longest', open: openChats },
+  ...createLoadStateScenes({ name: 'chats', login: 'newcomer', open: openGroupChats, isLive: true }),
+  {
+    name: 'chats-unsent-offline',
+    login: 'lena',
+    async open(context) {
+      await openChatsWithRefusedMessage(context);
+      await goOffline(context.page);
+    },
+  },
+];
+
+const ROOM_SCENES: Scene[] = [
   { name: 'chat-group', login: 'jonas', open: (context) => openRoom(context, GROUP_TITLE) },
+  { name: 'chat-longest', login: 'longest', open: (context) => openRoom(context, LONGEST_DIRECT_CHAT_TITLE) },
+  {
+    name: 'chat-longest-draft',
+    login: 'longest',
+    async open(context) {
+      await openRoom(context, LONGEST_GROUP_TITLE);
+      await writeMessage(context, createLongText(MESSAGE_MAX_LENGTH + 1));
+    },
+  },
+  {
+    name: 'chat-empty',
+    login: 'paul',
+    async open({ page, texts }) {
+      await page.getByRole('link', { name: TEST_LOGINS.mira.displayName }).first().click();
+      await pressControl(page, new RegExp(`^${texts.profile.message}$`));
+      await page.getByText(texts.chat.room.emptyTitle).waitFor();
+    },
+  },
+  ...createLoadStateScenes({
+    name: 'chat-uncached',
+    login: 'jonas',
+    prepare: openChats,
+    open: ({ page }) => pressControl(page, GROUP_TITLE),
+    isLive: true,
+  }),
   {
     name: 'chat-offline',
     login: 'lena',
     async open(context) {
       await openRoom(context, DIRECT_CHAT_TITLE);
+      await context.page.getByTestId('message-list').locator('img').waitFor();
       await goOffline(context.page);
       await writeMessage(context, 'Ich warte dann im Lichthof.');
     },
@@ -46,11 +97,33 @@ export const CHAT_SCENES: Scene[] = [
     name: 'chat-failed',
     login: 'lena',
     async open(context) {
-      const { page, texts } = context;
       await openRoom(context, DIRECT_CHAT_TITLE);
-      await page.route('**/sendMessage', (route) => route.abort());
-      await writeMessage(context, 'Ich bringe das Geld passend mit.');
-      await page.getByRole('button', { name: texts.common.retry }).waitFor();
+      await writeRefusedMessage(context, UNSENT_TEXT);
+    },
+  },
+  {
+    name: 'chat-gone',
+    login: 'marc',
+    async open({ page, texts }) {
+      await pressControl(page, new RegExp(`^${texts.notifications.title}`));
+      await pressControl(page, /Lerngruppe Thermo II/);
+      await page.getByText(texts.chat.room.goneMessage).waitFor();
+    },
+  },
+  {
+    name: 'chat-options',
+    login: 'lena',
+    async open(context) {
+      await openRoom(context, DIRECT_CHAT_TITLE);
+      await pressControl(context.page, context.texts.common.options);
+    },
+  },
+  {
+    name: 'chat-message-menu',
+    login: 'lena',
+    async open(context) {
+      await openRoom(context, DIRECT_CHAT_TITLE);
+      await context.page.getByText('Ja! Reifen und Bremsen sind ganz neu.').click({ delay: LONG_PRESS_MS });
     },
   },
   {
@@ -65,27 +138,40 @@ export const CHAT_SCENES: Scene[] = [
         mimeType: 'image/jpeg',
         buffer: await renderIllustration('shelf'),
       });
+      // A press waits until the sheet has stopped moving.
+      await pressControl(page, texts.chat.room.caption, 'textbox');
       await fillField(page, texts.chat.room.caption, 'Oder tauschen wir?');
     },
   },
+];
+
+const OUTBOX_SCENES: Scene[] = [
   {
-    name: 'chat-group-detail',
+    name: 'outbox',
     login: 'lena',
     async open(context) {
-      await openRoom(context, GROUP_TITLE);
-      await pressControl(context.page, GROUP_TITLE);
+      await openChatsWithRefusedMessage(context);
+      await openOutbox(context);
     },
   },
   {
-    name: 'chat-new-group',
+    name: 'outbox-longest-offline',
+    login: 'longest',
+    async open(context) {
+      await openChatsWithRefusedMessage(context, LONGEST_GROUP_TITLE, createLongText(MESSAGE_MAX_LENGTH));
+      await openOutbox(context);
+      await goOffline(context.page);
+    },
+  },
+  {
+    name: 'outbox-empty',
     login: 'lena',
     async open(context) {
-      const { page, texts } = context;
-      await openChats(context);
-      await pressControl(page, texts.chat.group.new);
-      await fillField(page, texts.chat.group.name, 'Mensa um zwölf');
-      await pressControl(page, 'Mira Schneider', 'checkbox');
-      await pressControl(page, 'Jonas Weber', 'checkbox');
+      await openChatsWithRefusedMessage(context);
+      await openOutbox(context);
+      await pressControl(context.page, context.texts.common.discard);
     },
   },
 ];
+
+export const CHAT_SCENES: Scene[] = [...LIST_SCENES, ...ROOM_SCENES, ...OUTBOX_SCENES];

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ProfileLinkRow } from '@/components/profile/ProfileLinkRow';
 import { Button } from '@/components/ui/Button';
 import type { RowPosition } from '@/components/ui/CardRow';
@@ -6,7 +7,11 @@ import { useBlockAction } from './useBlockAction';
 
 function UnblockButton(member: { id: string; displayName: string }): ReactNode {
   const { label, onPress } = useBlockAction(member);
-  return <Button isSmall tone="tonal" label={label} onPress={onPress} />;
+  return (
+    <View style={styles.action}>
+      <Button isSmall tone="tonal" label={label} onPress={onPress} />
+    </View>
+  );
 }
 
 export function BlockedMemberRow({ userId, ...position }: RowPosition & { userId: string }): ReactNode {
@@ -18,3 +23,5 @@ export function BlockedMemberRow({ userId, ...position }: RowPosition & { userId
     />
   );
 }
+
+const styles = StyleSheet.create({ action: { paddingVertical: 8 } });

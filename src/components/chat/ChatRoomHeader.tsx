@@ -26,6 +26,7 @@ import { formatConversationTitle } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { useMute } from '@/queries/chat/readPositions';
 import { showActionMenu, type MenuAction } from '@/stores/overlays';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 import { ConversationAvatar } from './ConversationAvatar';
 import { useLeaveGroupAction } from './useLeaveGroupAction';
 
@@ -65,12 +66,12 @@ function HeaderBar({ conversation, subtitle, detailAction, actions }: HeaderBarP
         <ConversationAvatar conversation={conversation} size={40} />
         <Column fills>
           <Row gap={6}>
-            <Text variant="headline" numberOfLines={1}>
+            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
               {title}
             </Text>
             {isMuted && <Icon icon={BellOff} size={14} color="textTertiary" />}
           </Row>
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          <Text variant="caption" color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         </Column>

@@ -20,6 +20,8 @@ import { ConversationAvatar } from './ConversationAvatar';
 import { useConversationPreview } from './useConversationPreview';
 
 const PICTURE_SIZE = 48;
+// Leaves the row to the title.
+const TIME_MAX_FONT_SCALE = 1.3;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
@@ -59,15 +61,20 @@ export const ConversationRow = memo(function ConversationRow({
             <Text variant="bodyStrong" numberOfLines={1} style={styles.line}>
               {title}
             </Text>
-            <Text variant="caption" color={isUnread && !isMuted ? 'primary' : 'textTertiary'} style={styles.time}>
+            <Text
+              variant="caption"
+              color={isUnread && !isMuted ? 'primary' : 'textTertiary'}
+              maxFontSizeMultiplier={TIME_MAX_FONT_SCALE}
+              style={styles.time}
+            >
               {time}
             </Text>
           </Row>
           <Row>
             <Text
               variant="bodySmall"
-              color={preview.isError ? 'error' : previewColor}
-              numberOfLines={1}
+              color={preview.kind === 'error' ? 'error' : previewColor}
+              numberOfLines={preview.kind === 'excerpt' ? 1 : undefined}
               style={styles.line}
             >
               {preview.text}

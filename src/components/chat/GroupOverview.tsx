@@ -30,7 +30,7 @@ export function GroupOverview({ group }: { group: GroupConversation }): ReactNod
     <Column gap={16} style={styles.overview}>
       <Column gap={12} style={styles.identity}>
         <ConversationAvatar conversation={group} size={84} />
-        <Text variant="title2" role="heading" isCentered>
+        <Text variant="title2" role="heading" isCentered style={styles.name}>
           {group.name}
         </Text>
       </Column>
@@ -57,4 +57,8 @@ export function GroupOverview({ group }: { group: GroupConversation }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ overview: { paddingTop: 4, paddingBottom: 8 }, identity: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  overview: { paddingTop: 4, paddingBottom: 8 },
+  identity: { alignItems: 'center' },
+  name: { alignSelf: 'stretch' },
+});

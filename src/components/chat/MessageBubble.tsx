@@ -16,8 +16,11 @@ import { createStyles, RADII } from '@/theme/theme';
 import { ContextCard } from './contextCards';
 import { createCopyAction } from './copyAction';
 
-const BUBBLE_MAX_WIDTH = 280;
+const BUBBLE_MAX_WIDTH = '80%';
+const CARD_WIDTH = 280;
 const PHOTO_BUBBLE_WIDTH = 232;
+const PHOTO_MIN_ASPECT_RATIO = 0.7;
+const PHOTO_MAX_ASPECT_RATIO = 2;
 const SENDER_CORNER_RADIUS = 6;
 
 const BUBBLE_COLORS = {
@@ -28,7 +31,8 @@ const BUBBLE_COLORS = {
 
 /** Crops extreme panoramas and strips, which the photo viewer shows in full. */
 export function getPhotoStyle(aspectRatio: number | null): ImageStyle {
-  return { width: '100%', aspectRatio: Math.min(Math.max(aspectRatio ?? 1, 0.7), 2), borderRadius: RADII.field };
+  const croppedRatio = Math.min(Math.max(aspectRatio ?? 1, PHOTO_MIN_ASPECT_RATIO), PHOTO_MAX_ASPECT_RATIO);
+  return { width: '100%', aspectRatio: croppedRatio, borderRadius: RADII.field };
 }
 
 /** A screen reader treats the bubble as one element, so it reaches the links in `text` only through the menu. */
@@ -39,6 +43,8 @@ function createLinkActions(text: string): MenuAction[] {
 
 interface MessageBubbleProps {
   variant: keyof typeof BUBBLE_COLORS;
+  /** Read out before the text, because only its side tells who sent a bubble. */
+  senderName: string;
   text?: string | null;
   photo?: ReactNode;
   contextRef?: ContextRef | null;
@@ -49,6 +55,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({
   variant,
+  senderName,
   text,
   photo,
   contextRef,
@@ -67,11 +74,11 @@ export function MessageBubble({
     });
   }
 
-  const menuProps = {
-    onLongPress: openMenu,
+  const menuActionProps = {
     accessibilityActions: [{ name: 'longpress', label: t('common.options') }],
     onAccessibilityAction: openMenu,
   };
+  const formatLabel = (preview: string): string => t('chat.list.senderPreview', { name: senderName, preview });
 
   return (
     <>
@@ -89,13 +96,31 @@ export function MessageBubble({
         ]}
       >
         {photo && (
-          <Touchable {...menuProps} aria-label={t('chat.message.photo')} onPress={onPhotoPress} style={styles.photo}>
+          <Touchable
+            {...menuActionProps}
+            aria-label={formatLabel(t('chat.message.photo'))}
+            onLongPress={openMenu}
+            onPress={onPhotoPress}
+            style={styles.photo}
+          >
             {photo}
           </Touchable>
         )}
         {text ? (
-          <Pressable {...menuProps} style={[styles.text, Boolean(photo) && styles.caption]}>
-            <LinkedText text={text} color={colors.text} linkColor={colors.link} />
+          // This is no control: it adds the long press, which a screen reader reaches as an action of the text.
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onLongPress={openMenu}
+            style={({ pressed }) => [styles.text, Boolean(photo) && styles.caption, pressed && styles.pressedText]}
+          >
+            <LinkedText
+              {...menuActionProps}
+              aria-label={formatLabel(text)}
+              text={text}
+              color={colors.text}
+              linkColor={colors.link}
+            />
           </Pressable>
         ) : null}
       </View>
@@ -117,7 +142,7 @@ export function DeletedBubble({ isOwn }: { isOwn: boolean }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { width: BUBBLE_MAX_WIDTH, maxWidth: '100%' },
+  card: { width: CARD_WIDTH, maxWidth: '100%' },
   bubble: { maxWidth: BUBBLE_MAX_WIDTH, borderRadius: RADII.bubble },
   photoBubble: { width: PHOTO_BUBBLE_WIDTH },
   receivedCorner: { borderBottomLeftRadius: SENDER_CORNER_RADIUS },
@@ -128,5 +153,6 @@ const useStyles = createStyles(({ colors }) => ({
   deleted: { paddingHorizontal: 13, paddingVertical: 8, borderWidth: 1, borderColor: colors.borderStrong },
   photo: { margin: 4, borderRadius: RADII.field, overflow: 'hidden' },
   text: { paddingHorizontal: 14, paddingVertical: 9 },
+  pressedText: { opacity: 0.7 },
   caption: { paddingTop: 2 },
 }));

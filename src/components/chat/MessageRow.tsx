@@ -50,6 +50,7 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
   return (
     <MessageBubble
       variant={isOwn ? 'sent' : 'received'}
+      senderName={isOwn ? t('chat.message.ownName') : formatMemberName(message.sender)}
       text={text}
       photo={imageKey !== null && <MediaImage mediaKey={imageKey} style={getPhotoStyle(imageAspectRatio)} />}
       contextRef={contextRef}

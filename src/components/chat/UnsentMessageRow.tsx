@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormFileImage } from '@/components/media/MediaImage';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -27,6 +27,7 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { me
     <Column gap={4} style={styles.row}>
       <MessageBubble
         variant="unsent"
+        senderName={t('chat.message.ownName')}
         text={text}
         photo={photo && <FormFileImage file={photo} style={getPhotoStyle(photo.aspectRatio)} />}
         contextRef={contextRef}
@@ -40,14 +41,16 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { me
           <Icon icon={Clock} size={13} color="textTertiary" />
         </Row>
       ) : (
-        <Column gap={8} style={styles.failure}>
-          <ErrorText message={joinDetails(t('chat.message.failed'), refusal && getRefusalMessage(refusal))} />
-          <Row wraps style={styles.actions}>
+        <>
+          <View style={styles.failure}>
+            <ErrorText message={joinDetails(t('chat.message.failed'), refusal && getRefusalMessage(refusal))} />
+          </View>
+          <Row wraps gap={6} style={styles.actions}>
             {text ? <IconButton {...createCopyAction(text)} tone="surface" size={36} /> : null}
-            <Chip {...discardAction} />
+            <Chip label={discardAction.label} onPress={discardAction.onPress} />
             <Chip label={t('common.retry')} icon={RotateCw} tone="danger" onPress={() => retryOutboxMessage(message)} />
           </Row>
-        </Column>
+        </>
       )}
     </Column>
   );
@@ -56,6 +59,6 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({ message }: { me
 const styles = StyleSheet.create({
   row: { paddingBottom: 8, alignItems: 'flex-end' },
   status: { paddingHorizontal: 4 },
-  failure: { maxWidth: '100%', paddingTop: 2, alignItems: 'flex-end' },
+  failure: { maxWidth: '80%', paddingTop: 2, paddingBottom: 4 },
   actions: { justifyContent: 'flex-end' },
 });

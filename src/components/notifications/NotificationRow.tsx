@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { isUnread, type InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { formatNotification } from '@lichthof/domain/notifications/texts';
 import { MediaImage } from '@/components/media/MediaImage';
@@ -15,6 +15,7 @@ import { getLocale } from '@/i18n/i18n';
 import { useMarkNotificationRead } from '@/queries/notifications/inbox';
 import { showToast } from '@/stores/toast';
 import { createStyles, RADII } from '@/theme/theme';
+import { FONTS } from '@/theme/typography';
 import { NOTIFICATION_STYLES } from './notificationStyles';
 import { createOpenTargetAction } from './targetRoutes';
 
@@ -47,7 +48,7 @@ export const NotificationRow = memo(function NotificationRow({
         <IconTile {...NOTIFICATION_STYLES[entry.type]} size={NOTIFICATION_ICON_SIZE} isRound />
         <Column fills gap={4}>
           <Text variant="bodySmall">
-            <Text variant="label">{title}</Text> {body}
+            <NativeText style={styles.title}>{title}</NativeText> {body}
           </Text>
           <Row gap={6}>
             {isUnread(entry) && <View style={styles.unreadDot} />}
@@ -64,6 +65,7 @@ export const NotificationRow = memo(function NotificationRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { fontFamily: FONTS.bold },
   unreadDot: { width: 7, height: 7, borderRadius: RADII.round, backgroundColor: colors.primary },
   photo: { width: 48, height: 48, borderRadius: RADII.tag },
 }));

@@ -15,7 +15,7 @@ import { MemberActions, OwnProfileActions } from './ProfileActions';
 
 const AVATAR_SIZE = 84;
 const AVATAR_RING_WIDTH = 4;
-const AVATAR_OVERHANG = AVATAR_SIZE / 2 + AVATAR_RING_WIDTH;
+export const AVATAR_OVERHANG = AVATAR_SIZE / 2 + AVATAR_RING_WIDTH;
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const { displayName, program, semester, institution } = profile;
   return (
     <Card style={styles.card}>
-      <Column style={styles.fields}>
+      <Column gap={2} style={styles.fields}>
         <View style={styles.avatarRing}>
           <Avatar profile={profile} size={AVATAR_SIZE} />
         </View>
@@ -43,12 +43,13 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: { marginTop: AVATAR_OVERHANG, paddingTop: 0, gap: 16, boxShadow: shadows.raised },
-  fields: { marginTop: -AVATAR_OVERHANG, alignItems: 'center' },
+  fields: { marginTop: -AVATAR_OVERHANG },
   avatarRing: {
-    marginBottom: 6,
+    alignSelf: 'center',
+    marginBottom: 4,
     padding: AVATAR_RING_WIDTH,
     borderRadius: RADII.round,
     backgroundColor: colors.surface,
   },
-  institution: { marginTop: 10, paddingVertical: 3 },
+  institution: { alignSelf: 'center', marginTop: 8, paddingVertical: 3, borderRadius: RADII.inset },
 }));

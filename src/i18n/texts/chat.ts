@@ -11,7 +11,6 @@ const de = {
     full: 'Es warten zu viele Nachrichten auf den Versand. Geh online oder verwirf ältere.',
   },
   list: {
-    ownPreview: 'Du: {{preview}}',
     senderPreview: '{{name}}: {{preview}}',
     draftPreview: 'Entwurf: {{preview}}',
     hiddenPreview: 'Nachricht ausgeblendet',
@@ -22,7 +21,7 @@ const de = {
   },
   empty: {
     title: 'Noch keine Chats',
-    message: 'Schreib jemandem über das Profil, ein Inserat oder ein Projekt. Hier geht es dann weiter.',
+    message: 'Schreib jemandem über das Profil, ein Inserat oder ein Projekt.',
     openFeed: 'Leute im Feed finden',
     groupTitle: 'Noch keine Gruppen',
     groupMessage: 'Hol deine Lerngruppe oder dein Team in einen gemeinsamen Chat.',
@@ -46,6 +45,7 @@ const de = {
   },
   message: {
     title: 'Nachricht',
+    ownName: 'Du',
     photo: 'Foto',
     deleted: 'Nachricht gelöscht',
     sending: 'Wird gesendet …',
@@ -102,7 +102,6 @@ const en: typeof de = {
     full: 'Too many messages are waiting to be sent. Go online or discard older ones.',
   },
   list: {
-    ownPreview: 'You: {{preview}}',
     senderPreview: '{{name}}: {{preview}}',
     draftPreview: 'Draft: {{preview}}',
     hiddenPreview: 'Message hidden',
@@ -113,7 +112,7 @@ const en: typeof de = {
   },
   empty: {
     title: 'No chats yet',
-    message: 'Message someone from their profile, a listing or a project. The conversation continues here.',
+    message: 'Message someone from their profile, a listing or a project.',
     openFeed: 'Find people in the feed',
     groupTitle: 'No groups yet',
     groupMessage: 'Bring your study group or team into one chat.',
@@ -137,6 +136,7 @@ const en: typeof de = {
   },
   message: {
     title: 'Message',
+    ownName: 'You',
     photo: 'Photo',
     deleted: 'Message deleted',
     sending: 'Sending …',

@@ -4,6 +4,7 @@ const de = {
   saved: 'Dein Profil ist gespeichert.',
   offlineDetail: 'Speichern braucht Internet',
   message: 'Nachricht',
+  goneMessage: 'Dieses Konto gibt es nicht mehr.',
   blocked: {
     title: 'Du hast {{name}} blockiert',
     message: 'Ihr könnt euch nicht schreiben, und du siehst keine Inhalte dieser Person.',
@@ -21,6 +22,7 @@ const en: typeof de = {
   saved: 'Your profile is saved.',
   offlineDetail: 'Saving needs a connection',
   message: 'Message',
+  goneMessage: 'This account no longer exists.',
   blocked: {
     title: 'You blocked {{name}}',
     message: 'You cannot message each other, and you do not see their content.',

@@ -39,6 +39,7 @@ export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
         title={t('chat.empty.title')}
         message={t('chat.empty.message')}
         action={{ label: t('chat.empty.openFeed'), onPress: () => navigation.navigate('Feed') }}
+        link={createAction}
       />
     );
   }

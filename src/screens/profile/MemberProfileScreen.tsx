@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { ProfileContent } from '@/components/profile/ProfileContent';
-import { DocumentStatus } from '@/components/status/LoadStatus';
+import { ProfileStatus } from '@/components/profile/ProfileStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton, IconButtonToneContext } from '@/components/ui/IconButton';
 import { useAccount } from '@/queries/accounts/session';
@@ -46,7 +46,7 @@ export function MemberProfileScreen({ route, navigation }: ScreenProps<'MemberPr
         </IconButtonToneContext>
       </View>
       <OfflineBanner />
-      {profile ? <ProfileContent profile={profile} /> : <DocumentStatus document={profile} />}
+      {profile ? <ProfileContent profile={profile} /> : <ProfileStatus profile={profile} />}
     </Screen>
   );
 }
