@@ -1,4 +1,5 @@
 import { backdateServices, type SeedContext } from '@lichthof/dev/seed/seedContext';
+import { seedLongestChats } from './seedLongestChats';
 import { seedLongestListings } from './seedLongestListings';
 import { seedLongestCases } from './seedLongestCases';
 import { seedLongestPolls } from './seedLongestPolls';
@@ -15,5 +16,6 @@ export async function seedLongestTexts(context: SeedContext): Promise<void> {
   const backdatedContext = { ...context, services: backdateServices(context.services, AGE_MINUTES) };
   await seedLongestPolls(backdatedContext);
   await seedLongestCases(backdatedContext);
+  await seedLongestChats(backdatedContext);
   await seedLongestPost(backdatedContext);
 }

@@ -13,7 +13,7 @@ import { Avatar } from './Avatar';
 const AVATAR_SIZE = 48;
 
 interface MemberSummaryProps {
-  /** Null if the account is gone, and undefined while that is unknown. */
+  /** Undefined while it loads, and null if it cannot be loaded. */
   profile: Profile | null | undefined;
   /** Ends the row. */
   children?: ReactNode;
