@@ -1,11 +1,13 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text as NativeText } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/queries/core/connectivity';
 import { createStyles, GUTTER } from '@/theme/theme';
+import { FONTS } from '@/theme/typography';
 
 /** Renders only while the app is offline. `detail` says what that means on this screen. */
 export function OfflineBanner({ detail }: { detail?: string }): ReactNode {
@@ -16,9 +18,7 @@ export function OfflineBanner({ detail }: { detail?: string }): ReactNode {
     <Row gap={6} accessible role="alert" style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="onInverseSurface" />
       <Text variant="caption" color="onInverseSurface">
-        <Text variant="captionStrong" color="onInverseSurface">
-          {t('common.offline.label')}
-        </Text>
+        <NativeText style={styles.label}>{t('common.offline.label')}</NativeText>
         {` · ${detail ?? t('common.offline.cachedContent')}`}
       </Text>
     </Row>
@@ -33,4 +33,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.inverseSurface,
   },
+  label: { fontFamily: FONTS.bold },
 }));

@@ -25,7 +25,7 @@ export function Badge({ label, tone = 'tonal', icon: Glyph, style }: BadgeProps)
   return (
     <View style={[styles.badge, { backgroundColor: fill }, style]}>
       {Glyph && <Glyph size={13} color={foreground} />}
-      <Text variant="captionStrong" style={{ color: foreground }}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.6} style={{ color: foreground }}>
         {label}
       </Text>
     </View>
