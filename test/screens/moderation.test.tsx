@@ -83,6 +83,17 @@ describe('the queue', () => {
   });
 });
 
+it('leads a moderator from the notification of a new report to its case', async () => {
+  const { lena, postId } = await createOffendingPost();
+  await startSignedInApp(await createModerator(lena.institution));
+  await createReport(lena, 'post', postId);
+  await pressControl(/^Notifications/);
+  // Reports from tests that run in parallel notify this moderator too.
+  const [entry] = await screen.findAllByRole('button', { name: /New report\./ });
+  fireEvent.press(entry!);
+  expect(await screen.findByRole('heading', { name: /^\d+ reports?$/ })).toBeOnTheScreen();
+});
+
 describe('a decision', () => {
   it('reaches the author with the explanation and the contact', async () => {
     const { marc, decideCase } = await createOpenCase();
