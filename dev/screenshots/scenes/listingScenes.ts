@@ -30,6 +30,8 @@ const openSwapSheet: Step = ({ page, texts }) => pressControl(page, texts.listin
 async function submitBid(context: SceneContext, amountText: string, expectedText: RegExp): Promise<void> {
   const { page, texts } = context;
   await openBidSheet(context);
+  // A press waits until the sheet has stopped moving. Focusing earlier makes the browser scroll the whole sheet.
+  await pressControl(page, texts.auctions.bid.amount, 'textbox');
   await fillField(page, texts.auctions.bid.amount, amountText);
   await pressControl(page, texts.auctions.bid.submit);
   await page.getByText(expectedText).waitFor();

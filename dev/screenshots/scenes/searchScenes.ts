@@ -52,6 +52,7 @@ export const SEARCH_SCENES: Scene[] = [
       for (const query of ['Fahrrad', 'Regelungstechnik', 'Analysis Forster']) {
         await fillField(page, texts.search.queryLabel, query);
         await page.keyboard.press('Enter');
+        await page.locator('input:focus').waitFor({ state: 'detached' });
       }
       await pressControl(page, texts.search.clear);
     },

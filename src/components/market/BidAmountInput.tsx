@@ -59,7 +59,6 @@ export function BidAmountInput({
           value={text}
           onChangeText={onChange}
           keyboardType="decimal-pad"
-          returnKeyType="done"
           selectTextOnFocus
           allowFontScaling={false}
           style={[TYPOGRAPHY[variant], styles.input, { width }]}

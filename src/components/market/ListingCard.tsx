@@ -48,8 +48,8 @@ function PriceLine({ listing }: { listing: Listing }): ReactNode {
   const negotiableLabel = hasNegotiablePrice(listing) ? t('market.negotiable') : null;
   const detail = listing.mode === 'auction' ? formatBidCount(listing) : negotiableLabel;
   return (
-    <Row wraps gap={6} style={styles.priceLine}>
-      <Row gap={6} style={styles.priceGroup}>
+    <Row wraps gap={5} style={styles.priceLine}>
+      <Row gap={4} style={styles.priceGroup}>
         {listing.mode !== 'fixed' && <Icon icon={MODE_APPEARANCES[listing.mode].icon} size={16} color={color} />}
         <Text variant="headline" color={color} maxFontSizeMultiplier={PRICE_MAX_FONT_SCALE} style={styles.price}>
           {formatPrice(listing, { isCompact: true })}
@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.inset },
   closedPhoto: { opacity: 0.55 },
   badgeArea: { position: 'absolute', right: 6, bottom: 6, left: 6 },
-  texts: { padding: 6, paddingTop: 8 },
+  texts: { paddingHorizontal: 4, paddingTop: 8, paddingBottom: 6 },
   priceLine: { rowGap: 0 },
   priceGroup: { flexShrink: 1 },
   price: { fontFamily: FONTS.extraBold },

@@ -89,8 +89,8 @@ export function ListingGrid<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  leftCell: { paddingRight: COLUMN_GAP / 2 },
-  rightCell: { paddingLeft: COLUMN_GAP / 2 },
+  leftCell: { flexGrow: 1, paddingRight: COLUMN_GAP / 2 },
+  rightCell: { flexGrow: 1, paddingLeft: COLUMN_GAP / 2 },
   skeletonCard: { flex: 1, padding: 6, gap: 6 },
   skeletonTexts: { padding: 6, paddingBottom: 10 },
 });

@@ -33,7 +33,6 @@ function AmountField({ control, name, hint }: AmountFieldProps): ReactNode {
       label={t(`listingForm.${name}`)}
       hint={hint}
       keyboardType="decimal-pad"
-      returnKeyType="done"
       trailing={
         <Text variant="bodyStrong" color="textTertiary" style={styles.currency}>
           €

@@ -14,14 +14,21 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/queries/core/connectivity';
 import { createStyles, GUTTER } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { ProjectTile } from './ProjectTile';
 
 const TOP_BAR_HEIGHT = 56;
 const TABS_OVERLAP = 24;
-const LONG_TITLE_LENGTH = 20;
+const TITLE1_MAX_LENGTH = 20;
+const TITLE2_MAX_LENGTH = 60;
 const COLLAPSE_OFFSET = 12;
 const FADE_DURATION_MS = 180;
 const NO_ROWS = { data: [], renderItem: () => null };
+
+function getTitleVariant(title: string): TextVariant {
+  if (title.length <= TITLE1_MAX_LENGTH) return 'title1';
+  return title.length <= TITLE2_MAX_LENGTH ? 'title2' : 'headline';
+}
 
 interface ProjectDetailLayoutProps<Item> {
   project: Project;
@@ -51,19 +58,19 @@ export function ProjectDetailLayout<Item>(props: ProjectDetailLayoutProps<Item>)
         <View style={[styles.gradientArea, { bottom: tabs ? TABS_OVERLAP : 0 }]}>
           <HeaderGradient style={styles.gradient} />
         </View>
-        <Row gap={12} style={!tabs && styles.titleWithoutTabs}>
+        <Row gap={12} style={[styles.title, !tabs && styles.titleWithoutTabs]}>
           <ProjectTile project={project} size={52} />
           <Column fills>
             <Text
-              variant={project.title.length > LONG_TITLE_LENGTH ? 'title2' : 'title1'}
+              variant={getTitleVariant(project.title)}
               color="onHeader"
               role="heading"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               selectable
             >
               {project.title}
             </Text>
-            <Text variant="bodySmall" color="onHeader">
+            <Text variant="bodySmall" color="onHeader" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
               {details}
             </Text>
           </Column>
@@ -92,7 +99,7 @@ export function ProjectDetailLayout<Item>(props: ProjectDetailLayoutProps<Item>)
         <IconButtonToneContext value="header">
           <TopBar quickActions={<ShareButton type="project" item={project} />} trailing={actions}>
             {isCollapsed && (
-              <Text variant="headline" color="onHeader" numberOfLines={1}>
+              <Text variant="headline" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
                 {project.title}
               </Text>
             )}
@@ -127,6 +134,7 @@ const useStyles = createStyles(({ colors }) => ({
   gradientArea: { position: 'absolute', top: 0, right: 0, left: 0, overflow: 'hidden' },
   // Cuts off the light end of the gradient, on which the details would lack contrast.
   gradient: { bottom: '-40%' },
+  title: { alignItems: 'flex-start' },
   titleWithoutTabs: { paddingBottom: 24 },
   attachedBanner: { marginTop: -12 },
   topBar: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },

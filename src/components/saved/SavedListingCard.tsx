@@ -54,7 +54,7 @@ function CurrentListing({ listingId }: { listingId: string }): ReactNode {
 export const SavedListingCard = memo(function SavedListingCard({ listingId }: { listingId: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View>
+    <View style={styles.cell}>
       <CurrentListing listingId={listingId} />
       {/* The key keeps a pending write with its listing when the cell is recycled. */}
       <HeartButton key={listingId} isSaved listingId={listingId} size={34} style={styles.heart} />
@@ -63,7 +63,8 @@ export const SavedListingCard = memo(function SavedListingCard({ listingId }: { 
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { padding: 6, gap: 0 },
+  cell: { flexGrow: 1 },
+  card: { flexGrow: 1, padding: 6, gap: 0 },
   photo: {
     aspectRatio: 4 / 3,
     alignItems: 'center',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { SearchResult } from '@lichthof/domain/search/search';
 import { CardRow, type RowPosition } from '@/components/ui/CardRow';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { HighlightedText } from './HighlightedText';
@@ -28,16 +28,18 @@ export function SearchResultRow({ result, onOpen, ...position }: SearchResultRow
     <CardRow {...position} leadingWidth={leadingWidth}>
       <Touchable onPress={openResult} style={styles.row}>
         {leading}
-        <Column fills gap={2}>
-          <HighlightedText segments={result.title} variant="label" numberOfLines={2} />
-          {result.excerpt && (
-            <HighlightedText segments={result.excerpt} variant="caption" color="textSecondary" numberOfLines={2} />
-          )}
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
-            {details}
-          </Text>
-        </Column>
-        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+        <Row fills wraps style={styles.content}>
+          <Column gap={2} style={styles.texts}>
+            <HighlightedText segments={result.title} variant="label" numberOfLines={2} />
+            {result.excerpt && (
+              <HighlightedText segments={result.excerpt} variant="caption" color="textSecondary" numberOfLines={2} />
+            )}
+            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+              {details}
+            </Text>
+          </Column>
+          {trailing}
+        </Row>
       </Touchable>
     </CardRow>
   );
@@ -45,5 +47,7 @@ export function SearchResultRow({ result, onOpen, ...position }: SearchResultRow
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  trailing: { maxWidth: '35%' },
+  content: { rowGap: 4 },
+  // A trailing price or badge that leaves less than this width moves below the texts.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

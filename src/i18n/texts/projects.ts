@@ -10,7 +10,7 @@ const de = {
   gone: 'Projekt nicht mehr verfügbar',
   pendingCount_one: '1 offene Bewerbung',
   pendingCount_other: '{{count}} offene Bewerbungen',
-  teamChat: 'Team-Chat öffnen',
+  teamChat: 'Team-Chat',
   filter: {
     skill: 'Fähigkeit',
     skillTitle: 'Nach Fähigkeit filtern',
@@ -101,7 +101,8 @@ const de = {
   review: {
     accept: 'Annehmen',
     decline: 'Ablehnen',
-    message: 'Nachricht an {{name}}',
+    menu: 'Bewerbung von {{name}}: Aktionen',
+    message: 'Nachricht schreiben',
     decided: 'Entschieden',
     lastRoleNotice: 'Letzter Platz. Deine Zusage schließt das Projekt, alle anderen erhalten eine Absage.',
     lastRoleTitle: 'Letzten Platz an {{name}} vergeben?',
@@ -222,7 +223,8 @@ const en: typeof de = {
   review: {
     accept: 'Accept',
     decline: 'Decline',
-    message: 'Message {{name}}',
+    menu: 'Actions for the application of {{name}}',
+    message: 'Send a message',
     decided: 'Decided',
     lastRoleNotice: 'Last role. Accepting closes the project and declines everyone else.',
     lastRoleTitle: 'Give the last role to {{name}}?',

@@ -86,7 +86,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
             onShowAll={scope === 'all' ? showAllOfType : undefined}
           />
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+          >
             {query.trim() === '' ? (
               <RecentSearches onSelect={setQuery} />
             ) : (
