@@ -101,6 +101,14 @@ describe('the owner', () => {
     expect(await screen.findByText('Declined')).toBeOnTheScreen();
   });
 
+  it('opens a chat with an applicant', async () => {
+    await applyToProject(applicant, await createProject(owner));
+    await openOwnProject();
+    await pressControl('Actions for the application of Jonas Weber');
+    await pressControl('Send a message');
+    expect(await screen.findByText('Project · 1 open role')).toBeOnTheScreen();
+  });
+
   it('deletes a project', async () => {
     await createProject(owner);
     await openOwnProject();

@@ -25,13 +25,15 @@ function openListing(openList: Step, title: RegExp, nextStep?: Step): Step {
 
 const openBidSheet: Step = ({ page }) => pressControl(page, /^Ab .* bieten|^Bid from/);
 const openBidHistory: Step = ({ page }) => pressControl(page, /(Alle|Show all) 4/);
-const openSwapSheet: Step = ({ page, texts }) => pressControl(page, texts.listingDetail.swap.propose);
+
+async function openSwapSheet({ page, texts }: SceneContext): Promise<void> {
+  await pressControl(page, texts.listingDetail.swap.propose);
+  await pressControl(page, /Taschenrechner/, 'radio');
+}
 
 async function submitBid(context: SceneContext, amountText: string, expectedText: RegExp): Promise<void> {
   const { page, texts } = context;
   await openBidSheet(context);
-  // A press waits until the sheet has stopped moving. Focusing earlier makes the browser scroll the whole sheet.
-  await pressControl(page, texts.auctions.bid.amount, 'textbox');
   await fillField(page, texts.auctions.bid.amount, amountText);
   await pressControl(page, texts.auctions.bid.submit);
   await page.getByText(expectedText).waitFor();

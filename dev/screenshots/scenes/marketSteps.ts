@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { pressControl, type SceneContext } from '@lichthof/dev/screenshots/scene';
 
-export async function waitUntilLoaded(page: Page): Promise<void> {
+async function waitUntilLoaded(page: Page): Promise<void> {
   await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
 }
 

@@ -58,7 +58,6 @@ export const PROJECT_SCENES: Scene[] = [
     login: 'lena',
     open: openProject(/Mensa-Radar/, 'discover', async ({ page, texts }) => {
       await pressControl(page, texts.projects.apply.action);
-      await pressControl(page, texts.projects.apply.pitch, 'textbox');
       await fillField(
         page,
         texts.projects.apply.pitch,

@@ -27,6 +27,19 @@ function createResultsScene(name: string, scope: SearchScope, query: string, exp
   };
 }
 
+function createDetailLoadScenes(type: 'listing' | 'project', title: string): Scene[] {
+  return createLoadStateScenes({
+    name: `${type}-uncached`,
+    login: 'lena',
+    isLive: true,
+    async prepare(context) {
+      await openSearch(context, type, title);
+      await findControl(context.page, title).waitFor();
+    },
+    open: ({ page }) => pressControl(page, title),
+  });
+}
+
 async function scrollFeed({ page }: SceneContext): Promise<void> {
   await page.getByRole('link', { name: TEST_LOGINS.mira.displayName }).first().hover();
   await page.mouse.wheel(0, 400);
@@ -41,6 +54,9 @@ export const SEARCH_SCENES: Scene[] = [
   createResultsScene('search-people', 'user', 'sch', /^Sch$/),
   createResultsScene('search-longest', 'all', 'längste', /^Längste$/),
   createResultsScene('search-listings-longest', 'listing', 'längste', /^Längste$/),
+  // Unlike a list, a search result gives the detail screen no copy of its item to show meanwhile.
+  ...createDetailLoadScenes('listing', 'Cityrad'),
+  ...createDetailLoadScenes('project', 'Mensa-Radar'),
   createResultsScene('search-empty', 'listing', 'Klavier', /Klavier/),
   { name: 'search-punctuation', login: 'lena', open: (context) => openSearch(context, 'all', '?!') },
   {

@@ -39,7 +39,7 @@ const SAMPLES = [
   createSample(
     'Längster Tausch',
     { mode: 'swap', wants: createLongText(WANTS_MAX_LENGTH) },
-    { illustrations: ['bicycle'] },
+    { illustrations: ['bicycle', 'monitor', 'headphones', 'calculator', 'kettle', 'shelf'] },
   ),
   createSample(
     'Längstes Geschenk',

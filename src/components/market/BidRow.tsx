@@ -20,7 +20,7 @@ export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHig
   return (
     <Row accessible gap={10} style={styles.row}>
       <Avatar profile={bidder} size={28} />
-      <Row fills wraps style={styles.bidder}>
+      <Row fills wraps rowGap={0}>
         <Text variant="label" numberOfLines={1}>
           {isOwnBid ? t('auctions.ownBid') : bidder.displayName}
         </Text>
@@ -41,6 +41,5 @@ export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHig
 
 const styles = StyleSheet.create({
   row: { minHeight: 38, paddingVertical: 2 },
-  bidder: { rowGap: 0 },
   amount: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -34,7 +34,11 @@ export function CategoryFilter(): ReactNode {
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <IconTile {...CATEGORY_APPEARANCES[category]} size={50} isRound />
             </View>
-            <Text variant={isSelected ? 'captionStrong' : 'caption'} color={isSelected ? 'primary' : 'textPrimary'}>
+            <Text
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={isSelected ? 'primary' : 'textPrimary'}
+              style={styles.label}
+            >
               {t(`market.categories.${category}`)}
             </Text>
           </Touchable>
@@ -46,8 +50,9 @@ export function CategoryFilter(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexGrow: 0, marginHorizontal: -GUTTER },
-  rowContent: { flexGrow: 1, paddingHorizontal: GUTTER, justifyContent: 'space-between', gap: 2 },
+  rowContent: { flexGrow: 1, paddingHorizontal: GUTTER, justifyContent: 'space-between' },
   category: { alignItems: 'center', gap: 4 },
+  label: { paddingHorizontal: 4 },
   ring: { borderWidth: 3, borderRadius: RADII.round, borderColor: colors.surface },
   selectedRing: { borderColor: colors.primary },
 }));

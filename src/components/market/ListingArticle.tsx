@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatAge, joinDetails } from '@/i18n/format';
 import { formatPrice, getStateLabel, hasNegotiablePrice } from '@/i18n/marketFormat';
+import { useAccount } from '@/queries/accounts/session';
 import { useSellerListings } from '@/queries/market/listings';
 import { createStyles, GUTTER } from '@/theme/theme';
 import { CATEGORY_APPEARANCES, MODE_APPEARANCES, PRICE_MAX_FONT_SCALE } from './appearance';
@@ -100,6 +101,7 @@ function MoreFromSeller({ listing }: { listing: Listing }): ReactNode {
 /** Everything on the detail screen below the gallery. */
 export function ListingArticle({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
+  const isSeller = useAccount().id === listing.sellerId;
   return (
     <Column gap={12} style={useStyles().article}>
       <Column gap={8}>
@@ -111,7 +113,7 @@ export function ListingArticle({ listing }: { listing: Listing }): ReactNode {
       {listing.hidden && <Notice tone="danger" icon={EyeOff} message={t('listingDetail.seller.hiddenNotice')} />}
       {listing.mode === 'auction' ? <AuctionCard auction={listing} /> : <TermsCard listing={listing} />}
       <SellerCard listing={listing} />
-      <Notice tone="surface" icon={Handshake} message={t('listingDetail.handover')} />
+      {!isSeller && <Notice tone="surface" icon={Handshake} message={t('listingDetail.handover')} />}
       <MoreFromSeller listing={listing} />
     </Column>
   );

@@ -48,7 +48,7 @@ function PriceLine({ listing }: { listing: Listing }): ReactNode {
   const negotiableLabel = hasNegotiablePrice(listing) ? t('market.negotiable') : null;
   const detail = listing.mode === 'auction' ? formatBidCount(listing) : negotiableLabel;
   return (
-    <Row wraps gap={5} style={styles.priceLine}>
+    <Row wraps gap={5} rowGap={0}>
       <Row gap={4} style={styles.priceGroup}>
         {listing.mode !== 'fixed' && <Icon icon={MODE_APPEARANCES[listing.mode].icon} size={16} color={color} />}
         <Text variant="headline" color={color} maxFontSizeMultiplier={PRICE_MAX_FONT_SCALE} style={styles.price}>
@@ -105,7 +105,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   closedPhoto: { opacity: 0.55 },
   badgeArea: { position: 'absolute', right: 6, bottom: 6, left: 6 },
   texts: { paddingHorizontal: 4, paddingTop: 8, paddingBottom: 6 },
-  priceLine: { rowGap: 0 },
   priceGroup: { flexShrink: 1 },
   price: { fontFamily: FONTS.extraBold },
   priceDetail: { marginTop: 3 },

@@ -12,10 +12,11 @@ import { GUTTER, RADII } from '@/theme/theme';
 import { ListingCard } from './ListingCard';
 
 const COLUMN_COUNT = 2;
-const COLUMN_GAP = 12;
+const CARD_GAP = 12;
 
 interface GridProps<Item> {
   numColumns: number;
+  ItemSeparatorComponent: null;
   renderItem: ListRenderItem<Item>;
 }
 
@@ -23,8 +24,12 @@ interface GridProps<Item> {
 function createGridProps<Item>(renderCard: (item: Item) => ReactNode): GridProps<Item> {
   return {
     numColumns: COLUMN_COUNT,
+    // The last item gets no separator, so its card would stretch further than its neighbour.
+    ItemSeparatorComponent: null,
     renderItem: ({ item, index }) => (
-      <View style={index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell}>{renderCard(item)}</View>
+      <View style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell]}>
+        {renderCard(item)}
+      </View>
     ),
   };
 }
@@ -52,7 +57,7 @@ export function ListingGridSkeleton(): ReactNode {
   return (
     <Skeleton>
       {Array.from({ length: 3 }, (_, index) => (
-        <Row key={index} gap={COLUMN_GAP}>
+        <Row key={index} gap={CARD_GAP}>
           <ListingCardSkeleton />
           <ListingCardSkeleton />
         </Row>
@@ -89,8 +94,9 @@ export function ListingGrid<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  leftCell: { flexGrow: 1, paddingRight: COLUMN_GAP / 2 },
-  rightCell: { flexGrow: 1, paddingLeft: COLUMN_GAP / 2 },
+  cell: { flexGrow: 1, paddingBottom: CARD_GAP },
+  leftCell: { paddingRight: CARD_GAP / 2 },
+  rightCell: { paddingLeft: CARD_GAP / 2 },
   skeletonCard: { flex: 1, padding: 6, gap: 6 },
   skeletonTexts: { padding: 6, paddingBottom: 10 },
 });

@@ -20,7 +20,7 @@ export function ListingInset({ listing, details, children }: ListingInsetProps):
   return (
     <Row gap={12} style={styles.inset}>
       <ListingCover listing={listing} />
-      <Row fills wraps style={styles.content}>
+      <Row fills wraps rowGap={4}>
         <Column style={styles.texts}>
           <Text variant="label" numberOfLines={1}>
             {listing.title}
@@ -51,6 +51,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },
-  content: { rowGap: 4 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 }));

@@ -7,28 +7,34 @@ import { CategoryFilter } from './CategoryFilter';
 import { ListingDraftList } from './ListingDraftList';
 import { MarketToolbar } from './MarketToolbar';
 
-/** The filters and the member's unpublished drafts. */
-export function MarketListHeader(): ReactNode {
+function ModeFilter(): ReactNode {
   const { t } = useTranslation();
   const selectedMode = useMarketFiltersStore((state) => state.mode);
   return (
-    <>
-      <CategoryFilter />
-      <ChipRow>
+    <ChipRow>
+      <Chip
+        label={t('common.all')}
+        isSelected={selectedMode === undefined}
+        onPress={() => selectMarketMode(undefined)}
+      />
+      {LISTING_MODES.map((mode) => (
         <Chip
-          label={t('common.all')}
-          isSelected={selectedMode === undefined}
-          onPress={() => selectMarketMode(undefined)}
+          key={mode}
+          label={t(`market.modes.${mode}`)}
+          isSelected={mode === selectedMode}
+          onPress={() => selectMarketMode(mode)}
         />
-        {LISTING_MODES.map((mode) => (
-          <Chip
-            key={mode}
-            label={t(`market.modes.${mode}`)}
-            isSelected={mode === selectedMode}
-            onPress={() => selectMarketMode(mode)}
-          />
-        ))}
-      </ChipRow>
+      ))}
+    </ChipRow>
+  );
+}
+
+/** The filters and the member's unpublished drafts. */
+export function MarketListHeader({ hasFilters }: { hasFilters: boolean }): ReactNode {
+  return (
+    <>
+      {hasFilters && <CategoryFilter />}
+      {hasFilters && <ModeFilter />}
       <MarketToolbar />
       <ListingDraftList />
     </>

@@ -1,6 +1,3 @@
-import Globe from 'lucide-react-native/icons/globe';
-import Landmark from 'lucide-react-native/icons/landmark';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -16,9 +13,9 @@ export function MarketScopeControl(): ReactNode {
       value={useMarketFiltersStore((state) => state.scope)}
       onChange={(scope) => setMarketFilters({ scope })}
       segments={[
-        { value: 'institution', label: institution.shortName, icon: Landmark },
-        { value: 'city', label: city, icon: MapPin },
-        { value: 'all', label: t('market.filters.everywhere'), icon: Globe },
+        { value: 'institution', label: institution.shortName },
+        { value: 'city', label: city },
+        { value: 'all', label: t('market.filters.everywhere') },
       ]}
     />
   );

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Project } from '@lichthof/domain/projects/projects';
 import { HeaderGradient } from '@/components/layout/HeaderGradient';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TOP_BAR_HEIGHT, TopBar } from '@/components/layout/TopBar';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButtonToneContext } from '@/components/ui/IconButton';
@@ -17,7 +17,6 @@ import { createStyles, GUTTER } from '@/theme/theme';
 import { HEADER_MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { ProjectTile } from './ProjectTile';
 
-const TOP_BAR_HEIGHT = 56;
 const TABS_OVERLAP = 24;
 const TITLE1_MAX_LENGTH = 20;
 const TITLE2_MAX_LENGTH = 60;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +54,6 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
           label={t('projects.detail.team')}
           value={t('projects.form.personCount', { count: acceptedCount + 1 })}
         />
-        <ListRow icon={Landmark} label={t('common.institution')} value={owner.institution.shortName} />
         <ListRow icon={Calendar} label={t('projects.detail.started')} value={formatAge(createdAtMs)} />
       </ListGroup>
     </>

@@ -28,7 +28,7 @@ export function SearchResultRow({ result, onOpen, ...position }: SearchResultRow
     <CardRow {...position} leadingWidth={leadingWidth}>
       <Touchable onPress={openResult} style={styles.row}>
         {leading}
-        <Row fills wraps style={styles.content}>
+        <Row fills wraps rowGap={4}>
           <Column gap={2} style={styles.texts}>
             <HighlightedText segments={result.title} variant="label" numberOfLines={2} />
             {result.excerpt && (
@@ -47,7 +47,6 @@ export function SearchResultRow({ result, onOpen, ...position }: SearchResultRow
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  content: { rowGap: 4 },
   // A trailing price or badge that leaves less than this width moves below the texts.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

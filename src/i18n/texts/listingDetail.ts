@@ -34,7 +34,7 @@ const de = {
     },
     hiddenNotice: 'Die Moderation hat dieses Inserat ausgeblendet. Andere sehen es nicht.',
     relist: 'Erneut einstellen',
-    locked: 'Seit dem ersten Gebot lässt sich das Inserat nicht mehr bearbeiten.',
+    locked: 'Seit dem ersten Gebot nicht mehr bearbeitbar.',
     withdrawTitle: 'Auktion zurückziehen?',
     biddersMessage: 'Die Auktion endet sofort und ohne Zuschlag. Wer geboten hat, wird benachrichtigt.',
     deleteTitle: 'Inserat löschen?',

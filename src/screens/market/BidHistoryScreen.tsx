@@ -53,4 +53,4 @@ export function BidHistoryScreen({ route }: ScreenProps<'BidHistory'>): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: 4, paddingBottom: 16 } });
+const styles = StyleSheet.create({ header: { paddingTop: 8, paddingBottom: 12 } });

@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Listing } from '@lichthof/domain/market/listings';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { TOP_BAR_HEIGHT, TopBar } from '@/components/layout/TopBar';
 import { BuyerBar } from '@/components/market/BuyerBar';
 import { ListingArticle } from '@/components/market/ListingArticle';
 import { GALLERY_OVERLAP, ListingGallery, useGalleryHeight } from '@/components/market/ListingGallery';
@@ -19,13 +19,13 @@ import { ShareButton } from '@/components/sharing/ShareButton';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/queries/accounts/session';
 import { useListing } from '@/queries/market/listings';
 import type { ScreenProps } from '@/screens/screenProps';
 import { showActionMenu } from '@/stores/overlays';
 import { createStyles, useTheme } from '@/theme/theme';
-
-const TOP_BAR_HEIGHT = 56;
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 function ListingDetail({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,6 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
               <ShareButton type="listing" item={listing} />
             </>
           }
-          title={isPastGallery ? t('listingDetail.title') : undefined}
           trailing={
             isSeller ? (
               <IconButton icon={Ellipsis} label={t('common.options')} onPress={openMenu} />
@@ -58,7 +57,13 @@ function ListingDetail({ listing }: { listing: Listing }): ReactNode {
               <ReportButton target={{ type: 'listing', item: listing }} />
             )
           }
-        />
+        >
+          {isPastGallery && (
+            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+              {listing.title}
+            </Text>
+          )}
+        </TopBar>
         <OfflineBanner />
       </View>
       <ScrollView

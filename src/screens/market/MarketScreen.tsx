@@ -21,6 +21,8 @@ export function MarketScreen({ navigation }: ScreenProps<'Market'>): ReactNode {
   const listings = useMarketListings();
   const scope = useMarketFiltersStore((state) => state.scope);
   const isFiltered = useMarketFiltersStore((state) => state.category !== undefined || state.mode !== undefined);
+  // With nothing to filter, the filters would only push the status message's button behind the tab bar.
+  const hasFilters = isFiltered || listings.items.length > 0 || listings.status === 'loading';
   const createAction = { label: t('market.create'), icon: Plus, onPress: () => navigation.navigate('CreateListing') };
 
   function renderEmptyState(): ReactElement {
@@ -43,7 +45,7 @@ export function MarketScreen({ navigation }: ScreenProps<'Market'>): ReactNode {
       searchType="listing"
       scopeControl={<MarketScopeControl />}
       list={listings}
-      listHeader={<MarketListHeader />}
+      listHeader={<MarketListHeader hasFilters={hasFilters} />}
       skeleton={<ListingGridSkeleton />}
       emptyState={renderEmptyState()}
       createAction={createAction}
