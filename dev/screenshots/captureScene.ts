@@ -18,6 +18,13 @@ async function saveScreenshot(page: Page, directoryName: string, scene: Scene): 
   });
 }
 
+/** Runs in the page. Playwright scrolls the clipped container of a sheet that is still opening, which no finger can. */
+function resetClippedScrollOffsets(): void {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
 /** Writes one screenshot of `scene` per variant of `locale`. Returns its problems, each with the first variant that shows it. */
 export async function captureScene(
   browser: Browser,
@@ -37,6 +44,7 @@ export async function captureScene(
     await page.clock.install();
     await openScene(page, ports, scene, locale);
     await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.evaluate(resetClippedScrollOffsets);
     // A paused clock keeps a toast or a loading state on screen for all variants.
     await page.clock.pauseAt(Date.now() + PAUSE_DELAY_MS);
     for (const variant of variants) {

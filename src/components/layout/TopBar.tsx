@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/theme/theme';
 import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
+export const TOP_BAR_HEIGHT = 56;
 const BUTTON_GAP = 8;
 
 interface TopBarProps {
@@ -61,7 +62,7 @@ export function TopBar({ title, isModal, quickActions, onBack, trailing, childre
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 56, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  bar: { minHeight: TOP_BAR_HEIGHT, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
   center: { flex: 1 },
   title: { justifyContent: 'center' },
   // Keeps the title centred on the screen, and yields its space first to a title that needs it.

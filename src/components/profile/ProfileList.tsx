@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +17,11 @@ export interface ProfileTabProps {
   header: ReactElement;
 }
 
-interface ProfileListProps<Item> extends ProfileTabProps {
+interface ProfileListProps<Item>
+  extends ProfileTabProps, Pick<FlashListProps<Item>, 'renderItem' | 'numColumns' | 'ItemSeparatorComponent'> {
   list: ListState<Item>;
-  renderItem: ListRenderItem<Item>;
   emptyIcon: LucideIcon;
   emptyTitle: string;
-  columnCount?: number;
   skeleton?: ReactElement;
 }
 
@@ -32,11 +31,10 @@ export function ProfileList<Item extends { id: string }>(props: ProfileListProps
     profile,
     header,
     list,
-    renderItem,
     emptyIcon,
     emptyTitle,
-    columnCount,
     skeleton = <CardListSkeleton count={2} />,
+    ...rowProps
   } = props;
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
@@ -51,9 +49,8 @@ export function ProfileList<Item extends { id: string }>(props: ProfileListProps
   return (
     <FlashList
       {...listProps}
-      numColumns={columnCount}
+      {...rowProps}
       ListHeaderComponent={header}
-      renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />

@@ -39,8 +39,7 @@ function ListingsList({ listings, ...props }: ProfileTabProps & { listings: List
   return (
     <ProfileList
       {...props}
-      columnCount={LISTING_GRID_PROPS.numColumns}
-      renderItem={LISTING_GRID_PROPS.renderItem}
+      {...LISTING_GRID_PROPS}
       skeleton={<ListingGridSkeleton />}
       list={listings}
       emptyIcon={Store}

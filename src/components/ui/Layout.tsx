@@ -7,8 +7,20 @@ interface LayoutProps extends ViewProps {
   fills?: boolean;
 }
 
-export function Row({ gap = 8, fills, wraps, style, ...props }: LayoutProps & { wraps?: boolean }): ReactNode {
-  const layout = { flexDirection: 'row', alignItems: 'center', flexWrap: wraps ? 'wrap' : 'nowrap', gap } as const;
+interface RowProps extends LayoutProps {
+  wraps?: boolean;
+  /** Separates wrapped lines. Defaults to `gap`. */
+  rowGap?: number;
+}
+
+export function Row({ gap = 8, rowGap, fills, wraps, style, ...props }: RowProps): ReactNode {
+  const layout = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: wraps ? 'wrap' : 'nowrap',
+    gap,
+    rowGap,
+  } as const;
   return <View {...props} style={[layout, fills && { flex: 1 }, style]} />;
 }
 
