@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType, ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,8 +15,9 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function createApp(services: AppServices, queryClient: QueryClient = createQueryClient()): ComponentType {
   void preventAutoHideAsync();
-  const linking = createLinking(services.publicOrigin);
   return function App(): ReactNode {
+    // Created per mount, because Android can start a new activity, with a new launch link, in a running process.
+    const [linking] = useState(() => createLinking(services.publicOrigin));
     return (
       <ServicesContext value={services}>
         <GestureHandlerRootView>

@@ -34,7 +34,7 @@ interface AppOptions {
 
 const deviceFiles = createMemoryFiles((_blob, fileName) => nativeState.sharedFileNames.push(fileName));
 const lostResponseNames = new Set<string>();
-let runningApp: { services: AppServices; queryClient: QueryClient } | null = null;
+let runningApp: { services: AppServices; queryClient: QueryClient; App: ComponentType } | null = null;
 
 setLogLevel('error');
 
@@ -74,7 +74,7 @@ export async function startApp({ overrideServices, ports, createRoot = createApp
   const queryClient = createQueryClient();
   if (!nativeState.isOnline) await disableNetwork(services.backend.firestore);
   const App = createRoot(services, queryClient);
-  runningApp = { services, queryClient };
+  runningApp = { services, queryClient, App };
   render(<App />);
   return services;
 }
@@ -114,6 +114,13 @@ export async function stopApp() {
 export async function restartApp(options?: AppOptions) {
   await stopApp();
   return startApp(options);
+}
+
+/** Mounts the app again in the same process, as Android does when it starts an activity that it had finished. */
+export function recreateActivity() {
+  const { App } = runningApp!;
+  screen.unmount();
+  render(<App />);
 }
 
 export async function setOnline(isOnline: boolean) {

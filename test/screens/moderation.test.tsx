@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakePushGateway } from '@lichthof/dev/fakePushGateway';
 import { fillField, pressControl } from '@test/app/actions';
 import { createPost } from '@test/app/feedActions';
 import { createModerator, createReport, openCase, sendReport } from '@test/app/moderationActions';
@@ -83,15 +84,14 @@ describe('the queue', () => {
   });
 });
 
-it('leads a moderator from the notification of a new report to its case', async () => {
+it('leads a moderator from the push of a new report to its case', async () => {
   const { lena, postId } = await createOffendingPost();
-  await startSignedInApp(await createModerator(lena.institution));
-  await createReport(lena, 'post', postId);
-  await pressControl(/^Notifications/);
-  // Reports from tests that run in parallel notify this moderator too.
-  const [entry] = await screen.findAllByRole('button', { name: /New report\./ });
-  fireEvent.press(entry!);
-  expect(await screen.findByRole('heading', { name: /^\d+ reports?$/ })).toBeOnTheScreen();
+  const moderator = await createModerator(lena.institution);
+  const caseId = await createReport(lena, 'post', postId);
+  const pushGateway = createFakePushGateway();
+  await startSignedInApp(moderator, { overrideServices: () => ({ pushGateway }) });
+  act(() => pushGateway.tapPush({ userId: moderator.id, targetType: 'moderationCase', targetId: caseId }));
+  expect(await screen.findByRole('heading', { name: '1 report' })).toBeOnTheScreen();
 });
 
 describe('a decision', () => {

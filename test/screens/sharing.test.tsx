@@ -9,7 +9,7 @@ import { fillField, PHOTO_BYTES, pressControl } from '@test/app/actions';
 import { createPost } from '@test/app/feedActions';
 import { createListing, createTraders } from '@test/app/marketActions';
 import { nativeState } from '@test/app/nativeState';
-import { openLink, restartApp, startApp, startSignedInApp, waitUntilStored } from '@test/app/phone';
+import { openLink, recreateActivity, restartApp, startApp, startSignedInApp, waitUntilStored } from '@test/app/phone';
 import { createPoll, POLL_CONTENT } from '@test/app/pollActions';
 import { createProject } from '@test/app/projectActions';
 import { backendSettings } from '@test/backendSettings';
@@ -81,6 +81,17 @@ it('opens a link from a cold start, above the tabs', async () => {
   await pressControl('Back');
 
   expect(await screen.findByRole('tab', { name: /Feed/ })).toBeOnTheScreen();
+});
+
+it('opens the link that starts a new activity in a running process', async () => {
+  const { url } = await createSharedItem('poll');
+  await startApp();
+  await screen.findByLabelText('University e-mail');
+
+  setLaunchUrl(url);
+  recreateActivity();
+
+  expect(await screen.findByText('Sign in, and the shared poll will open.')).toBeOnTheScreen();
 });
 
 it('opens a link after a member signs in', async () => {

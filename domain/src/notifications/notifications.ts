@@ -13,7 +13,10 @@ export const notificationTargetSchema = z.object({
 /** The item that a tap opens. */
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
-/** The parameters of each type. The compiler then requires a category, both texts and an icon for it. */
+/**
+ * The parameters of each type. The compiler then requires a category, both texts and an icon for it.
+ * The inbox of an installed app crashes on a type that it does not know, so the server must not write one before the app has it.
+ */
 export interface NotificationParams extends NoticeParams {
   commentAdded: { actorName: string };
   commentMarkedHelpful: { actorName: string };
@@ -30,8 +33,6 @@ export interface NotificationParams extends NoticeParams {
   applicationDeclined: object;
   applicationWithdrawn: { actorName: string };
   pollClosed: { totalVotes: number };
-  /** Only moderators receive it. */
-  caseOpened: object;
 }
 
 export type NotificationType = keyof NotificationParams;
@@ -90,5 +91,4 @@ export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null
   accountSuspended: null,
   suspensionLifted: null,
   reportResolved: null,
-  caseOpened: null,
 };

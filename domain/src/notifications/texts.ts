@@ -19,7 +19,6 @@ type Templates = {
 
 const de: Templates = {
   ...GERMAN_NOTICE_TEMPLATES,
-  caseOpened: () => ({ title: 'Neue Meldung.', body: 'Ein Fall wurde zur Prüfung eingereicht.' }),
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `hat deinen Beitrag ${subject} kommentiert.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,
@@ -74,7 +73,6 @@ const de: Templates = {
 
 const en: Templates = {
   ...ENGLISH_NOTICE_TEMPLATES,
-  caseOpened: () => ({ title: 'New report.', body: 'A case was submitted for review.' }),
   commentAdded: (subject, { actorName }) => ({ title: actorName, body: `commented on your post ${subject}.` }),
   commentMarkedHelpful: (subject, { actorName }) => ({
     title: actorName,
@@ -119,6 +117,12 @@ const en: Templates = {
     title: 'Your poll has closed.',
     body: `The poll ${subject} received ${totalVotes} ${totalVotes === 1 ? 'vote' : 'votes'}.`,
   }),
+};
+
+/** The push that tells moderators of a new case. It has no inbox entry. */
+export const CASE_OPENED_TEXTS: Record<Locale, NotificationText> = {
+  de: { title: 'Neue Meldung.', body: 'Ein Fall wurde zur Prüfung eingereicht.' },
+  en: { title: 'New report.', body: 'A case was submitted for review.' },
 };
 
 const TEXTS = {

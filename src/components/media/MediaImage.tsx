@@ -41,6 +41,7 @@ export function MediaImage({ mediaKey, size = 'thumbnail', isOverlay, style, con
       transition={120}
       contentFit={contentFit}
       style={[!isOverlay && styles.placeholder, style]}
+      onLoad={() => setFailedKey(undefined)}
       onError={() => setFailedKey(mediaKey)}
     />
   );

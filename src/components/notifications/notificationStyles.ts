@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -47,6 +46,5 @@ export const NOTIFICATION_STYLES: Record<NotificationType, IconStyle> = {
   contentRestored: ACTION_STYLES.restore,
   accountSuspended: ACTION_STYLES.suspend,
   suspensionLifted: ACTION_STYLES.liftSuspension,
-  caseOpened: { icon: Flag, tone: 'amber' },
   reportResolved: { icon: ShieldCheck, tone: 'tonal' },
 };

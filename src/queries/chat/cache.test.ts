@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver, skipToken, type QueryKey } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useCachedRoomsStore } from '@/stores/cachedRooms';
-import { evictChatCache } from './cache';
+import { evictChatCache, registerRestoredRooms } from './cache';
 import { chatKeys } from './keys';
 
 const MESSAGES_KEY = chatKeys.getMessagesKey('room');
@@ -53,6 +53,26 @@ describe('cached messages', () => {
     observeQuery(chatKeys.getListKey('group'));
     evictChatCache(queryClient);
     expect(queryClient.getQueryData(MESSAGES_KEY)).toBeDefined();
+  });
+});
+
+describe('messages that release 1.0.0 cached', () => {
+  beforeEach(() => {
+    useCachedRoomsStore.setState({ rooms: {} });
+    queryClient.setQueryData(MESSAGES_KEY, { items: [{ id: 'message', imageKey: null }] });
+    setRecent(conversation);
+    registerRestoredRooms(queryClient);
+  });
+
+  it('stay after the update', () => {
+    evictChatCache(queryClient);
+    expect(queryClient.getQueryData(MESSAGES_KEY)).toBeDefined();
+  });
+
+  it('are evicted after a deletion', () => {
+    setRecent(afterDeletion);
+    evictChatCache(queryClient);
+    expect(queryClient.getQueryData(MESSAGES_KEY)).toBeUndefined();
   });
 });
 

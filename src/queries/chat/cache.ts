@@ -3,10 +3,12 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
 import type { Message } from '@lichthof/domain/chat/messages';
+import type { LivePages } from '@/api/pageListener';
 import { useCachedRoomsStore } from '@/stores/cachedRooms';
 import { chatKeys } from './keys';
 
 const isUnobserved = (query: Query): boolean => query.getObserversCount() === 0;
+const containsPhotos = (messages: Message[]): boolean => messages.some(({ imageKey }) => imageKey !== null);
 
 /** Returns the copies of a conversation in the recent conversations, the chat lists and its own query. */
 export function getCachedCopies(queryClient: QueryClient, conversationId: string): Conversation[] {
@@ -46,10 +48,24 @@ export function evictChatCache(queryClient: QueryClient): void {
   });
 }
 
+/** Registers the restored rooms that the store lacks. Release 1.0.0 cached messages without registering their room. */
+export function registerRestoredRooms(queryClient: QueryClient): void {
+  const restoredRooms = queryClient
+    .getQueriesData<LivePages<Message>>({ queryKey: chatKeys.getAllMessagesKey() })
+    .flatMap(([queryKey, data]) => {
+      const [conversation] = getCachedCopies(queryClient, String(queryKey.at(-1)));
+      if (!conversation || !data) return [];
+      const { id, deletedMessageCount } = conversation;
+      return [[id, { deletedMessageCount, hasPhotos: containsPhotos(data.items) }] as const];
+    });
+  useCachedRoomsStore.setState(({ rooms }) => ({ rooms: { ...Object.fromEntries(restoredRooms), ...rooms } }));
+}
+
 /** Evicts whenever chat data arrives or a chat screen closes. Offline it evicts nothing, because nothing can be reloaded. */
 export function useChatCacheEviction(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
+    registerRestoredRooms(queryClient);
     // Deferred, because a query also loses its observers for a moment when its screen remounts.
     const scheduleEviction = notifyManager.batchCalls(() => evictChatCache(queryClient));
     return queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -63,7 +79,7 @@ export function useChatCacheEviction(): void {
 /** Registers an open room as cached. Its listener keeps `messages` current, so it registers again after an eviction. */
 export function useRegisterCachedRoom({ id, deletedMessageCount }: Conversation, messages: Message[]): void {
   const room = useCachedRoomsStore((state) => state.rooms[id]);
-  const hasPhotos = messages.some(({ imageKey }) => imageKey !== null);
+  const hasPhotos = containsPhotos(messages);
   useEffect(() => {
     if (room && (room.hasPhotos || !hasPhotos)) return;
     useCachedRoomsStore.setState(({ rooms }) => ({
