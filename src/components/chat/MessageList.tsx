@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ListStatus, NextPageStatus } from '@/components/status/LoadStatus';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,7 +1,7 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PendingStatus } from '@/components/status/LoadStatus';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useOutboxMessages } from '@/queries/chat/outbox';

@@ -1,14 +1,14 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Listing } from '@lichthof/domain/market/listings';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
 import { useListProps } from '@/components/status/useListProps';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import type { ListState } from '@/queries/core/listState';
-import { GUTTER, RADII } from '@/theme/theme';
+import { RADII } from '@/theme/theme';
 import { ListingCard } from './ListingCard';
 
 const COLUMN_COUNT = 2;
@@ -80,7 +80,7 @@ export function ListingGrid<Item extends { id: string }>({
   emptyState,
   header,
 }: ListingGridProps<Item>): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const listProps = useListProps(list, { skeleton: <ListingGridSkeleton />, emptyState });
   return (
     <FlashList
@@ -88,7 +88,7 @@ export function ListingGrid<Item extends { id: string }>({
       {...createGridProps(renderCard)}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      contentContainerStyle={contentPadding}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Poll } from '@lichthof/domain/polls/polls';
 import type { Tally } from '@lichthof/domain/polls/tallies';
 import { ActionBar } from '@/components/layout/ActionBar';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionHeader } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';

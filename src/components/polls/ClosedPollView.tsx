@@ -6,7 +6,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import type { ClosedPoll } from '@lichthof/domain/polls/polls';
 import { getResultFile } from '@lichthof/domain/polls/results';
 import { ActionBar } from '@/components/layout/ActionBar';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';

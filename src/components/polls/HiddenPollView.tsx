@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Poll } from '@lichthof/domain/polls/polls';
 import type { Tally } from '@lichthof/domain/polls/tallies';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { PollResults } from './PollResults';
 import { QuestionCard } from './QuestionCard';

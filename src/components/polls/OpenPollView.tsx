@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { OpenPoll } from '@lichthof/domain/polls/polls';
 import type { Tally } from '@lichthof/domain/polls/tallies';
 import { ActionBar } from '@/components/layout/ActionBar';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useClosePollWhenDue } from '@/queries/polls/results';
 import { useIsAcceptingVotes } from '@/queries/polls/votes';
 import type { OwnVote } from '@/stores/ownVotes';

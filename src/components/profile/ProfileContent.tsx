@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { Column } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

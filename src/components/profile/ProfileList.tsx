@@ -2,14 +2,13 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { CardListSkeleton } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
-import { GUTTER } from '@/theme/theme';
 
 export interface ProfileTabProps {
   profile: Profile;
@@ -37,7 +36,7 @@ export function ProfileList<Item extends { id: string }>(props: ProfileListProps
     ...rowProps
   } = props;
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const isOwn = profile.id === useAccount().id;
   const emptyMessage = isOwn
     ? t('profile.ownEmptyMessage')
@@ -52,7 +51,7 @@ export function ProfileList<Item extends { id: string }>(props: ProfileListProps
       {...rowProps}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      contentContainerStyle={contentPadding}
     />
   );
 }

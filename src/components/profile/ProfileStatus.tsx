@@ -2,7 +2,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PendingStatus } from '@/components/status/LoadStatus';
 import { Skeleton, SkeletonBar } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SAVED_SEARCH_MAX_COUNT } from '@lichthof/domain/saved/savedSearches';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { ListStatus } from '@/components/status/LoadStatus';
 import { CardListSkeleton } from '@/components/status/Skeleton';

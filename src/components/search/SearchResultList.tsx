@@ -2,15 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SearchResult, SearchType } from '@lichthof/domain/search/search';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { useListProps } from '@/components/status/useListProps';
 import { SectionHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SearchList } from '@/queries/search/search';
-import { GUTTER } from '@/theme/theme';
 import { SearchResultRow } from './SearchResultRow';
 
 function GroupHeader({ type, onShowAll }: { type: SearchType; onShowAll: (type: SearchType) => void }): ReactNode {
@@ -42,7 +41,7 @@ interface SearchResultListProps {
 export function SearchResultList({ list, emptyState, onOpenResult, onShowAll }: SearchResultListProps): ReactNode {
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   const listProps = useListProps(list, { skeleton: <CardRowsSkeleton />, emptyState });
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   useEffect(() => {
     if (list.isOutdated) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.isOutdated]);
@@ -55,7 +54,7 @@ export function SearchResultList({ list, emptyState, onOpenResult, onShowAll }: 
       getItemType={(result) => result.type}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
+      contentContainerStyle={{ ...contentPadding, paddingTop: 4 }}
       renderItem={({ item, index }) => {
         const isFirst = list.items[index - 1]?.type !== item.type;
         const isLast = list.items[index + 1]?.type !== item.type;

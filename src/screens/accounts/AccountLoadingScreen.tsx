@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SigningInStatus } from '@/components/accounts/SigningInStatus';
-import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PendingStatus } from '@/components/status/LoadStatus';
 
 /** Shows between a sign-in and the arrival of the user document. */

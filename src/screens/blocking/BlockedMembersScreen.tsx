@@ -3,20 +3,20 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlockedMemberRow } from '@/components/blocking/BlockedMemberRow';
-import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { getRowPosition } from '@/components/ui/CardRow';
 import { Text } from '@/components/ui/Text';
 import { useBlockedUserIds } from '@/stores/blocks';
-import { GUTTER } from '@/theme/theme';
 
 export function BlockedMembersScreen(): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const blockedUserIds = useBlockedUserIds();
   return (
     <Screen>
@@ -38,7 +38,7 @@ export function BlockedMembersScreen(): ReactNode {
               {t('blocking.explanation')}
             </Text>
           }
-          contentContainerStyle={{ paddingTop: 4, paddingHorizontal: GUTTER, paddingBottom }}
+          contentContainerStyle={{ ...contentPadding, paddingTop: 4 }}
         />
       )}
     </Screen>

@@ -1,22 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GroupMemberRow } from '@/components/chat/GroupMemberRow';
 import { GroupOverview } from '@/components/chat/GroupOverview';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { getRowPosition } from '@/components/ui/CardRow';
 import { useGroup } from '@/queries/chat/groups';
 import type { ScreenProps } from '@/screens/screenProps';
-import { GUTTER } from '@/theme/theme';
 
 export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactNode {
   const { t } = useTranslation();
   const group = useGroup(route.params.conversationId);
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   return (
     <Screen>
       <TopBar title={t('chat.group.details')} />
@@ -26,7 +25,7 @@ export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactN
           data={group.memberIds}
           keyExtractor={(userId) => userId}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+          contentContainerStyle={contentPadding}
           ListHeaderComponent={<GroupOverview group={group} />}
           renderItem={({ item: userId, index }) => (
             <GroupMemberRow group={group} userId={userId} {...getRowPosition(index, group.memberIds.length)} />

@@ -2,19 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OutboxSectionHeader } from '@/components/chat/OutboxSectionHeader';
 import { UnsentMessageRow } from '@/components/chat/UnsentMessageRow';
-import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useOutboxStore } from '@/stores/outbox';
-import { GUTTER } from '@/theme/theme';
 
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const outboxMessages = useOutboxStore((state) => state.messages);
   const messages = [...outboxMessages].sort((a, b) => a.conversationId.localeCompare(b.conversationId));
   return (
@@ -29,7 +29,7 @@ export function OutboxScreen(): ReactNode {
         <FlashList
           data={messages}
           keyExtractor={({ id }) => id}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+          contentContainerStyle={contentPadding}
           renderItem={({ item, index }) => (
             <>
               {messages[index - 1]?.conversationId !== item.conversationId && (

@@ -3,10 +3,10 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Auction } from '@lichthof/domain/market/listings';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { BidRow } from '@/components/market/BidRow';
 import { AuctionInset } from '@/components/market/ListingInset';
 import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
@@ -17,11 +17,10 @@ import { useListProps } from '@/components/status/useListProps';
 import { useBidHistory } from '@/queries/market/auctions';
 import { useListing } from '@/queries/market/listings';
 import type { ScreenProps } from '@/screens/screenProps';
-import { GUTTER } from '@/theme/theme';
 
 function BidList({ auction }: { auction: Auction }): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const listProps = useListProps(useBidHistory(auction), {
     skeleton: <CardRowsSkeleton leadingWidth={28} />,
     emptyState: <StatusMessage icon={Gavel} title={t('auctions.noBids')} message={auction.title} />,
@@ -34,7 +33,7 @@ function BidList({ auction }: { auction: Auction }): ReactNode {
       ListHeaderComponent={<AuctionInset auction={auction} />}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      contentContainerStyle={contentPadding}
     />
   );
 }

@@ -4,11 +4,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasPendingActions, type ModerationCase } from '@lichthof/domain/moderation/cases';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { CaseActions } from '@/components/moderation/CaseActions';
 import { CaseLog } from '@/components/moderation/CaseLog';
 import { EvidenceView } from '@/components/moderation/EvidenceView';
@@ -23,11 +23,10 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useCase, useCaseReports } from '@/queries/moderation/moderation';
 import type { ScreenProps } from '@/screens/screenProps';
-import { GUTTER } from '@/theme/theme';
 
 function CaseDetail({ moderationCase }: { moderationCase: ModerationCase }): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const { id, evidence, reportCount } = moderationCase;
   const listProps = useListProps(useCaseReports(id), {
     skeleton: <CardListSkeleton count={1} />,
@@ -52,7 +51,7 @@ function CaseDetail({ moderationCase }: { moderationCase: ModerationCase }): Rea
         renderItem={({ item }) => <ReportCard report={item} firstEvidence={evidence} />}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        contentContainerStyle={contentPadding}
       />
       {hasPendingActions(moderationCase) && (
         <ActionBar>

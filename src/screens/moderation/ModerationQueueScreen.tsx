@@ -4,10 +4,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ModerationCase } from '@lichthof/domain/moderation/cases';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { CaseCard } from '@/components/moderation/CaseCard';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { CardListSkeleton } from '@/components/status/Skeleton';
@@ -23,7 +23,7 @@ const renderCase: ListRenderItem<ModerationCase> = ({ item }) => <CaseCard moder
 
 export function ModerationQueueScreen(): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const [tab, setTab] = useState<'open' | 'decided'>('open');
   const openCases = useOpenCases();
   const decidedCases = useDecidedCases(tab === 'decided');
@@ -59,7 +59,7 @@ export function ModerationQueueScreen(): ReactNode {
         {...listProps}
         renderItem={renderCase}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        contentContainerStyle={contentPadding}
       />
     </Screen>
   );

@@ -4,10 +4,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isUnread, type InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { NOTIFICATION_ICON_SIZE, NotificationRow } from '@/components/notifications/NotificationRow';
 import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -18,7 +18,6 @@ import { SectionHeader } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useInbox, useMarkAllNotificationsRead } from '@/queries/notifications/inbox';
 import type { ScreenProps } from '@/screens/screenProps';
-import { GUTTER } from '@/theme/theme';
 
 function InboxSectionHeader({ isUnreadSection }: { isUnreadSection: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +37,7 @@ function isSameSection(entry: InboxEntry, neighbor: InboxEntry | undefined): boo
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const inbox = useInbox();
   const listProps = useListProps(inbox, {
     skeleton: <CardRowsSkeleton leadingWidth={NOTIFICATION_ICON_SIZE} />,
@@ -71,7 +70,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         renderItem={renderEntry}
         ItemSeparatorComponent={null}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        contentContainerStyle={contentPadding}
       />
     </Screen>
   );

@@ -4,11 +4,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Profile } from '@lichthof/domain/accounts/users';
 import { SelectField } from '@/components/forms/SelectField';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useContentPadding } from '@/components/layout/useContentPadding';
 import { MemberSummary } from '@/components/members/MemberSummary';
 import { CardRowsSkeleton } from '@/components/status/CardRowsSkeleton';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
@@ -20,7 +20,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOptionVotes } from '@/queries/polls/votes';
 import type { ScreenProps } from '@/screens/screenProps';
 import { showChoiceMenu } from '@/stores/overlays';
-import { GUTTER } from '@/theme/theme';
 
 function VoterRow({ voter, ...position }: RowPosition & { voter: Profile }): ReactNode {
   const navigation = useNavigation();
@@ -36,7 +35,7 @@ function VoterRow({ voter, ...position }: RowPosition & { voter: Profile }): Rea
 export function PollVotersScreen({ route }: ScreenProps<'PollVoters'>): ReactNode {
   const { pollId, options } = route.params;
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const contentPadding = useContentPadding();
   const [option, setOption] = useState(options[0]);
   const votes = useOptionVotes(pollId, option?.id ?? '');
   const listProps = useListProps(votes, {
@@ -70,7 +69,7 @@ export function PollVotersScreen({ route }: ScreenProps<'PollVoters'>): ReactNod
           </Card>
         }
         renderItem={({ item, index }) => <VoterRow voter={item.voter} {...getRowPosition(index, votes.items.length)} />}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        contentContainerStyle={contentPadding}
       />
     </Screen>
   );
