@@ -7,5 +7,5 @@ export const accountDataFeature: Feature = {
   httpHandlers: { exportAccountData },
   triggers: { onAccountDeletionCreated: { collection: 'accountDeletions', event: 'created', run: eraseMemberData } },
   scheduledJobs: { finishAccountDeletions: { schedule: 'every 10 minutes', run: finishAccountDeletions } },
-  runtimeOptions: { exportAccountData: { timeoutSeconds: 540 } },
+  runtimeOptions: { exportAccountData: { memory: '512MiB', concurrency: 4, timeoutSeconds: 540 } },
 };

@@ -10,5 +10,9 @@ export const chatFeature: Feature = {
     onMessageCreated: { collection: 'messages', event: 'created', run: pushMessage },
     onConversationDeleted: { collection: 'conversations', event: 'deleted', run: deleteConversationData },
   },
-  runtimeOptions: { sendMessage: LOW_LATENCY_OPTIONS },
+  runtimeOptions: {
+    sendMessage: LOW_LATENCY_OPTIONS,
+    // A run reads three documents for each of up to 200 members at once.
+    onMessageCreated: { memory: '1GiB' },
+  },
 };

@@ -32,9 +32,10 @@ const TRIGGER_CONSTRUCTORS: Record<DocumentTrigger['event'], TriggerConstructor>
   deleted: onDocumentDeleted,
   written: onDocumentWritten,
 };
-const BACKGROUND_TIMEOUT_SECONDS = 540;
 // Cloud Functions accepts 32 MB, and normalizing that much text would exhaust the memory of an instance.
 const CALLABLE_MAX_LENGTH = 1_000_000;
+// A run sends the 200 requests of a page at once, which takes about 9 MB.
+const BACKGROUND_OPTIONS: RuntimeOptions = { memory: '512MiB', concurrency: 20, timeoutSeconds: 540 };
 
 /** Google's front end appends the peer address to `X-Forwarded-For`; the client controls the earlier entries. */
 function getIpAddress(request: Request): string {
@@ -48,7 +49,7 @@ export function createFunctionBuilder(
 ): { buildFeature: (feature: Feature) => NamedFunction[] } {
   // Each function is a Cloud Run service, and the sum of their maxInstances counts against the regional CPU quota.
   const commonOptions = { region: FUNCTIONS_REGION, secrets, maxInstances: 10 };
-  const backgroundOptions = { ...commonOptions, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
+  const backgroundOptions = { ...commonOptions, ...BACKGROUND_OPTIONS };
   let services: Services | undefined;
   const getServices = (): Services => (services ??= createServices());
 

@@ -12,6 +12,6 @@ export const moderationFeature: Feature = {
     onModerationLogged: { collection: 'moderationLog', event: 'created', run: completeAction },
   },
   scheduledJobs: { purgeEvidence: { schedule: 'every day 03:30', run: purgeEvidence } },
-  // A report holds up to six files of 10 MB in memory while it copies them.
-  runtimeOptions: { createReport: { memory: '1GiB', concurrency: 10 } },
+  // A report holds up to 40 MB of files in memory, twice, while it copies them.
+  runtimeOptions: { createReport: { memory: '1GiB', concurrency: 4 } },
 };

@@ -1,0 +1,9 @@
+/** Returns a function that starts each task after the previous one has settled. */
+export function createSerialQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
+}
