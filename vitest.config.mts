@@ -24,8 +24,6 @@ export default defineConfig({
           name: 'bench',
           include: ['bench/**/*.bench.ts'],
           fileParallelism: false,
-          // Makes callable functions accept unsigned ID tokens, as the Functions emulator does.
-          env: { FIREBASE_DEBUG_MODE: 'true', FIREBASE_DEBUG_FEATURES: '{"skipTokenVerification":true}' },
           testTimeout: 600_000,
         },
       },

@@ -17,7 +17,7 @@ export type TabParams = {
   Projects: { scope?: 'discover' | 'mine' | 'applied'; skill?: string } | undefined;
 };
 
-const TABS = [FEED_TAB, MARKET_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
+export const TABS = [FEED_TAB, MARKET_TAB, PROJECTS_TAB, POLLS_TAB, CHATS_TAB];
 const { Navigator, Screen } = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 

@@ -5,6 +5,9 @@ import {
   type Attachment,
   type UploadKind,
 } from '@lichthof/domain/media/media';
+import { createSerialQueue } from '@lichthof/functions/core/serialQueue';
+
+type Sharp = typeof import('sharp').default;
 
 export interface ProcessedUpload extends Pick<Attachment, 'contentType' | 'aspectRatio'> {
   status: 'ok';
@@ -22,26 +25,35 @@ const THUMBNAIL_SIDE_PX = 520;
 const AVATAR_THUMBNAIL_SIDE_PX = 264;
 const PDF_TRAILER_BYTE_COUNT = 4096;
 
-async function processImage(bytes: Buffer, kind: UploadKind): Promise<ProcessedUpload | UploadRefusal> {
-  const { default: sharp } = await import('sharp');
+/** Decoding 50 megapixels takes up to 1.3 GB, so an instance decodes one image at a time if it exceeds the app's size. */
+const enqueueLargeImage = createSerialQueue();
+
+async function encodeImage(sharp: Sharp, bytes: Buffer, kind: UploadKind): Promise<ProcessedUpload> {
   const thumbnailSidePx = kind === 'avatar' ? AVATAR_THUMBNAIL_SIDE_PX : THUMBNAIL_SIDE_PX;
   const resizeOptions = { fit: 'inside', withoutEnlargement: true } as const;
+  // sharp writes no metadata, so the EXIF orientation is applied to the pixels first.
+  const { data: original, info } = await sharp(bytes)
+    .autoOrient()
+    .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, resizeOptions)
+    .flatten({ background: '#FFFFFF' })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true });
+  const thumbnail = await sharp(original)
+    .resize(thumbnailSidePx, thumbnailSidePx, resizeOptions)
+    .webp({ quality: 70 })
+    .toBuffer();
+  return { status: 'ok', contentType: 'image/jpeg', aspectRatio: info.width / info.height, original, thumbnail };
+}
+
+async function processImage(bytes: Buffer, kind: UploadKind): Promise<ProcessedUpload | UploadRefusal> {
+  const { default: sharp } = await import('sharp');
+  // No image is processed twice, and the operation cache would keep its decoder's buffers.
+  sharp.cache(false);
   try {
     const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (width * height > IMAGE_MAX_PIXEL_COUNT) return { status: 'tooManyPixels' };
-
-    // sharp writes no metadata, so the EXIF orientation is applied to the pixels first.
-    const { data: original, info } = await sharp(bytes)
-      .autoOrient()
-      .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, resizeOptions)
-      .flatten({ background: '#FFFFFF' })
-      .jpeg({ quality: 82 })
-      .toBuffer({ resolveWithObject: true });
-    const thumbnail = await sharp(original)
-      .resize(thumbnailSidePx, thumbnailSidePx, resizeOptions)
-      .webp({ quality: 70 })
-      .toBuffer();
-    return { status: 'ok', contentType: 'image/jpeg', aspectRatio: info.width / info.height, original, thumbnail };
+    const encode = (): Promise<ProcessedUpload> => encodeImage(sharp, bytes, kind);
+    return await (width * height > PHOTO_MAX_SIDE_PX ** 2 ? enqueueLargeImage(encode) : encode());
   } catch {
     return { status: 'damaged' };
   }
