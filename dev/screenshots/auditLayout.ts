@@ -3,6 +3,8 @@ import { getTranslations } from '@/i18n/translations';
 import type { Variant } from './variants';
 
 const MIN_TARGET_SIZE = 44;
+/** The transparent margin of a target may reach this far into a safe-area inset. */
+const INSET_TOLERANCE = 8;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [tabindex="0"]';
 /** Screens below the top of the stack, decorations and the dev handle. */
@@ -13,6 +15,9 @@ interface ControlMetrics {
   hasRole: boolean;
   width: number;
   height: number;
+  /** The distances to the edges of the screen, with the control scrolled as far away from that edge as possible. */
+  topDistance: number;
+  bottomDistance: number;
 }
 
 interface TextMetrics {
@@ -26,12 +31,24 @@ interface TextMetrics {
 function measureControls(elements: HTMLElement[], excludedSelector: string): ControlMetrics[] {
   return elements
     .filter((element) => !element.closest(excludedSelector) && getComputedStyle(element).display !== 'inline')
-    .map((element) => ({
-      name: element.ariaLabel ?? element.innerText,
-      hasRole: element.role !== null || element.tagName !== 'DIV',
-      width: element.offsetWidth,
-      height: element.offsetHeight,
-    }));
+    .map((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      let topDistance = top;
+      let bottomDistance = window.innerHeight - bottom;
+      for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+        if (getComputedStyle(parent).overflowY !== 'auto') continue;
+        topDistance += parent.scrollTop;
+        bottomDistance += parent.scrollHeight - parent.clientHeight - parent.scrollTop;
+      }
+      return {
+        name: element.ariaLabel ?? element.innerText,
+        hasRole: element.role !== null || element.tagName !== 'DIV',
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+        topDistance,
+        bottomDistance,
+      };
+    });
 }
 
 /** Runs in the page. */
@@ -60,12 +77,15 @@ function measureTexts(elements: HTMLElement[], excludedSelector: string): TextMe
     });
 }
 
-function getControlProblems({ name, hasRole, width, height }: ControlMetrics): string[] {
+function getControlProblems(metrics: ControlMetrics, { insets }: Variant): string[] {
+  const { name, hasRole, width, height, topDistance, bottomDistance } = metrics;
   const control = `Control "${name.slice(0, 40).replaceAll('\n', ' ')}"`;
   const problems = [];
   if (name.trim() === '') problems.push(`A control of ${width} × ${height} has no label`);
   if (!hasRole) problems.push(`${control} has no role`);
   if (Math.min(width, height) < MIN_TARGET_SIZE) problems.push(`${control} is smaller than ${MIN_TARGET_SIZE} dp`);
+  if (topDistance < insets.top - INSET_TOLERANCE) problems.push(`${control} is under the status bar`);
+  if (bottomDistance < insets.bottom - INSET_TOLERANCE) problems.push(`${control} is under the home indicator`);
   return problems;
 }
 
@@ -96,7 +116,7 @@ export async function auditLayout(page: Page, variant: Variant): Promise<string[
     .evaluateAll(measureTexts, EXCLUDED_SELECTOR);
   const appTexts = new Set(listStrings(getTranslations(variant.locale)));
   return [
-    ...controls.flatMap(getControlProblems),
+    ...controls.flatMap((metrics) => getControlProblems(metrics, variant)),
     ...texts.flatMap((metrics) => getTextProblems(metrics, variant, appTexts)),
   ];
 }

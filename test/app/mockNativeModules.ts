@@ -6,7 +6,16 @@ import { nativeState as mockState } from './nativeState';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () => {
+  const { createElement } = require('react');
+  const libraryMock = require('react-native-keyboard-controller/jest');
+  // The library's mock exports View and ScrollView themselves, which a test could not tell from any other.
+  return {
+    ...libraryMock,
+    KeyboardAvoidingView: (props: object) => createElement(libraryMock.KeyboardAvoidingView, props),
+    KeyboardAwareScrollView: (props: object) => createElement(libraryMock.KeyboardAwareScrollView, props),
+  };
+});
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 jest.mock('@gorhom/bottom-sheet', () => {

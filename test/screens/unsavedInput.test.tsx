@@ -1,136 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getShareUrl, type ShareTarget } from '@lichthof/domain/sharing/shareLinks';
-import { getPublicOrigin } from '@lichthof/dev/backendSettings';
-import { fillField, pressControl } from '@test/app/actions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField } from '@test/app/actions';
 import { pressBackButton } from '@test/app/backButton';
-import { createGroup, openChatList, openChatRoom } from '@test/app/chatActions';
-import { createComment, createPost } from '@test/app/feedActions';
-import { createListing, createTraders } from '@test/app/marketActions';
-import { openLink, startSignedInApp } from '@test/app/phone';
-import { createPoll } from '@test/app/pollActions';
-import { createProject } from '@test/app/projectActions';
-import { backendSettings } from '@test/backendSettings';
+import {
+  createFormContent,
+  FORMS_THAT_ASK,
+  FORMS_WITH_DRAFT,
+  openForm,
+  pressFormButtons,
+  type FormCase,
+} from '@test/app/forms';
 
 const TYPED_TEXT = 'Not saved yet';
 const DISCARD_QUESTION = 'Discard changes?';
 
-async function createContent() {
-  const { seller: other, buyer: member } = await createTraders();
-  const [ownPost, ownListing, ownProject, ownPoll, otherPost, otherSwap, otherProject] = await Promise.all([
-    createPost(member, {}),
-    createListing(member),
-    createProject(member),
-    createPoll(member),
-    createPost(other, {}),
-    createListing(other, { mode: 'swap', wants: 'A chair' }),
-    createProject(other),
-    createGroup(member, 'Thermo', [other]),
-  ]);
-  await createComment(member, otherPost, 'My comment');
-  return { member, ownPost, ownListing, ownProject, ownPoll, otherPost, otherSwap, otherProject };
-}
-
-// No test saves anything, so all share one set of content.
-let content: Awaited<ReturnType<typeof createContent>>;
-beforeAll(async () => {
-  content = await createContent();
-});
-
-function openItem(type: ShareTarget['type'], id: string) {
-  act(() => openLink(getShareUrl(getPublicOrigin(backendSettings), { type, id })));
-}
-
-async function openGroupDetails() {
-  await openChatRoom('Thermo');
-  await pressControl(/2 members/);
-}
-
-interface FormCase {
-  form: string;
-  /** Opens the screen from which `buttons` lead to the form. */
-  openScreen: () => unknown;
-  buttons: string[];
-  field: string;
-}
-
-const FORMS_THAT_ASK: FormCase[] = [
-  {
-    form: 'post editor',
-    openScreen: () => openItem('post', content.ownPost),
-    buttons: ['Options', 'Edit'],
-    field: 'Title',
-  },
-  {
-    form: 'comment editor',
-    openScreen: () => openItem('post', content.otherPost),
-    buttons: ['Comment options', 'Edit'],
-    field: 'Comment',
-  },
-  {
-    form: 'listing editor',
-    openScreen: () => openItem('listing', content.ownListing),
-    buttons: ['Options', 'Edit'],
-    field: 'Title',
-  },
-  {
-    form: 'project editor',
-    openScreen: () => openItem('project', content.ownProject),
-    buttons: ['Edit'],
-    field: 'Title',
-  },
-  {
-    form: 'poll editor',
-    openScreen: () => openItem('poll', content.ownPoll),
-    buttons: ['Options', 'Edit'],
-    field: 'Question',
-  },
-  {
-    form: 'profile editor',
-    openScreen: () => pressControl('Your profile'),
-    buttons: ['Edit profile'],
-    field: 'Display name',
-  },
-  {
-    form: 'new project',
-    openScreen: () => pressControl(/Projects/, 'tab'),
-    buttons: ['Start a project'],
-    field: 'Title',
-  },
-  { form: 'new poll', openScreen: () => pressControl(/Polls/, 'tab'), buttons: ['Create a poll'], field: 'Question' },
-  { form: 'new group', openScreen: openChatList, buttons: ['New group'], field: 'Group name' },
-];
-
-const FORMS_WITH_DRAFT: FormCase[] = [
-  { form: 'new post', openScreen: () => pressControl(/Feed/, 'tab'), buttons: ['Write a post'], field: 'Title' },
-  { form: 'new listing', openScreen: () => pressControl(/Market/, 'tab'), buttons: ['Create listing'], field: 'Title' },
-  {
-    form: 'swap proposal',
-    openScreen: () => openItem('listing', content.otherSwap),
-    buttons: ['Propose swap'],
-    field: 'Your proposal',
-  },
-  {
-    form: 'application',
-    openScreen: () => openItem('project', content.otherProject),
-    buttons: ['Apply'],
-    field: 'Your pitch',
-  },
-  {
-    form: 'report',
-    openScreen: () => openItem('post', content.otherPost),
-    buttons: ['Report post'],
-    field: 'Details (optional)',
-  },
-  { form: 'group renaming', openScreen: openGroupDetails, buttons: ['Rename group'], field: 'Group name' },
-];
-
-async function openForm({ buttons }: FormCase) {
-  for (const name of buttons) await pressControl(name);
-}
+beforeAll(createFormContent);
 
 async function startTyping(formCase: FormCase) {
-  await startSignedInApp(content.member);
-  await formCase.openScreen();
   await openForm(formCase);
   await fillField(formCase.field, TYPED_TEXT);
 }
@@ -146,7 +31,7 @@ describe('the back button', () => {
     await startTyping(formCase);
     pressBackButton();
     await waitFor(() => expect(screen.queryByLabelText(formCase.field)).not.toBeOnTheScreen());
-    await openForm(formCase);
+    await pressFormButtons(formCase);
     expect(await screen.findByLabelText(formCase.field)).toHaveDisplayValue(TYPED_TEXT);
   });
 });

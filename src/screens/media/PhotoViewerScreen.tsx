@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import type { Attachment } from '@lichthof/domain/media/media';
 import { Screen } from '@/components/layout/Screen';
 import { MediaImage } from '@/components/media/MediaImage';
@@ -13,6 +13,8 @@ import { LiveText } from '@/components/ui/LiveText';
 import type { ScreenProps } from '@/screens/screenProps';
 import { createStyles, GUTTER, RADII } from '@/theme/theme';
 
+const PAGING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { photos, initialIndex } = route.params;
   const { t } = useTranslation();
@@ -20,6 +22,14 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const [index, setIndex] = useState(initialIndex);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const position = t('media.photoPosition', { position: index + 1, total: photos.length });
+
+  // A screen reader takes over the swipe gesture, so it pages through these actions.
+  function showAdjacentPhoto({ nativeEvent }: AccessibilityActionEvent): void {
+    const nextIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
+    if (photos[nextIndex]) galleryRef.current?.setIndex(nextIndex);
+  }
 
   const renderPhoto = ({ key, aspectRatio }: Pick<Attachment, 'key' | 'aspectRatio'>): ReactElement => (
     <MediaImage
@@ -32,8 +42,16 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
 
   return (
     <Screen hasHeaderGradient>
-      <View style={styles.backdrop}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={position}
+        accessibilityActions={PAGING_ACTIONS}
+        onAccessibilityAction={showAdjacentPhoto}
+        style={styles.backdrop}
+      >
         <Gallery
+          ref={galleryRef}
           data={photos}
           initialIndex={initialIndex}
           keyExtractor={(photo) => photo.key}
@@ -46,7 +64,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         <IconButton icon={X} label={t('common.close')} tone="photo" onPress={() => navigation.goBack()} />
         <View style={styles.position}>
           <LiveText variant="label" color="onPhoto">
-            {t('media.photoPosition', { position: index + 1, total: photos.length })}
+            {position}
           </LiveText>
         </View>
       </Row>
