@@ -184,7 +184,11 @@ export function seedEveryFeature(backend: AccountDataBackend) {
 }
 
 /** Stores `count` copies of the document at `path`. */
-export async function cloneDocument({ services: { firestore } }: Pick<AccountDataBackend, 'services'>, path: string, count: number) {
+export async function cloneDocument(
+  { services: { firestore } }: Pick<AccountDataBackend, 'services'>,
+  path: string,
+  count: number,
+) {
   const original = await firestore.doc(path).get();
   for (let storedCount = 0; storedCount < count; storedCount += 500) {
     const batch = firestore.batch();

@@ -15,7 +15,13 @@ import {
   waitUntilStored,
 } from '@test/app/phone';
 import { openSettingsScreen, signOut } from '@test/app/profileActions';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import {
+  createInstitution,
+  createMember,
+  findStoredIds,
+  writeStoredFields,
+  type TestMember,
+} from '@test/http/httpClient';
 
 const COMMENT_INPUT = 'Write feedback …';
 let author: TestMember;
@@ -76,6 +82,16 @@ describe('inbox', () => {
     await pressControl('Mark as read');
     await pressControl('Back');
     expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+  });
+
+  it('leaves out an entry of a type that a later server release added', async () => {
+    await Promise.all([createComment(reader, postId, 'First'), createComment(reader, postId, 'Second')]);
+    await waitFor(async () => expect(await findStoredIds('notifications', 'userId', author.id)).toHaveLength(2));
+    const [entryId] = await findStoredIds('notifications', 'userId', author.id);
+    await writeStoredFields(`notifications/${entryId}`, { type: 'laterType' });
+    await startSignedInApp(author);
+    await pressControl('Notifications, 1 unread');
+    expect(await screen.findAllByRole('button', { name: /^Unread · / })).toHaveLength(1);
   });
 
   it('says that the target of an entry is gone', async () => {

@@ -15,7 +15,7 @@ export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 /**
  * The parameters of each type. The compiler then requires a category, both texts and an icon for it.
- * The inbox of an installed app crashes on a type that it does not know, so the server must not write one before the app has it.
+ * App version 1.0.0 crashes on a type that it does not know, so add none while that version is in use.
  */
 export interface NotificationParams extends NoticeParams {
   commentAdded: { actorName: string };
@@ -92,3 +92,8 @@ export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null
   suspensionLifted: null,
   reportResolved: null,
 };
+
+/** Returns false for an entry that a later server release wrote, which this app cannot show. */
+export function hasKnownType({ type }: InboxEntry): boolean {
+  return type in PUSH_CATEGORY_BY_TYPE;
+}

@@ -1,6 +1,6 @@
 import { skipToken, useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { compareInboxEntries, type InboxEntry } from '@lichthof/domain/notifications/notifications';
+import { compareInboxEntries, hasKnownType, type InboxEntry } from '@lichthof/domain/notifications/notifications';
 import { getInboxQuery, getUnreadNotificationsQuery } from '@lichthof/domain/notifications/queries';
 import { listenToItems } from '@/api/firestore';
 import { markAllNotificationsRead, markNotificationRead } from '@/api/notifications';
@@ -38,7 +38,7 @@ export function useUnreadNotifications(): InboxEntry[] {
   const blockedUserIds = useBlockedUserIds();
   const { data } = useQuery<InboxEntry[]>({ queryKey: inboxKeys.getUnreadKey(), queryFn: skipToken });
   return useMemo(
-    () => data?.filter(({ actorId }) => !blockedUserIds.includes(actorId ?? '')) ?? [],
+    () => data?.filter((entry) => hasKnownType(entry) && !blockedUserIds.includes(entry.actorId ?? '')) ?? [],
     [data, blockedUserIds],
   );
 }
@@ -53,7 +53,9 @@ export function useInbox(): ListState<InboxEntry> {
   const unreadEntries = useUnreadNotifications();
   const items = useMemo(() => {
     const loadedIds = new Set(list.items.map((entry) => entry.id));
-    return [...list.items, ...unreadEntries.filter((entry) => !loadedIds.has(entry.id))].sort(compareInboxEntries);
+    return [...list.items.filter(hasKnownType), ...unreadEntries.filter((entry) => !loadedIds.has(entry.id))].sort(
+      compareInboxEntries,
+    );
   }, [list.items, unreadEntries]);
   return { ...list, items };
 }
