@@ -26,11 +26,13 @@ export function InstitutionPickerSheet({ selected, onSelect, onClose }: PickerPr
 export function CityPickerSheet({ selected, onSelect, onClose }: PickerProps<string>): ReactNode {
   const { t } = useTranslation();
   const getOptions = (institutions: InstitutionSummary[]): Option[] =>
-    [...new Set(institutions.map(({ city }) => city))].map((city) => ({
-      label: city,
-      searchText: city,
-      isSelected: city === selected,
-      onSelect: () => onSelect(city),
-    }));
+    [...new Set(institutions.map(({ city }) => city))]
+      .sort((a, b) => a.localeCompare(b, 'de'))
+      .map((city) => ({
+        label: city,
+        searchText: city,
+        isSelected: city === selected,
+        onSelect: () => onSelect(city),
+      }));
   return <DirectorySheet title={t('common.city')} getOptions={getOptions} onClose={onClose} />;
 }
