@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { ClosedPoll } from '@lichthof/domain/polls/polls';
 import { getResultFile } from '@lichthof/domain/polls/results';
 import { ActionBar } from '@/components/layout/ActionBar';
@@ -65,12 +66,13 @@ function ResultActions({ poll, onVerify }: { poll: ClosedPoll; onVerify: () => v
 
 export function ClosedPollView({ poll, ownVote }: { poll: ClosedPoll; ownVote: OwnVote | null }): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const [hashCardY, setHashCardY] = useState(0);
   const { isMatch, verifyResult } = useResultVerification(poll);
 
   function showVerification(): void {
     verifyResult();
-    scrollRef.current?.scrollTo({ y: hashCardY });
+    scrollRef.current?.scrollTo({ y: hashCardY, animated: !isMotionReduced });
   }
 
   return (

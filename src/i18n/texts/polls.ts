@@ -190,7 +190,7 @@ const en: typeof de = {
     editTitle: 'Edit poll',
     question: 'Question',
     questionPlaceholder: 'What should people vote on?',
-    options: 'Answers',
+    options: 'Options',
     optionLimit: '{{used}} of {{limit}}',
     option: 'Option {{number}}',
     addOption: 'Add an option',
