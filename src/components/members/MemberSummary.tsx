@@ -33,7 +33,7 @@ export function MemberSummary({ profile, children }: MemberSummaryProps): ReactN
         {profile === undefined ? (
           <SkeletonBar width="60%" />
         ) : (
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={profile ? 1 : undefined}>
             {profile?.displayName ?? t('blocking.unknownMember')}
           </Text>
         )}

@@ -27,7 +27,7 @@ export function ProfileLinkRow({ userId, badgeLabel, renderAction, ...position }
   const displayName = profile?.displayName ?? t('blocking.unknownMember');
   return (
     <CardRow {...position}>
-      <Row wraps gap={0} style={styles.row}>
+      <Row wraps style={styles.row}>
         <Touchable
           role="link"
           aria-label={joinDetails(displayName, badgeLabel)}
@@ -45,7 +45,7 @@ export function ProfileLinkRow({ userId, badgeLabel, renderAction, ...position }
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', columnGap: 8 },
+  row: { justifyContent: 'flex-end' },
   // With large text, a wide button moves below the name.
-  link: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  link: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -1,7 +1,16 @@
-import { QueryClient, QueryObserver, skipToken, type QueryKey } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+  QueryObserver,
+  skipToken,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { createElement, type PropsWithChildren } from 'react';
 import { useCachedRoomsStore } from '@/stores/cachedRooms';
-import { evictChatCache, registerRestoredRooms } from './cache';
+import { evictChatCache, registerRestoredRooms, useChatCacheEviction } from './cache';
 import { chatKeys } from './keys';
 
 const MESSAGES_KEY = chatKeys.getMessagesKey('room');
@@ -39,6 +48,19 @@ describe('cached messages', () => {
     setRecent(...recentConversations);
     evictChatCache(queryClient);
     expect(queryClient.getQueryData(MESSAGES_KEY)).toBeUndefined();
+  });
+
+  it('are evicted when the phone notices its connection only after the deletion has arrived', async () => {
+    const wrapper = ({ children }: PropsWithChildren) =>
+      createElement(QueryClientProvider, { client: queryClient }, children);
+    onlineManager.setOnline(false);
+    setRecent(afterDeletion);
+    const { unmount } = renderHook(useChatCacheEviction, { wrapper });
+
+    onlineManager.setOnline(true);
+
+    await waitFor(() => expect(queryClient.getQueryData(MESSAGES_KEY)).toBeUndefined());
+    unmount();
   });
 
   it('stay while their room is open', () => {

@@ -1,4 +1,11 @@
-import { notifyManager, onlineManager, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  matchQuery,
+  notifyManager,
+  onlineManager,
+  useQueryClient,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
@@ -61,18 +68,24 @@ export function registerRestoredRooms(queryClient: QueryClient): void {
   useCachedRoomsStore.setState(({ rooms }) => ({ rooms: { ...Object.fromEntries(restoredRooms), ...rooms } }));
 }
 
-/** Evicts whenever chat data arrives or a chat screen closes. Offline it evicts nothing, because nothing can be reloaded. */
+/** Evicts when chat data arrives, a chat screen closes or the connection returns. Offline, nothing could be reloaded. */
 export function useChatCacheEviction(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     registerRestoredRooms(queryClient);
     // Deferred, because a query also loses its observers for a moment when its screen remounts.
-    const scheduleEviction = notifyManager.batchCalls(() => evictChatCache(queryClient));
-    return queryClient.getQueryCache().subscribe(({ type, query }) => {
-      const isChatQuery = query.queryKey[0] === chatKeys.getRootKey()[0];
-      if (isChatQuery && (type === 'updated' || type === 'observerRemoved') && onlineManager.isOnline())
-        scheduleEviction();
+    const scheduleEviction = notifyManager.batchCalls(() => {
+      if (onlineManager.isOnline()) evictChatCache(queryClient);
     });
+    const unsubscribeFromNetwork = onlineManager.subscribe(scheduleEviction);
+    const unsubscribeFromCache = queryClient.getQueryCache().subscribe(({ type, query }) => {
+      const isChatQuery = matchQuery({ queryKey: chatKeys.getRootKey() }, query);
+      if (isChatQuery && (type === 'updated' || type === 'observerRemoved')) scheduleEviction();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromCache();
+    };
   }, [queryClient]);
 }
 
