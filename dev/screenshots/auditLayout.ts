@@ -84,8 +84,10 @@ function getControlProblems(metrics: ControlMetrics, { insets }: Variant): strin
   if (name.trim() === '') problems.push(`A control of ${width} × ${height} has no label`);
   if (!hasRole) problems.push(`${control} has no role`);
   if (Math.min(width, height) < MIN_TARGET_SIZE) problems.push(`${control} is smaller than ${MIN_TARGET_SIZE} dp`);
-  if (topDistance < insets.top - INSET_TOLERANCE) problems.push(`${control} is under the status bar`);
-  if (bottomDistance < insets.bottom - INSET_TOLERANCE) problems.push(`${control} is under the home indicator`);
+  // A large control, such as a photo, may extend into an inset while a whole target remains outside it.
+  const allowedOverlap = INSET_TOLERANCE + Math.max(0, height - MIN_TARGET_SIZE);
+  if (insets.top - topDistance > allowedOverlap) problems.push(`${control} is under the status bar`);
+  if (insets.bottom - bottomDistance > allowedOverlap) problems.push(`${control} is under the home indicator`);
   return problems;
 }
 

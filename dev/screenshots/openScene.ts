@@ -3,16 +3,14 @@ import type { Page } from 'playwright-core';
 import { getTranslations } from '@/i18n/translations';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { Ports } from '@lichthof/dev/backendSettings';
-import { TEST_LOGINS, type TestLoginName } from '@lichthof/dev/testLogins';
-import type { Scene } from './scene';
+import type { TestLoginName } from '@lichthof/dev/testLogins';
+import { pickTestLogin, type Scene } from './scene';
 
 // The first scene waits for Metro's bundle and for the triggers that the seed has queued.
 const STARTUP_TIMEOUT_MS = 120_000;
 
 async function signIn(page: Page, login: TestLoginName): Promise<void> {
-  const picker = page.getByTestId('account-picker');
-  await picker.getByText('Dev').click();
-  await picker.getByText(TEST_LOGINS[login].displayName).click();
+  await pickTestLogin(page, login);
   // A suspended account has no tabs.
   await page
     .getByRole('tab', { name: 'Feed' })

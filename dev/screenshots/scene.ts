@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 import type { Translations } from '@/i18n/translations';
-import type { TestLoginName } from '@lichthof/dev/testLogins';
+import { TEST_LOGINS, type TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SceneContext {
   page: Page;
@@ -52,4 +52,10 @@ export async function chooseFile(
 export async function openSettings({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.profile.own);
   await pressControl(page, texts.settings.title);
+}
+
+export async function pickTestLogin(page: Page, login: TestLoginName): Promise<void> {
+  const picker = page.getByTestId('account-picker');
+  await picker.getByText('Dev').click();
+  await picker.getByText(TEST_LOGINS[login].displayName).click();
 }

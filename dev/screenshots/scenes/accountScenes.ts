@@ -1,6 +1,13 @@
 import type { Page } from 'playwright-core';
 import { failBackend, stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
-import { fillField, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import {
+  fillField,
+  openSettings,
+  pickTestLogin,
+  pressControl,
+  type Scene,
+  type SceneContext,
+} from '@lichthof/dev/screenshots/scene';
 import { fetchMailTexts, getSignInCode } from '@lichthof/dev/seed/signInMail';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 
@@ -73,6 +80,14 @@ export const ACCOUNT_SCENES: Scene[] = [
       await requestMail(context, LONGEST_DOMAIN);
       await fillField(context.page, context.texts.accounts.verify.code, '00000000');
       await context.page.getByText(context.texts.accounts.refusals.invalid).waitFor();
+    },
+  },
+  {
+    name: 'account-loading',
+    async open({ page, texts }) {
+      await page.route(/google\.firestore/, () => undefined);
+      await pickTestLogin(page, 'lena');
+      await page.getByText(texts.accounts.link.signingIn).waitFor();
     },
   },
   {

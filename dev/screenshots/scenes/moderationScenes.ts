@@ -1,8 +1,16 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { goOffline, openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import {
+  findControl,
+  goOffline,
+  openSettings,
+  pressControl,
+  type Scene,
+  type SceneContext,
+} from '@lichthof/dev/screenshots/scene';
 
 const REPORTED_LISTING = /Laptop, neu/;
 const LONGEST_CASE = /Gemeldete Umfrage/;
+const NOTICE_ENTRY = /wurde ausgeblendet|was hidden/;
 const SHEET_OPENING_TIME_MS = 1500;
 
 async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
@@ -35,9 +43,28 @@ function createQueueScene(name: string, open?: Scene['open']): Scene {
   };
 }
 
-async function openNotice({ page, texts }: SceneContext): Promise<void> {
+async function loadInbox({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, new RegExp(`^${texts.notifications.title}`));
-  await pressControl(page, /wurde ausgeblendet|was hidden/);
+  await findControl(page, NOTICE_ENTRY).waitFor();
+}
+
+async function openNotice(context: SceneContext): Promise<void> {
+  await loadInbox(context);
+  await pressControl(context.page, NOTICE_ENTRY);
+}
+
+async function dismissAllCases(context: SceneContext): Promise<void> {
+  const { page, texts } = context;
+  const { title, dismiss, queue } = texts.moderation;
+  const emptyTitle = page.getByText(queue.open.emptyTitle);
+  await openSettings(context);
+  await pressControl(page, title);
+  await emptyTitle.or(findControl(page, dismiss.label)).waitFor();
+  while (!(await emptyTitle.isVisible())) {
+    await page.getByRole('button', { name: dismiss.label }).first().click();
+    await Promise.all([page.waitForResponse(/resolveReport/), pressControl(page, dismiss.label)]);
+    await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+  }
 }
 
 function openHistory({ page, texts }: SceneContext): Promise<void> {
@@ -78,6 +105,13 @@ export const MODERATION_SCENES: Scene[] = [
   }),
   createQueueScene('moderation-suspend', ({ page, texts }) => pressControl(page, texts.moderation.suspend.label)),
   { name: 'moderation-notice', login: 'marc', open: openNotice },
+  ...createLoadStateScenes({
+    name: 'moderation-notice',
+    login: 'marc',
+    isLive: true,
+    prepare: loadInbox,
+    open: ({ page }) => pressControl(page, NOTICE_ENTRY),
+  }),
   { name: 'moderation-notice-longest', login: 'longestPartner', open: openNotice },
   {
     name: 'moderation-report-longest-invalid',
@@ -109,4 +143,6 @@ export const MODERATION_SCENES: Scene[] = [
       await page.getByText(texts.moderation.report.sentTitle).waitFor();
     },
   },
+  // Last, because it decides the cases that the other scenes show.
+  { name: 'moderation-queue-empty', login: 'moderator', open: dismissAllCases },
 ];
