@@ -56,7 +56,7 @@ export function WelcomeScreen(): ReactNode {
         contentContainerStyle={styles.content}
       >
         <WelcomeHero />
-        <Column gap={14} style={[styles.form, { paddingBottom: Math.max(insets.bottom - 12, 8) }]}>
+        <Column gap={14} style={[styles.form, { paddingBottom: Math.max(insets.bottom, 8) }]}>
           <Text variant="title2" role="heading">
             {t('accounts.welcome.title')}
           </Text>
