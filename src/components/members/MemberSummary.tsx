@@ -34,7 +34,7 @@ export function MemberSummary({ profile, children }: MemberSummaryProps): ReactN
           <SkeletonBar width="60%" />
         ) : (
           <Text variant="bodyStrong" numberOfLines={profile ? 1 : undefined}>
-            {profile?.displayName ?? t('blocking.unknownMember')}
+            {profile?.displayName ?? t('profile.unnamedMember')}
           </Text>
         )}
         {profile && (

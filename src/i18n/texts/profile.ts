@@ -4,6 +4,7 @@ const de = {
   saved: 'Dein Profil ist gespeichert.',
   offlineDetail: 'Speichern braucht Internet',
   message: 'Nachricht',
+  unnamedMember: 'Mitglied',
   goneMessage: 'Dieses Konto gibt es nicht mehr.',
   blocked: {
     title: 'Du hast {{name}} blockiert',
@@ -22,6 +23,7 @@ const en: typeof de = {
   saved: 'Your profile is saved.',
   offlineDetail: 'Saving needs a connection',
   message: 'Message',
+  unnamedMember: 'Member',
   goneMessage: 'This account no longer exists.',
   blocked: {
     title: 'You blocked {{name}}',
