@@ -15,6 +15,7 @@ export function createMemoryFiles(shareFile: (blob: Blob, fileName: string) => u
     getUri: (id) => files.get(id)?.uri ?? '',
     exists: (id) => files.has(id),
     remove: (id) => void files.delete(id),
+    removeTemporary: () => undefined,
     clear: () => files.clear(),
     async upload(id, url, headers, onProgress) {
       const response = await fetch(url, { method: 'POST', headers, body: files.get(id)?.blob });

@@ -18,6 +18,8 @@ export interface DeviceFiles {
   getUri(id: string): string;
   exists(id: string): boolean;
   remove(id: string): void;
+  /** Deletes the copy that a picker or converter left in the cache directory. It ignores any other `uri`. */
+  removeTemporary(uri: string): void;
   /** Deletes every saved and downloaded file. */
   clear(): void;
   /** Posts the bytes of a file. It resolves for every HTTP status. */

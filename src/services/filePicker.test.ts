@@ -9,3 +9,11 @@ it('releases the native bitmaps of converted photos', async () => {
   expect(result).toHaveProperty('files.length', 2);
   expect(nativeState.retainedBitmapCount).toBe(0);
 });
+
+it('removes the temporary copies of a saved photo', async () => {
+  setPickedFiles({ 'a.heic': PHOTO_BYTES });
+  const pickedUri = nativeState.pickedFiles[0]!.uri;
+  const removeTemporary = jest.fn();
+  await pickFiles({ ...createMemoryFiles(jest.fn()), removeTemporary }, 'library', 1);
+  expect(removeTemporary.mock.calls).toEqual([[`${pickedUri}#converted`], [pickedUri]]);
+});

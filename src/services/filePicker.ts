@@ -56,8 +56,10 @@ async function convertPhoto(uri: string): Promise<ImageResult> {
 
 async function savePhoto(deviceFiles: DeviceFiles, { uri, fileName }: PickedFile): Promise<LocalFile> {
   const photo = await convertPhoto(uri);
+  const savedFile = await deviceFiles.save(photo.uri);
+  deviceFiles.removeTemporary(photo.uri);
   return {
-    ...(await deviceFiles.save(photo.uri)),
+    ...savedFile,
     fileName,
     contentType: 'image/jpeg',
     aspectRatio: photo.width / photo.height,
@@ -79,6 +81,7 @@ export async function pickFiles(deviceFiles: DeviceFiles, source: FileSource, ma
   // Sequential, because one decoded camera photo takes up to 200 MB.
   for (const pickedFile of pickedFiles.slice(0, maxCount)) {
     const file = await saveFile(deviceFiles, pickedFile).catch(() => null);
+    deviceFiles.removeTemporary(pickedFile.uri);
     if (!file) {
       rejectedFiles.push({ fileName: pickedFile.fileName, reason: 'damaged' });
     } else if (file.byteCount === 0 || file.byteCount > FILE_MAX_BYTE_COUNT) {

@@ -39,6 +39,9 @@ export const phoneFiles: DeviceFiles = {
   getUri: (id) => getSavedFile(id).uri,
   exists: (id) => getSavedFile(id).exists,
   remove: (id) => deleteIfPresent(getSavedFile(id)),
+  removeTemporary(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  },
   clear() {
     deleteIfPresent(new Directory(Paths.document, SAVED_DIRECTORY_NAME));
     // The pickers and the image manipulator leave their copies in subdirectories of the cache.

@@ -111,7 +111,8 @@ jest.mock('expo-image-manipulator', () => {
   const size = { width: 4, height: 3 };
   const manipulate = (uri: string) =>
     createSharedObject({
-      renderAsync: async () => createSharedObject({ ...size, saveAsync: async () => ({ ...size, uri }) }),
+      renderAsync: async () =>
+        createSharedObject({ ...size, saveAsync: async () => ({ ...size, uri: `${uri}#converted` }) }),
     });
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
