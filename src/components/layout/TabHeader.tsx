@@ -96,6 +96,7 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
             <HeaderActions />
           </Animated.View>
           <Animated.View
+            aria-hidden={isCollapsed}
             style={[styles.controls, isCollapsed && styles.untouchable, controlsStyle]}
             onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
           >
