@@ -4,10 +4,11 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const ESM_PACKAGES = 'firebase|@firebase|lucide-react-native|@shopify/flash-list';
 const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
-function createProject(platform, testMatch) {
+function createProject(platform, testMatch, displayName = platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
+    displayName,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -37,5 +38,6 @@ module.exports = {
       '<rootDir>/test/{faults,screens}/**/*.test.tsx',
       '<rootDir>/src/**/*.test.{ts,tsx}',
     ]),
+    createProject('android', ['<rootDir>/test/load/**/*.test.tsx'], 'load'),
   ],
 };
