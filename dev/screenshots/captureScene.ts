@@ -10,6 +10,7 @@ import { applyVariant, PHONE, type Variant } from './variants';
 
 const SETTLE_TIME_MS = 600;
 const PAUSE_DELAY_MS = 600;
+const SHEET_OPENING_TIME_MS = 300;
 
 async function saveScreenshot(page: Page, directoryName: string, scene: Scene): Promise<void> {
   await page.screenshot({
@@ -47,6 +48,7 @@ export async function captureScene(
     await page.evaluate(resetClippedScrollOffsets);
     // A paused clock keeps a toast or a loading state on screen for all variants.
     await page.clock.pauseAt(Date.now() + PAUSE_DELAY_MS);
+    await page.clock.runFor(SHEET_OPENING_TIME_MS);
     for (const variant of variants) {
       await applyVariant(page, session, variant);
       await saveScreenshot(page, variant.name, scene);
