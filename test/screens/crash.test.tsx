@@ -1,16 +1,22 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useSessionStore } from '@/stores/session';
 import { pressControl } from '@test/app/actions';
 import { startSignedInApp } from '@test/app/phone';
-import { createInstitution, createMember, findStoredIds, writeStoredFields } from '@test/http/httpClient';
+import { createInstitution, createMember, findStoredIds } from '@test/http/httpClient';
+
+// Only on the phone: an invalid stored name would make a trigger throw, and the emulator then ends the shared process.
+function setDisplayName(displayName: unknown) {
+  const account = { ...useSessionStore.getState().account!, displayName: displayName as string };
+  act(() => useSessionStore.setState({ account }));
+}
 
 /** Gives the member's account a field of the wrong type, which makes the feed header throw while it renders. */
 async function crashApp() {
   const member = await createMember(await createInstitution());
   jest.spyOn(console, 'error').mockImplementation();
   await startSignedInApp(member);
-  await writeStoredFields(`users/${member.id}`, { displayName: 1 });
+  setDisplayName(1);
   await screen.findByText('Something went wrong');
-  return member;
 }
 
 it('reports a render error', async () => {
@@ -19,8 +25,8 @@ it('reports a render error', async () => {
 });
 
 it('recovers from the error screen', async () => {
-  const member = await crashApp();
-  await writeStoredFields(`users/${member.id}`, { displayName: 'Lena' });
+  await crashApp();
+  setDisplayName('Lena');
   await pressControl('Restart');
   expect(await screen.findByText('Hello, Lena')).toBeOnTheScreen();
 });
