@@ -5,8 +5,6 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // The default is one worker on 2 cores, although the tests mostly wait for the emulators.
-    maxWorkers: 3,
     silent: 'passed-only',
     reporters: ['dot'],
     projects: [
