@@ -1,10 +1,8 @@
 import { execFile } from 'node:child_process';
 import { mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { parse } from 'dotenv';
 import { deleteApp, getApp } from 'firebase-admin/app';
@@ -15,8 +13,10 @@ import { ANONYMOUS_CALLER } from '@lichthof/dev/seed/actors';
 import { FEATURES } from '@lichthof/functions/features';
 import { createAccountDataBackend } from '@test/backend/accountDataBackend';
 import { createFunctionClient } from '@test/backend/functionClient';
-import { listenOnLoopback, LOOPBACK_HOST } from '@test/backend/loopbackServer';
+import { LOOPBACK_HOST } from '@test/backend/loopbackServer';
 import { extractPdfLines } from '@test/backend/pdfText';
+import { startS3Server } from '@test/backend/s3Server';
+import { readAllFiles } from '@test/backend/storedData';
 import { createJpeg } from '@test/backend/testBackend';
 import { backendSettings } from '@test/backendSettings';
 import { readMails } from '@test/http/httpClient';
@@ -63,27 +63,14 @@ async function linkDependencies() {
   }
 }
 
-/** Accepts S3's PUT requests and keeps their bodies by path. */
-async function startBucket() {
-  const files = new Map<string, Buffer>();
-  const server = createServer((request, response) => {
-    void buffer(request).then((bytes) => {
-      files.set(request.url!, bytes);
-      response.end();
-    });
-  });
-  return { files, bucketUrl: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}` };
-}
-
 /** Loads the bundle with its own `.env` file, and points its production services at the test's database and servers. */
 async function startBundle() {
   const backend = await createAccountDataBackend();
-  const { auth } = backend.services;
-  const { files, bucketUrl } = await startBucket();
+  const { auth, fileStore } = backend.services;
   const environment = {
     ...parse(await readBundleFile('.env')),
     FIREBASE_CONFIG: JSON.stringify({ projectId: auth.app.options.projectId }),
-    LICHTHOF_S3_BUCKET_URL: bucketUrl,
+    LICHTHOF_S3_BUCKET_URL: await startS3Server(fileStore),
     LICHTHOF_S3_SECRET_ACCESS_KEY: 'secret',
     LICHTHOF_SMTP_URL: `smtp://${LOOPBACK_HOST}:${backendSettings.ports.smtp}?ignoreTLS=true`,
     LICHTHOF_APNS_KEY: 'unused',
@@ -95,7 +82,7 @@ async function startBundle() {
     delete requireInBundle.cache[requireInBundle.resolve('./index.js')];
     await deleteApp(getApp());
   });
-  return { ...backend, files, client: await createFunctionClient(requireInBundle('./index.js'), auth) };
+  return { ...backend, client: await createFunctionClient(requireInBundle('./index.js'), auth) };
 }
 
 it('names a missing setting', async () => {
@@ -141,20 +128,21 @@ describe('the bundle outside the checkout', () => {
   });
 
   it('processes an image', async () => {
-    const { client, member, files } = await startBundle();
+    const { services, client, member } = await startBundle();
     const response = await client.sendRequest('uploadMedia?kind=post', member, await createJpeg(1040, 780));
     const { key } = await response.json();
-    expect(await sharp(files.get(`/thumbnail/${key}`)).metadata()).toMatchObject({ format: 'webp', width: 520 });
+    const thumbnail = await services.fileStore.get(`thumbnail/${key}`);
+    expect(await sharp(thumbnail!).metadata()).toMatchObject({ format: 'webp', width: 520 });
   });
 
   it('renders a PDF with its fonts', async () => {
-    const { services, client, member, files, createPoll } = await startBundle();
+    const { services, client, member, createPoll } = await startBundle();
     const pollId = await createPoll(member);
     await services.firestore.doc(`polls/${pollId}`).update({ question: 'Київ م 王 🎉', closesAt: new Date(0) });
 
     await client.callFunction('closePoll', member, { pollId });
 
-    const [pdf] = files.values();
+    const [pdf] = readAllFiles(services).values();
     expect((await extractPdfLines(pdf!)).join('')).toMatch(/Київ.*م.*王.*🎉/u);
   });
 

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { MINUTE_MS } from '@lichthof/domain/core/time';
 import { createRecordingPushSender } from '@lichthof/dev/functions/recordingPushSender';
 import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
-import { readStoredState, runWithTriggers, type TriggerEvent } from '@test/backend/storedData';
+import { readStoredState } from '@test/backend/storedData';
+import { runWithTriggers, type TriggerEvent } from '@test/backend/triggers';
 import { FEATURES } from './features';
 
 const TRIGGER_NAMES = FEATURES.flatMap(({ triggers = {} }) => Object.keys(triggers));

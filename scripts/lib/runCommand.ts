@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from './paths';
 
-/** Runs a command in the repository root and returns its output. Rejects if the exit code is not 0. */
+/** Runs a command in the repository root and returns stdout followed by stderr. Rejects if the exit code is not 0. */
 export async function runCommand(
   command: string,
   commandArguments: string[],

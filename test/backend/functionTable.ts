@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@lichthof/domain/core/time';
-import { ANONYMOUS_CALLER, requireOk } from '@lichthof/dev/seed/actors';
-import { getSignInToken } from '@lichthof/dev/seed/signInMail';
-import { requestSignup } from '@lichthof/functions/accounts/requestSignup';
 import type { AccountDataBackend } from './accountDataBackend';
+import {
+  createComment,
+  createDuePoll,
+  createInstitutionPoll,
+  createListingFields,
+  createReceivedApplication,
+  getPollFields,
+  openCase,
+  POST_FIELDS,
+  PROJECT_FIELDS,
+  requestSignInMail,
+} from './requestBuilders';
 import { createJpeg } from './testBackend';
 
 export type Attempt = 'signedOut' | 'suspended' | 'nonOwner' | 'wrongType' | 'extraField' | 'oversized';
@@ -28,55 +36,6 @@ const ANYONE: Attempt[] = [...ANY_ACCOUNT, 'signedOut'];
 // For HTTP functions that need no query parameter. Every HTTP function ignores those that it does not read.
 const ANY_QUERY: Attempt[] = ['wrongType', 'extraField', 'oversized'];
 
-const POST_FIELDS = { type: 'idea', title: 'Tragwerk', body: 'Text', tags: ['statik'] };
-const PROJECT_FIELDS = { title: 'Rakete', description: 'Text', skills: ['CAD'], openRoles: 3 };
-
-const getTomorrowMs = ({ services }: AccountDataBackend) => services.clock.getTimeMs() + DAY_MS;
-
-async function readSignInMail({ services, sentMails }: AccountDataBackend) {
-  const email = `${randomUUID()}@tum.de`;
-  await requireOk(requestSignup(services, ANONYMOUS_CALLER, { email, locale: 'de' }));
-  const { text } = sentMails.find(({ to }) => to === email)!;
-  return { email, token: getSignInToken(text), code: /^\d{8}$/m.exec(text)![0] };
-}
-
-async function createComment(backend: AccountDataBackend) {
-  const postId = await backend.createPost(backend.member);
-  return { postId, commentId: await backend.createItem(backend.member, 'createComment', { postId, body: 'Text' }) };
-}
-
-async function getListingFields({ member, uploadPhoto }: AccountDataBackend, id: string = randomUUID()) {
-  const photoKeys = [await uploadPhoto(member, 'listing')];
-  return { id, title: 'Regal', description: 'Text', category: 'furniture', condition: 'used', city: 'Köln', photoKeys };
-}
-
-function getPollFields(backend: AccountDataBackend) {
-  const options = [
-    { id: 'a', label: 'Ja' },
-    { id: 'b', label: 'Nein' },
-  ];
-  return { question: 'Mensa?', options, closesAtMs: getTomorrowMs(backend) };
-}
-
-function createInstitutionPoll(backend: AccountDataBackend) {
-  const settings = { multi: false, anonymous: true, visibility: 'institution' };
-  return backend.createItem(backend.member, 'createPoll', { ...getPollFields(backend), ...settings });
-}
-
-async function createDuePoll(backend: AccountDataBackend) {
-  const pollId = await createInstitutionPoll(backend);
-  await backend.services.firestore.doc(`polls/${pollId}`).update({ closesAt: new Date(0) });
-  return pollId;
-}
-
-async function receiveApplication({ member, other, createProject, applyToProject }: AccountDataBackend) {
-  return { applicationId: await applyToProject(other, await createProject(member)) };
-}
-
-async function openCase({ member, other, createItem, createPost }: AccountDataBackend) {
-  return createItem(member, 'createReport', { targetType: 'post', targetId: await createPost(other), reason: 'spam' });
-}
-
 function createDeletionRow(
   targetType: string,
   createTarget: (backend: AccountDataBackend) => Promise<string>,
@@ -92,12 +51,12 @@ const ACCOUNT_ROWS: FunctionRow[] = [
   {
     name: 'verifyLink',
     allows: ANYONE,
-    createRequest: async (backend) => ({ token: (await readSignInMail(backend)).token }),
+    createRequest: async (backend) => ({ token: (await requestSignInMail(backend)).token }),
   },
   {
     name: 'verifyLink',
     allows: ANYONE,
-    createRequest: (backend) => readSignInMail(backend).then(({ email, code }) => ({ email, code })),
+    createRequest: (backend) => requestSignInMail(backend).then(({ email, code }) => ({ email, code })),
   },
   {
     name: 'updateProfile',
@@ -232,17 +191,17 @@ const MARKET_ROWS: FunctionRow[] = [
   {
     name: 'createListing',
     createRequest: async (backend) => ({
-      ...(await getListingFields(backend)),
+      ...(await createListingFields(backend)),
       mode: 'auction',
       startCents: 100,
       incrementCents: 100,
-      endsAtMs: getTomorrowMs(backend),
+      endsAtMs: backend.getDeadlineMs(),
     }),
   },
   {
     name: 'updateListing',
     createRequest: async (backend) => ({
-      ...(await getListingFields(backend, await backend.createAuction(backend.member))),
+      ...(await createListingFields(backend, await backend.createAuction(backend.member))),
       mode: 'fixed',
       priceCents: 100,
       isNegotiable: true,
@@ -253,7 +212,7 @@ const MARKET_ROWS: FunctionRow[] = [
     async createRequest(backend) {
       const listingId = await backend.createAuction(backend.member);
       await backend.call(backend.member, 'changeListingState', { listingId, action: 'withdraw' });
-      return { ...(await getListingFields(backend, listingId)), mode: 'swap', wants: 'Lampe' };
+      return { ...(await createListingFields(backend, listingId)), mode: 'swap', wants: 'Lampe' };
     },
   },
   {
@@ -312,8 +271,8 @@ const PROJECT_ROWS: FunctionRow[] = [
       pitch: 'Ich bringe viel Erfahrung mit.',
     }),
   },
-  { name: 'acceptApplication', createRequest: receiveApplication },
-  { name: 'declineApplication', createRequest: receiveApplication },
+  { name: 'acceptApplication', createRequest: createReceivedApplication },
+  { name: 'declineApplication', createRequest: createReceivedApplication },
   {
     name: 'withdrawApplication',
     createRequest: async ({ member, other, createProject, applyToProject }) => ({

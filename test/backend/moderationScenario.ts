@@ -1,19 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@lichthof/domain/core/time';
 import type { TargetRef, TargetType } from '@lichthof/domain/moderation/targets';
-import { createMember, requireOk, type Actor } from '@lichthof/dev/seed/actors';
-import { createGroup } from '@lichthof/functions/chat/groups';
-import { sendMessage } from '@lichthof/functions/chat/messages';
-import type { Operation } from '@lichthof/functions/core/operation';
-import { createComment } from '@lichthof/functions/feed/comments';
-import { createPost } from '@lichthof/functions/feed/posts';
-import { createListing } from '@lichthof/functions/market/saveListing';
+import { createMember, type Actor } from '@lichthof/dev/seed/actors';
 import { completeAction } from '@lichthof/functions/moderation/completeAction';
-import { createReport } from '@lichthof/functions/moderation/createReport';
-import { resolveReport, revertMeasure } from '@lichthof/functions/moderation/decisions';
-import { createPoll } from '@lichthof/functions/polls/polls';
-import { applyToProject } from '@lichthof/functions/projects/applyToProject';
-import { createProject } from '@lichthof/functions/projects/projects';
+import { createOperationRunner } from './operationRunner';
 import { createTestBackend } from './testBackend';
 
 export const OFFENDING_TEXT = 'Nobody wants you at this university.';
@@ -23,6 +12,7 @@ export const EXPLANATION = 'This insults another member.';
 export async function createModerationScenario() {
   const backend = await createTestBackend();
   const { services } = backend;
+  const { runOperation, createItem } = createOperationRunner(services);
   const moderatorLogin = {
     email: 'kim@lmu.de',
     displayName: 'Kim Berger',
@@ -35,25 +25,19 @@ export async function createModerationScenario() {
     createMember(services, moderatorLogin),
   ]);
 
-  async function createDocument(operation: Operation<{ status: string }>, actor: Actor, fields: object) {
-    const id: string = randomUUID();
-    await requireOk(operation(services, actor, { id, ...fields }));
-    return id;
-  }
-
-  const addPost = (author: Actor, attachmentKeys: string[] = []) =>
-    createDocument(createPost, author, { type: 'idea', title: OFFENDING_TEXT, body: '', tags: [], attachmentKeys });
-  const addProject = (owner: Actor) =>
-    createDocument(createProject, owner, { title: OFFENDING_TEXT, description: 'A bike.', skills: [], openRoles: 2 });
-  const addGroup = () => createDocument(createGroup, offender, { name: OFFENDING_TEXT, memberIds: [reporter.userId] });
+  const createPost = (author: Actor, attachmentKeys: string[] = []) =>
+    createItem(author, 'createPost', { type: 'idea', title: OFFENDING_TEXT, body: '', tags: [], attachmentKeys });
+  const createProject = (owner: Actor) =>
+    createItem(owner, 'createProject', { title: OFFENDING_TEXT, description: 'A bike.', skills: [], openRoles: 2 });
+  const createGroup = () => createItem(offender, 'createGroup', { name: OFFENDING_TEXT, memberIds: [reporter.userId] });
 
   /** Each creates an item of the offender that the reporter can see, and returns its id. */
   const itemFactories: Record<TargetType, () => Promise<string>> = {
-    post: async () => addPost(offender, [await backend.uploadPhoto(offender, 'post')]),
+    post: async () => createPost(offender, [await backend.uploadPhoto(offender, 'post')]),
     comment: async () =>
-      createDocument(createComment, offender, { postId: await addPost(reporter), body: OFFENDING_TEXT }),
+      createItem(offender, 'createComment', { postId: await createPost(reporter), body: OFFENDING_TEXT }),
     listing: async () =>
-      createDocument(createListing, offender, {
+      createItem(offender, 'createListing', {
         title: OFFENDING_TEXT,
         description: '',
         category: 'tech',
@@ -62,15 +46,13 @@ export async function createModerationScenario() {
         mode: 'fixed',
         priceCents: 100,
       }),
-    project: () => addProject(offender),
-    application: async () =>
-      (
-        await requireOk(
-          applyToProject(services, offender, { projectId: await addProject(reporter), pitch: OFFENDING_TEXT }),
-        )
-      ).applicationId,
+    project: () => createProject(offender),
+    async application() {
+      const request = { projectId: await createProject(reporter), pitch: OFFENDING_TEXT };
+      return String((await runOperation(offender, 'applyToProject', request)).applicationId);
+    },
     poll: () =>
-      createDocument(createPoll, offender, {
+      createItem(offender, 'createPoll', {
         question: OFFENDING_TEXT,
         options: [
           { id: 'a', label: 'Yes' },
@@ -82,12 +64,12 @@ export async function createModerationScenario() {
         closesAtMs: services.clock.getTimeMs() + HOUR_MS,
       }),
     message: async () =>
-      createDocument(sendMessage, offender, {
-        conversationId: await addGroup(),
+      createItem(offender, 'sendMessage', {
+        conversationId: await createGroup(),
         text: OFFENDING_TEXT,
         imageKey: await backend.uploadPhoto(offender, 'chat'),
       }),
-    conversation: addGroup,
+    conversation: createGroup,
     user: async () => offender.userId,
   };
 
@@ -96,7 +78,7 @@ export async function createModerationScenario() {
     targetId: await itemFactories[targetType](),
   });
   const reportTarget = (target: TargetRef, actor = reporter) =>
-    createDocument(createReport, actor, { ...target, reason: 'harassment' });
+    createItem(actor, 'createReport', { ...target, reason: 'harassment' });
 
   /** Runs the trigger for every log entry. */
   async function completeActions() {
@@ -115,11 +97,11 @@ export async function createModerationScenario() {
       return { target, caseId: await reportTarget(target) };
     },
     decideCase: async (reportId: string, action: string, fields: object = {}) => {
-      await requireOk(resolveReport(services, moderator, { reportId, action, explanation: EXPLANATION, ...fields }));
+      await runOperation(moderator, 'resolveReport', { reportId, action, explanation: EXPLANATION, ...fields });
       await completeActions();
     },
     revertCase: async (caseId: string, measure: string) => {
-      const result = await requireOk(revertMeasure(services, moderator, { caseId, measure }));
+      const result = await runOperation(moderator, 'revertMeasure', { caseId, measure });
       await completeActions();
       return result;
     },

@@ -1,23 +1,13 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
 import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { DocumentTrigger } from '@lichthof/functions/core/feature';
-import { FEATURES } from '@lichthof/functions/features';
 import type { Services } from '@lichthof/functions/services/services';
 import { backendSettings } from '@test/backendSettings';
 
 type Documents = Map<string, DocumentData>;
 
-export interface TriggerEvent {
-  name: string;
-  trigger: DocumentTrigger;
-  documentId: string;
-}
-
-const TRIGGERS = FEATURES.flatMap(({ triggers = {} }) => Object.entries(triggers));
-
-async function readChildDocuments(parent: Firestore | DocumentReference): Promise<Documents> {
+/** Returns the documents of the collections directly under `parent`, by path. */
+export async function readChildDocuments(parent: Firestore | DocumentReference): Promise<Documents> {
   const snapshots = await Promise.all((await parent.listCollections()).map((collection) => collection.get()));
   return new Map(
     snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()] as const)),
@@ -25,7 +15,7 @@ async function readChildDocuments(parent: Firestore | DocumentReference): Promis
 }
 
 /** Returns the documents of every collection and of their subcollections, by path. */
-export async function readAllDocuments(firestore: Firestore): Promise<Documents> {
+async function readAllDocuments(firestore: Firestore): Promise<Documents> {
   const documents = await readChildDocuments(firestore);
   const children = await Promise.all(
     [...documents.keys()].map((parentPath) => readChildDocuments(firestore.doc(parentPath))),
@@ -57,34 +47,4 @@ export async function findStoredTexts(services: Services, texts: string[]): Prom
   return [...documents, ...readAllFiles(services)]
     .filter(([, content]) => texts.some((text) => content.toString().toLowerCase().includes(text.toLowerCase())))
     .map(([storedPath]) => storedPath);
-}
-
-function getEvent(before: DocumentData | undefined, after: DocumentData | undefined) {
-  if (!before) return 'created';
-  if (!after) return 'deleted';
-  return isDeepStrictEqual(before, after) ? null : 'updated';
-}
-
-/** Runs `action`, then the triggers that its writes would fire in a deployed project, until no document changes. */
-export async function runWithTriggers<Result>(
-  services: Services,
-  action: () => Promise<Result>,
-  deliverEvent = ({ trigger, documentId }: TriggerEvent): Promise<unknown> => trigger.run(services, documentId),
-): Promise<Result> {
-  const before = await readChildDocuments(services.firestore);
-  const result = await action();
-  const after = await readChildDocuments(services.firestore);
-  const events = [...new Set([...before.keys(), ...after.keys()])].flatMap((documentPath) => {
-    const event = getEvent(before.get(documentPath), after.get(documentPath));
-    if (event === null) return [];
-    const triggers = TRIGGERS.filter(
-      ([, trigger]) => trigger.collection === path.dirname(documentPath) && [event, 'written'].includes(trigger.event),
-    );
-    return triggers.map(([name, trigger]) => ({ name, trigger, documentId: path.basename(documentPath) }));
-  });
-  async function deliverEvents() {
-    for (const event of events) await deliverEvent(event);
-  }
-  if (events.length > 0) await runWithTriggers(services, deliverEvents, deliverEvent);
-  return result;
 }

@@ -17,10 +17,10 @@ export function runBeforeNextCommit(firestore: Firestore, action: () => Promise<
 /** Runs `job` as if its process ended after `commitCount` commits. Returns whether it tried to commit more than that. */
 export async function runUntilCrash(firestore: Firestore, commitCount: number, job: () => Promise<unknown>) {
   let attemptCount = 0;
-  function limitCalls<Target, Parameters extends unknown[], Result>(
-    method: (this: Target, ...parameters: Parameters) => Promise<Result>,
+  function limitCalls<Target, MethodParameters extends unknown[], Result>(
+    method: (this: Target, ...parameters: MethodParameters) => Promise<Result>,
   ) {
-    return function (this: Target, ...parameters: Parameters) {
+    return function (this: Target, ...parameters: MethodParameters) {
       attemptCount += 1;
       return attemptCount > commitCount ? Promise.reject(new Error(CRASH_MESSAGE)) : method.apply(this, parameters);
     };

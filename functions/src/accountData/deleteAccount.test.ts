@@ -4,14 +4,11 @@ import { getSignInToken } from '@lichthof/dev/seed/signInMail';
 import { requestSignup } from '@lichthof/functions/accounts/requestSignup';
 import { verifyLink } from '@lichthof/functions/accounts/verifyLink';
 import { refreshEmbeddedProfiles } from '@lichthof/functions/content/refreshEmbeddedProfiles';
-import {
-  cloneDocument,
-  createAccountDataBackend,
-  MEMBER_LOGIN,
-  seedEveryFeature,
-  type AccountDataBackend,
-} from '@test/backend/accountDataBackend';
-import { findStoredTexts, readAllFiles, runWithTriggers } from '@test/backend/storedData';
+import { createAccountDataBackend, MEMBER_LOGIN, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { cloneDocument } from '@test/backend/bulkWrites';
+import { seedEveryFeature } from '@test/backend/seedEveryFeature';
+import { findStoredTexts, readAllFiles } from '@test/backend/storedData';
+import { runWithTriggers } from '@test/backend/triggers';
 import { runBeforeNextCommit, runUntilCrash } from '@test/backend/writeFaults';
 import { deleteAccount, eraseMemberData, FINAL_PASS_DELAY_MS, finishAccountDeletions } from './deleteAccount';
 

@@ -1,13 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 import {
-  cloneDocument,
   createAccountDataBackend,
   MEMBER_LOGIN,
   OTHER_LOGIN,
-  OTHER_PRIVATE_TEXT,
-  seedEveryFeature,
   type AccountDataBackend,
 } from '@test/backend/accountDataBackend';
+import { cloneDocument } from '@test/backend/bulkWrites';
+import { OTHER_PRIVATE_TEXT, seedEveryFeature } from '@test/backend/seedEveryFeature';
 
 let backend: AccountDataBackend;
 

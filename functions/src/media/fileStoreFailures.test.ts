@@ -5,8 +5,9 @@ import { uploadBytes } from '@lichthof/dev/seed/actors';
 import { createFunctions } from '@lichthof/functions/createFunctions';
 import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
 import { createFunctionClient, type FunctionClient } from '@test/backend/functionClient';
-import { readAllFiles, runWithTriggers } from '@test/backend/storedData';
+import { readAllFiles } from '@test/backend/storedData';
 import { createJpeg } from '@test/backend/testBackend';
+import { runWithTriggers } from '@test/backend/triggers';
 import { deleteStoredFiles, purgeUnattachedUploads } from './deleteMedia';
 
 const FAILURE = new Error('The file store is unavailable.');
