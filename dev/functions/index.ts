@@ -5,6 +5,7 @@ import { createFunctions } from '@lichthof/functions/createFunctions';
 import { FEATURES } from '@lichthof/functions/features';
 import type { Services } from '@lichthof/functions/services/services';
 import { createDevServices } from './devServices';
+import { storeTestMember, type TestMemberFields } from './storeTestMember';
 import { createTestLoginToken } from './testLoginToken';
 
 let services: Services | undefined;
@@ -26,4 +27,9 @@ export = {
   getTestLoginToken: onCall<{ email: string }>({ region: FUNCTIONS_REGION }, ({ data }) =>
     createTestLoginToken(getServices(), data.email),
   ),
+
+  createTestMember: onCall<TestMemberFields>({ region: FUNCTIONS_REGION }, async ({ data }) => {
+    const id = await storeTestMember(getServices(), data);
+    return { id, customToken: await getServices().auth.createCustomToken(id) };
+  }),
 };

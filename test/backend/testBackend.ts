@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { onTestFinished } from 'vitest';
 import type { UploadKind } from '@lichthof/domain/media/media';
 import { createDevServices } from '@lichthof/dev/functions/devServices';
-import { createMember, uploadBytes, type Actor } from '@lichthof/dev/seed/actors';
+import { storeTestMember } from '@lichthof/dev/functions/storeTestMember';
+import { ANONYMOUS_CALLER, uploadBytes, type Actor } from '@lichthof/dev/seed/actors';
 import { importInstitutions } from '@lichthof/functions/accounts/importInstitutions';
 import type { Mail } from '@lichthof/functions/services/mailer';
 import type { Services } from '@lichthof/functions/services/services';
@@ -43,8 +44,13 @@ export async function createTestBackend() {
     services,
     sentMails,
     advanceTime: (durationMs: number) => void (nowMs += durationMs),
-    createMember: (displayName = 'Lena Hoffmann', domain = 'tum.de') =>
-      createMember(services, { email: `${randomUUID()}@${domain}`, displayName, program: 'Physik' }),
+    async createMember(displayName = 'Lena Hoffmann', domain = 'tum.de'): Promise<Actor> {
+      const email = `${randomUUID()}@${domain}`;
+      return {
+        ...ANONYMOUS_CALLER,
+        userId: await storeTestMember(services, { email, displayName, program: 'Physik' }),
+      };
+    },
     uploadPhoto: async (actor: Actor, kind: UploadKind) => uploadBytes(services, actor, kind, await createJpeg()),
     /** Returns the stored fields, with timestamps unconverted. */
     readDocument: async (path: string) => (await services.firestore.doc(path).get()).data(),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { UploadKind } from '@lichthof/domain/media/media';
 import { getFunctionsOrigin, PROJECT_ID } from '@lichthof/dev/backendSettings';
-import { fetchMailTexts, getSignInToken } from '@lichthof/dev/seed/signInMail';
+import { fetchMailTexts } from '@lichthof/dev/seed/signInMail';
 import { backendSettings } from '@test/backendSettings';
 
 // The emulators close idle connections after 5 s. Reusing one after a long synchronous Babel transform fails.
@@ -78,20 +78,16 @@ export async function createInstitution() {
 
 export type TestMember = Awaited<ReturnType<typeof createMember>>;
 
-/** Signs up a member over HTTP. The result acts as that member's other phone. */
+/** Creates a member with a profile. The result acts as that member's other phone. */
 export async function createMember(institution: TestInstitution, displayName = 'Lena Hoffmann') {
   const email = `${randomUUID()}@${institution.domain}`;
-  await callFunction('requestSignup', { email, locale: 'en' });
-  const [mailText = ''] = await readMails(email);
-  const { customToken } = await callFunction('verifyLink', { token: getSignInToken(mailText) });
+  const { id, customToken } = await callFunction('createTestMember', { email, displayName, program: 'Physik' });
   const signInUrl = `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=emulator`;
   const { idToken } = await sendJson('POST', signInUrl, { token: customToken, returnSecureToken: true });
   const headers = { Authorization: `Bearer ${idToken}` };
-  await callFunction('updateProfile', { displayName, program: 'Physik' }, headers);
-  const [id = ''] = await findStoredIds('users', 'email', email);
 
   return {
-    id,
+    id: String(id),
     email,
     displayName,
     institution,
