@@ -32,7 +32,6 @@ async function prepareCliEnvironment({ dataDirectory, ports }: BackendSettings):
   return {
     CI: 'true',
     NO_UPDATE_NOTIFIER: '1',
-    NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./disableKeepAlive.js'))}`,
     npm_config_offline: 'true',
     XDG_CONFIG_HOME: cliDirectory,
     VSCODE_WEBHOOK_PORT: String(ports.unused),
