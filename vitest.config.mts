@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The default leaves one core free, which is a single worker on 2 cores.
+    maxWorkers: 2,
     silent: 'passed-only',
     reporters: ['dot'],
     projects: [
