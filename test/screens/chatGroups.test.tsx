@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '@test/app/actions';
-import { createDirectChat, createGroup, openChatList, openChatRoom, type DirectChat } from '@test/app/chatActions';
-import { startSignedInApp } from '@test/app/phone';
+import {
+  createDirectChat,
+  createGroup,
+  openChatList,
+  openChatRoom,
+  sendMessage,
+  type DirectChat,
+} from '@test/app/chatActions';
+import { loseNextResponse, startSignedInApp } from '@test/app/phone';
 import { createMember } from '@test/http/httpClient';
 
 let chat: DirectChat;
@@ -22,6 +29,23 @@ describe('a new group', () => {
     await pressControl('Tarek Haddad', 'checkbox');
     await pressControl('Create group');
     expect(await screen.findByRole('button', { name: 'Thermo · 2 members' })).toBeOnTheScreen();
+  });
+
+  it('takes the changes that were made after the first response was lost', async () => {
+    const elif = await createMember(chat.lena.institution, 'Elif Yılmaz');
+    const { conversationId } = await elif.call('openDirectConversation', { userId: chat.lena.id });
+    await sendMessage(elif, conversationId, 'Hi');
+    await pressControl('Tarek Haddad', 'checkbox');
+    await pressControl('Elif Yılmaz', 'checkbox');
+    loseNextResponse('createGroup');
+    await pressControl('Create group');
+    await screen.findByRole('alert');
+
+    await fillField('Group name', 'Thermo II');
+    await pressControl('Tarek Haddad', 'checkbox');
+    await pressControl('Create group');
+
+    expect(await screen.findByRole('button', { name: 'Thermo II · 2 members' })).toBeOnTheScreen();
   });
 
   it('needs another member', async () => {

@@ -70,7 +70,7 @@ describe('browsing and selling', () => {
     expect(screen.getByRole('button', { name: 'Category: Furniture' })).toBeOnTheScreen();
   });
 
-  it('lists a sold item again at a new price', async () => {
+  async function relistSoldItem() {
     const { seller } = await createTraders();
     await createListing(seller);
     await openListing(seller);
@@ -78,7 +78,20 @@ describe('browsing and selling', () => {
     await pressControl('List again');
     await fillField('Price', '12');
     await pressControl('Publish');
+  }
+
+  it('lists a sold item again at a new price', async () => {
+    await relistSoldItem();
     expect(await screen.findByText('€12.00')).toBeOnTheScreen();
+  });
+
+  it('saves a price that was corrected after the response to listing again was lost', async () => {
+    loseNextResponse('relistListing');
+    await relistSoldItem();
+    await screen.findByRole('alert');
+    await fillField('Price', '21');
+    await pressControl('Publish');
+    expect(await screen.findByText('€21.00')).toBeOnTheScreen();
   });
 
   it('returns to the market after deleting a listing', async () => {

@@ -53,6 +53,29 @@ describe('the form', () => {
     expect(await screen.findByText('This option already exists.')).toBeOnTheScreen();
   });
 
+  async function startPollWithLostResponse() {
+    await fillForm('Rostock', 'Spandau');
+    loseNextResponse('createPoll');
+    await pressControl('Start poll');
+    await screen.findByRole('alert');
+    return findStoredIds('polls', 'creatorId', creator.id);
+  }
+
+  it('keeps the poll whose response was lost if nothing has changed', async () => {
+    const firstIds = await startPollWithLostResponse();
+    await pressControl('Start poll');
+    await screen.findByRole('radio', { name: 'Rostock' });
+    expect(await findStoredIds('polls', 'creatorId', creator.id)).toEqual(firstIds);
+  });
+
+  it('replaces the poll whose response was lost after a change', async () => {
+    await startPollWithLostResponse();
+    await fillField('Option 2', 'Weimar');
+    await pressControl('Start poll');
+    await screen.findByRole('radio', { name: 'Weimar' });
+    expect(await findStoredIds('polls', 'creatorId', creator.id)).toHaveLength(1);
+  });
+
   async function pickClosingTime(date: Date) {
     jest
       .mocked(DateTimePickerAndroid)

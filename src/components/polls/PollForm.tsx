@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getDeadlineMs } from '@lichthof/domain/core/deadline';
+import { getDeadlineMs, type Deadline } from '@lichthof/domain/core/deadline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lichthof/domain/core/time';
 import {
   evaluateClosingTime,
@@ -35,8 +35,8 @@ interface PollFormProps {
   isSubmitting: boolean;
   submitError: Error | null;
   onDirtyChange: (isDirty: boolean) => void;
-  /** Receives valid, normalized fields. */
-  onSubmit: (fields: PollFields) => void;
+  /** Receives valid, normalized fields, and the choice from which `closesAtMs` was computed. */
+  onSubmit: (fields: PollFields, deadline: Deadline) => void;
 }
 
 export function PollForm({
@@ -62,7 +62,7 @@ export function PollForm({
     const nowMs = getNowMs();
     const closesAtMs = getDeadlineMs(deadline, nowMs);
     const { status } = evaluateClosingTime(closesAtMs, nowMs);
-    if (status === 'ok') onSubmit({ ...fields, closesAtMs });
+    if (status === 'ok') onSubmit({ ...fields, closesAtMs }, deadline);
     else setError('deadline', { message: getRefusalMessage({ status }) });
   }
 

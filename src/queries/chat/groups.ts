@@ -7,6 +7,8 @@ import { createGroup, leaveGroup, updateGroup } from '@/api/chat';
 import { i18n } from '@/i18n/i18n';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
+import { useEarlierAttempts } from '@/queries/core/useEarlierAttempts';
+import type { Backend } from '@/services/backend';
 import { useServices } from '@/services/services';
 import { saveTextDraft } from '@/stores/textDrafts';
 import { showToast } from '@/stores/toast';
@@ -23,11 +25,27 @@ export function useGroup(conversationId: string): GroupConversation | null | und
   return conversation?.kind === 'direct' ? null : conversation;
 }
 
+async function overwriteGroup(
+  backend: Backend,
+  { id, name, memberIds }: CreateGroupRequest,
+  earlierAttempts: CreateGroupRequest[],
+): Promise<GroupSavedResult> {
+  for (const earlierId of new Set(earlierAttempts.flatMap((attempt) => attempt.memberIds))) {
+    if (!memberIds.includes(earlierId)) await updateGroup(backend, { conversationId: id, removedMemberId: earlierId });
+  }
+  return updateGroup(backend, { conversationId: id, name, addedMemberIds: memberIds });
+}
+
 export function useCreateGroup(): UseMutationResult<GroupSavedResult, Error, CreateGroupRequest> {
   const { backend } = useServices();
+  const recordAttempt = useEarlierAttempts<CreateGroupRequest>();
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (request) => createGroup(backend, request),
+    async mutationFn(request) {
+      const earlierAttempts = recordAttempt(request);
+      const result = await createGroup(backend, request);
+      return earlierAttempts.length > 0 ? overwriteGroup(backend, request, earlierAttempts) : result;
+    },
     onSuccess: reportOmittedMembers,
   });
 }

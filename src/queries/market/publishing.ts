@@ -5,6 +5,7 @@ import { createListing, relistListing, updateListing } from '@/api/market';
 import { fetchClockOffsetMs } from '@/api/serverClock';
 import { i18n } from '@/i18n/i18n';
 import { useDraftPublisher } from '@/queries/core/useDraftPublisher';
+import { useEarlierAttempts } from '@/queries/core/useEarlierAttempts';
 import { useUploader } from '@/queries/media/uploads';
 import type { Backend } from '@/services/backend';
 import { useServices } from '@/services/services';
@@ -45,12 +46,19 @@ export function useListingPublisher(): void {
 export function useSaveListing({ id, state }: Listing): UseMutationResult<void, Error, ListingContent> {
   const { backend } = useServices();
   const uploader = useUploader('listing');
-  const sendRequest = state === 'active' ? updateListing : relistListing;
+  const recordAttempt = useEarlierAttempts<ListingRequest>();
+
+  async function sendRequest(request: ListingRequest): Promise<void> {
+    const earlierAttempts = recordAttempt(request);
+    if (state !== 'active') await relistListing(backend, request);
+    if (state === 'active' || earlierAttempts.length > 0) await updateListing(backend, request);
+  }
+
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn({ fields, files }) {
       await uploader.submit(files, async (photoKeys) =>
-        sendRequest(backend, await prepareRequest(backend, id, fields, photoKeys)),
+        sendRequest(await prepareRequest(backend, id, fields, photoKeys)),
       );
       uploader.release(files);
     },

@@ -1,5 +1,8 @@
-import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
-import type { CreatePollRequest, Poll, PollFields } from '@lichthof/domain/polls/polls';
+import { hashKey, useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import type { Deadline } from '@lichthof/domain/core/deadline';
+import type { Poll, PollFields } from '@lichthof/domain/polls/polls';
 import { getOwnPollsQuery, getVisiblePollsQuery } from '@lichthof/domain/polls/queries';
 import { deleteContent } from '@/api/content';
 import type { LivePages } from '@/api/pageListener';
@@ -48,9 +51,29 @@ export function usePoll(pollId: string): Poll | null | undefined {
   return poll?.creatorId && blockedUserIds.includes(poll.creatorId) ? null : poll;
 }
 
-export function useCreatePoll(): UseMutationResult<void, Error, CreatePollRequest> {
+/**
+ * Resolves to the id of the poll. Unchanged content repeats its id, so a retry after a lost response creates one poll.
+ * Changed content replaces the earlier attempt, because a stored poll keeps its anonymity and its audience.
+ */
+export function useCreatePoll(): UseMutationResult<string, Error, { fields: PollFields; deadline: Deadline }> {
   const { backend } = useServices();
-  return useMutation({ meta: { hasInlineError: true }, mutationFn: (request) => createPoll(backend, request) });
+  const lastAttempt = useRef<{ id: string; contentHash: string; replacedIds: string[] }>(null);
+  return useMutation({
+    meta: { hasInlineError: true },
+    async mutationFn({ fields, deadline }) {
+      // A preset duration gives each attempt another closesAtMs.
+      const contentHash = hashKey([{ ...fields, closesAtMs: deadline }]);
+      const previous = lastAttempt.current;
+      const attempt =
+        previous?.contentHash === contentHash
+          ? previous
+          : { id: randomUUID(), contentHash, replacedIds: previous ? [...previous.replacedIds, previous.id] : [] };
+      lastAttempt.current = attempt;
+      for (const targetId of attempt.replacedIds) await deleteContent(backend, { targetType: 'poll', targetId });
+      await createPoll(backend, { ...fields, id: attempt.id });
+      return attempt.id;
+    },
+  });
 }
 
 export function useUpdatePoll(pollId: string): UseMutationResult<void, Error, PollFields> {

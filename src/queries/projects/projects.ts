@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type {
   Project,
   ProjectFields,
@@ -17,6 +17,7 @@ import { deleteContent } from '@/api/content';
 import { createProject, setProjectStatus, updateProject } from '@/api/projects';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
+import { useEarlierAttempts } from '@/queries/core/useEarlierAttempts';
 import { useLiveList } from '@/queries/core/useLiveList';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
 import { findPagedItem, refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
@@ -76,14 +77,13 @@ function useRefreshProjectLists(): () => void {
 export function useCreateProject(): UseMutationResult<void, Error, ProjectFields> {
   const { backend } = useServices();
   const [projectId] = useState(() => randomUUID());
-  const attemptCount = useRef(0);
+  const recordAttempt = useEarlierAttempts<ProjectFields>();
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn(fields) {
-      attemptCount.current += 1;
+      const earlierAttempts = recordAttempt(fields);
       await createProject(backend, { ...fields, id: projectId });
-      // createProject ignores a known id, so a version whose response was lost must be overwritten.
-      if (attemptCount.current > 1) await updateProject(backend, { ...fields, projectId });
+      if (earlierAttempts.length > 0) await updateProject(backend, { ...fields, projectId });
     },
     onSuccess: useRefreshProjectLists(),
   });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS } from '@lichthof/domain/core/time';
@@ -26,17 +25,15 @@ function createInitialValues(): PollFormValues {
 
 export function CreatePollScreen({ navigation }: ScreenProps<'CreatePoll'>): ReactNode {
   const { t } = useTranslation();
-  // One id per form, so that a retry after a lost response creates no second poll.
-  const [pollId] = useState(randomUUID);
   const [initialValues] = useState(createInitialValues);
   const [isDirty, setIsDirty] = useState(false);
-  const { mutate: createPoll, isPending, isSuccess, error } = useCreatePoll();
+  const { mutate: createPoll, data: pollId, isPending, error } = useCreatePoll();
   const requestPushPermission = useRequestPushPermission();
-  useDiscardGuard(isDirty && !isSuccess);
+  useDiscardGuard(isDirty && pollId === undefined);
   useEffect(() => {
-    // The guard must be off before the screen is replaced, so this runs after the render that sees `isSuccess`.
-    if (isSuccess) navigation.replace('PollDetail', { pollId });
-  }, [isSuccess, navigation, pollId]);
+    // The guard must be off before the screen is replaced, so this runs after the render that sees `pollId`.
+    if (pollId !== undefined) navigation.replace('PollDetail', { pollId });
+  }, [navigation, pollId]);
 
   function handleCreated(): void {
     playHaptic('success');
@@ -53,7 +50,7 @@ export function CreatePollScreen({ navigation }: ScreenProps<'CreatePoll'>): Rea
         isSubmitting={isPending}
         submitError={error}
         onDirtyChange={setIsDirty}
-        onSubmit={(fields) => createPoll({ ...fields, id: pollId }, { onSuccess: handleCreated })}
+        onSubmit={(fields, deadline) => createPoll({ fields, deadline }, { onSuccess: handleCreated })}
       />
     </Screen>
   );
