@@ -9,7 +9,7 @@ import {
   storeBlock,
   type DirectChat,
 } from '@test/app/chatActions';
-import { startSignedInApp } from '@test/app/phone';
+import { setOnline, startSignedInApp } from '@test/app/phone';
 import { findStoredIds } from '@test/http/httpClient';
 
 let chat: DirectChat;
@@ -49,6 +49,15 @@ describe('unread messages', () => {
     await screen.findByRole('button', { name: /1 unread message · Muted$/ });
     await waitForTabText('Chats');
   });
+});
+
+it('refuses to mute a chat offline, where a restart would undo it', async () => {
+  await startSignedInApp(chat.lena);
+  await openChatRoom('Tarek Haddad');
+  await setOnline(false);
+  await pressControl('Options');
+  await pressControl('Mute');
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 
 it('lists only groups under Groups', async () => {

@@ -7,6 +7,7 @@ import { countUnreadMessages, getReadPositionId, type ReadPosition } from '@lich
 import { saveReadPosition } from '@/api/chat';
 import { listenToItems } from '@/api/firestore';
 import { useAccount } from '@/queries/accounts/session';
+import { assertOnline } from '@/queries/core/assertOnline';
 import { useIsForeground } from '@/queries/core/connectivity';
 import { useListener } from '@/queries/core/useListener';
 import { useLiveDocument } from '@/queries/core/useLiveQuery';
@@ -107,11 +108,15 @@ export function useTotalUnreadCount(): number {
 }
 
 export function useMute(conversationId: string): { isMuted: boolean; setIsMuted: (isMuted: boolean) => void } {
-  const savePosition = useSaveReadPosition(conversationId);
-  return {
-    isMuted: useReadPosition(conversationId)?.isMuted ?? false,
-    setIsMuted: (isMuted) => savePosition({ isMuted }),
-  };
+  const { backend } = useServices();
+  const userId = useAccount().id;
+  const { mutate: setIsMuted } = useMutation({
+    async mutationFn(isMuted: boolean) {
+      assertOnline();
+      await saveReadPosition(backend, { isMuted, userId, conversationId });
+    },
+  });
+  return { isMuted: useReadPosition(conversationId)?.isMuted ?? false, setIsMuted };
 }
 
 /** Moves the read position to the end while the room is visible and has unread messages. */
