@@ -103,7 +103,7 @@ export const markCommentHelpful = defineOperation(
     firestore.runTransaction(async (transaction): Promise<OkResult | NotFoundResult> => {
       const postRef = getPostRef(firestore, postId);
       const post = (await transaction.get(postRef)).data();
-      if (!post) return { status: 'notFound' };
+      if (!post || post.hidden) return { status: 'notFound' };
       assertOwner(user, post.authorId);
       if (commentId === post.helpfulCommentId) return { status: 'ok' };
       if (commentId !== null) {

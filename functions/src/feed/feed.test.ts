@@ -161,6 +161,12 @@ describe('comments', () => {
     });
   });
 
+  it('does not mark a comment of a hidden post', async () => {
+    await sendComment();
+    await backend.services.firestore.doc(`posts/${postId}`).update({ hidden: true });
+    expect(await markCommentHelpful(backend.services, author, { postId, commentId })).toEqual({ status: 'notFound' });
+  });
+
   it('clears the mark when the helpful comment is deleted', async () => {
     await sendComment();
     await markCommentHelpful(backend.services, author, { postId, commentId });
