@@ -71,6 +71,13 @@ describe('updateGroup', () => {
     await expect(changeGroup({ name: 'Mine' }, elif)).rejects.toMatchObject(DENIED);
   });
 
+  it('notifies a member who is added again', async () => {
+    await leaveAs(elif);
+    backend.advanceTime(1000);
+    await changeGroup({ addedMemberIds: getIds(elif) });
+    expect(await readNotifiedIds()).toEqual(getIds(elif, elif));
+  });
+
   it('leaves out a member who blocks the admin', async () => {
     await blockAdmin(paul);
     expect(await changeGroup({ addedMemberIds: getIds(paul) })).toEqual({ status: 'ok', omittedCount: 1 });

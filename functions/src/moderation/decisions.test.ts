@@ -188,13 +188,16 @@ describe('hiding', () => {
   });
 
   it('clears the title in notifications until the item is restored', async () => {
-    const { reporter, openCase, decideCase, revertCase, readDocument } = await createModerationScenario();
-    const { target, caseId } = await openCase('conversation');
-    const path = `notifications/addedToGroup_${target.targetId}_${reporter.userId}`;
+    const { reporter, openCase, decideCase, revertCase, readCollection } = await createModerationScenario();
+    const { caseId } = await openCase('conversation');
+    const readInvitation = async () =>
+      (await readCollection('notifications')).find(
+        ({ type, userId }) => type === 'addedToGroup' && userId === reporter.userId,
+      );
     await decideCase(caseId, 'hide');
-    expect(await readDocument(path)).toMatchObject({ title: null });
+    expect(await readInvitation()).toMatchObject({ title: null });
     await revertCase(caseId, 'hide');
-    expect(await readDocument(path)).toMatchObject({ title: OFFENDING_TEXT });
+    expect(await readInvitation()).toMatchObject({ title: OFFENDING_TEXT });
   });
 });
 
