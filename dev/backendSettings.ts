@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
 import type { Operator } from '@lichthof/domain/legal/types';
 
 export const PROJECT_ID = 'demo-lichthof';

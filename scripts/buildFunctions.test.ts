@@ -8,10 +8,10 @@ import { parse } from 'dotenv';
 import { deleteApp, getApp } from 'firebase-admin/app';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
 import { ANONYMOUS_CALLER } from '@lichthof/dev/seed/actors';
 import { FEATURES } from '@lichthof/functions/features';
-import { createAccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend } from '@test/backend/threeMemberBackend';
 import { createFunctionClient } from '@test/backend/functionClient';
 import { LOOPBACK_HOST } from '@test/backend/loopbackServer';
 import { extractPdfLines } from '@test/backend/pdfText';
@@ -65,7 +65,7 @@ async function linkDependencies() {
 
 /** Loads the bundle with its own `.env` file, and points its production services at the test's database and servers. */
 async function startBundle() {
-  const backend = await createAccountDataBackend();
+  const backend = await createThreeMemberBackend();
   const { auth, fileStore } = backend.services;
   const environment = {
     ...parse(await readBundleFile('.env')),

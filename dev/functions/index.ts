@@ -1,5 +1,5 @@
 import { onCall, onRequest } from 'firebase-functions/https';
-import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
 import { parseBackendSettings } from '@lichthof/dev/backendSettings';
 import { createFunctions } from '@lichthof/functions/createFunctions';
 import { FEATURES } from '@lichthof/functions/features';

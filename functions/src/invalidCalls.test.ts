@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { describe, expect, it } from 'vitest';
 import { ANONYMOUS_CALLER, type Actor } from '@lichthof/dev/seed/actors';
-import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend, type ThreeMemberBackend } from '@test/backend/threeMemberBackend';
 import { createFunctionClient, type FunctionClient } from '@test/backend/functionClient';
 import { FUNCTION_TABLE, type Attempt, type FunctionRow } from '@test/backend/functionTable';
 import { addField, changeType, createVariants, enlargeValue } from '@test/backend/malformedRequests';
@@ -19,7 +19,7 @@ const HTTP_OUTCOMES: Record<number, string> = {
   500: 'internal',
 };
 
-type CallerSelector = (backend: AccountDataBackend, owner: Actor) => Promise<Caller> | Caller;
+type CallerSelector = (backend: ThreeMemberBackend, owner: Actor) => Promise<Caller> | Caller;
 
 const CALLER_SELECTORS = {
   signedOut: () => ANONYMOUS_CALLER,
@@ -56,7 +56,7 @@ async function fetchOutcome(client: FunctionClient, { name, path }: FunctionRow,
 }
 
 async function setUpCalls(rows: FunctionRow[], selectCaller: CallerSelector = (_backend, owner) => owner) {
-  const backend = await createAccountDataBackend();
+  const backend = await createThreeMemberBackend();
   const { services, member, third, sentMails } = backend;
   await services.firestore.doc(`users/${third.userId}`).update({ role: 'moderator' });
   const client = await createFunctionClient(

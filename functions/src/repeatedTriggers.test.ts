@@ -2,21 +2,23 @@ import path from 'node:path';
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '@lichthof/domain/core/time';
 import { createRecordingPushSender } from '@lichthof/dev/functions/recordingPushSender';
-import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend, type ThreeMemberBackend } from '@test/backend/threeMemberBackend';
 import { readStoredState } from '@test/backend/storedData';
 import { runWithTriggers, type TriggerEvent } from '@test/backend/triggers';
 import { FEATURES } from './features';
 
 const TRIGGER_NAMES = FEATURES.flatMap(({ triggers = {} }) => Object.keys(triggers));
 
-async function createContent(backend: AccountDataBackend) {
-  const { services, member, other, third, call, createItem, uploadPhoto } = backend;
+async function createContent(backend: ThreeMemberBackend) {
+  const { services, member, other, third, runOperation, createItem, uploadPhoto } = backend;
   await services.firestore.doc(`users/${third.userId}`).update({ role: 'moderator' });
   await services.firestore.doc(`settings/${member.userId}`).set({ locale: 'en' });
   await Promise.all(
-    [member, other, third].map((actor) => call(actor, 'registerPushToken', { platform: 'ios', token: actor.userId })),
+    [member, other, third].map((actor) =>
+      runOperation(actor, 'registerPushToken', { platform: 'ios', token: actor.userId }),
+    ),
   );
-  await call(other, 'saveSearch', { query: 'Lampe', filter: {} });
+  await runOperation(other, 'saveSearch', { query: 'Lampe', filter: {} });
   const attachmentKeys = [await uploadPhoto(member, 'post')];
   const [postId, listingId, projectId, pollId, groupId] = await Promise.all([
     backend.createPost(member, { attachmentKeys }),
@@ -30,7 +32,7 @@ async function createContent(backend: AccountDataBackend) {
     createItem(other, 'createReport', { targetType: 'post', targetId: postId, reason: 'spam' }),
     createItem(other, 'createComment', { postId, body: 'Gut' }),
     backend.placeBid(other, listingId, 1000),
-    call(other, 'castVote', { pollId, optionIds: ['a'] }),
+    runOperation(other, 'castVote', { pollId, optionIds: ['a'] }),
     backend.sendMessage(member, groupId),
   ]);
   await backend.applyToProject(third, projectId);
@@ -40,10 +42,10 @@ async function createContent(backend: AccountDataBackend) {
 /** Creates, changes and deletes content, and calls `afterStep` each time the triggers have finished. Fails unless every trigger fired. */
 async function runScenario(
   deliveryCount: number,
-  afterStep: (backend: AccountDataBackend, events: TriggerEvent[]) => Promise<unknown>,
+  afterStep: (backend: ThreeMemberBackend, events: TriggerEvent[]) => Promise<unknown>,
 ) {
-  const backend = await createAccountDataBackend();
-  const { services, member, other, third, call } = backend;
+  const backend = await createThreeMemberBackend();
+  const { services, member, other, third, runOperation } = backend;
   services.pushSender = createRecordingPushSender(services.firestore);
   const events: TriggerEvent[] = [];
   async function runStep<Result>(action: () => Promise<Result>) {
@@ -57,15 +59,15 @@ async function runScenario(
 
   const { projectId, pollId, groupId, applicationId, reportId } = await runStep(() => createContent(backend));
   await runStep(async () => {
-    await call(member, 'updateProfile', { displayName: 'Mira Schneider', program: 'Physik' });
-    await call(member, 'acceptApplication', { applicationId });
-    await call(member, 'setProjectStatus', { projectId, status: 'closed' });
-    await call(third, 'resolveReport', { reportId, action: 'hide', explanation: 'Spam' });
+    await runOperation(member, 'updateProfile', { displayName: 'Mira Schneider', program: 'Physik' });
+    await runOperation(member, 'acceptApplication', { applicationId });
+    await runOperation(member, 'setProjectStatus', { projectId, status: 'closed' });
+    await runOperation(third, 'resolveReport', { reportId, action: 'hide', explanation: 'Spam' });
   });
   await runStep(async () => {
-    await call(member, 'deleteContent', { targetType: 'poll', targetId: pollId });
-    await call(other, 'leaveGroup', { conversationId: groupId });
-    await call(member, 'deleteAccount', {});
+    await runOperation(member, 'deleteContent', { targetType: 'poll', targetId: pollId });
+    await runOperation(other, 'leaveGroup', { conversationId: groupId });
+    await runOperation(member, 'deleteAccount', {});
   });
   expect(new Set(events.map(({ name }) => name))).toEqual(new Set(TRIGGER_NAMES));
 }

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { Appearance } from 'react-native';
-import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
 import { createBackend } from './backend';
 import { expoPushGateway } from './expoPushGateway';
 import { createHttpMediaStore } from './httpMediaStore';

@@ -15,7 +15,7 @@ export function createContentActions({ services, uploadPhoto }: TestBackend) {
   const getDeadlineMs = () => services.clock.getTimeMs() + DAY_MS;
 
   return {
-    call: runOperation,
+    runOperation,
     createItem,
     getDeadlineMs,
     createPost: (actor: Actor, fields = {}) =>

@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import express, { type Request, type Response } from 'express';
-import { FUNCTIONS_REGION } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
 
 const BODY_MAX_SIZE = '32mb';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AccountDataBackend } from './accountDataBackend';
+import type { ThreeMemberBackend } from './threeMemberBackend';
 import {
   createComment,
   createDuePoll,
@@ -27,7 +27,7 @@ export interface FunctionRow {
   /** The answer to a non-owner, if it is not `permission-denied`. With `ok`, the call does nothing. */
   nonOwnerOutcome?: 'notFound' | 'ok';
   /** Creates items that no other row uses, so that the rows do not affect each other. */
-  createRequest: (backend: AccountDataBackend) => Promise<object> | object;
+  createRequest: (backend: ThreeMemberBackend) => Promise<object> | object;
 }
 
 const ANY_MEMBER: Attempt[] = ['nonOwner'];
@@ -38,7 +38,7 @@ const ANY_QUERY: Attempt[] = ['wrongType', 'extraField', 'oversized'];
 
 function createDeletionRow(
   targetType: string,
-  createTarget: (backend: AccountDataBackend) => Promise<string>,
+  createTarget: (backend: ThreeMemberBackend) => Promise<string>,
 ): FunctionRow {
   return {
     name: 'deleteContent',
@@ -72,8 +72,8 @@ const ACCOUNT_ROWS: FunctionRow[] = [
     name: 'signOut',
     allows: ['suspended'],
     nonOwnerOutcome: 'ok',
-    async createRequest({ member, call }) {
-      await call(member, 'registerPushToken', { platform: 'ios', token: 'phone' });
+    async createRequest({ member, runOperation }) {
+      await runOperation(member, 'registerPushToken', { platform: 'ios', token: 'phone' });
       return { pushToken: 'phone' };
     },
   },
@@ -211,7 +211,7 @@ const MARKET_ROWS: FunctionRow[] = [
     name: 'relistListing',
     async createRequest(backend) {
       const listingId = await backend.createAuction(backend.member);
-      await backend.call(backend.member, 'changeListingState', { listingId, action: 'withdraw' });
+      await backend.runOperation(backend.member, 'changeListingState', { listingId, action: 'withdraw' });
       return { ...(await createListingFields(backend, listingId)), mode: 'swap', wants: 'Lampe' };
     },
   },
@@ -338,7 +338,11 @@ const MODERATION_ROWS: FunctionRow[] = [
     isForModerator: true,
     async createRequest(backend) {
       const caseId = await openCase(backend);
-      await backend.call(backend.third, 'resolveReport', { reportId: caseId, action: 'hide', explanation: 'Spam' });
+      await backend.runOperation(backend.third, 'resolveReport', {
+        reportId: caseId,
+        action: 'hide',
+        explanation: 'Spam',
+      });
       return { caseId, measure: 'hide' };
     },
   },

@@ -44,7 +44,7 @@ export async function createTestBackend() {
     services,
     sentMails,
     advanceTime: (durationMs: number) => void (nowMs += durationMs),
-    async createMember(displayName = 'Lena Hoffmann', domain = 'tum.de'): Promise<Actor> {
+    createMember: async (displayName = 'Lena Hoffmann', domain = 'tum.de'): Promise<Actor> => {
       const email = `${randomUUID()}@${domain}`;
       return {
         ...ANONYMOUS_CALLER,

@@ -73,7 +73,7 @@ export function getPartner({ profiles }: DirectConversation, userId: string): Pr
 }
 
 /** Returns the fields that every conversation starts with. */
-export function getInitialFields(
+export function getInitialConversationFields(
   createdAtMs: number,
 ): Omit<ConversationFields, 'id' | 'memberIds' | 'contextRef' | 'lastMessageAtMs'> {
   return {

@@ -68,3 +68,7 @@ export function getMessagePreview(message: Message): MessagePreview {
     isDeleted,
   };
 }
+
+export function getImageKeys({ imageKey }: Pick<Message, 'imageKey'>): string[] {
+  return imageKey === null ? [] : [imageKey];
+}

@@ -49,3 +49,7 @@ export function createFieldQuery(collection: string, ...filter: QueryFilter): Qu
   const isRange = ['<', '<=', '>', '>='].includes(operator);
   return { collection, filters: [filter], orderBy: isRange ? [field, 'asc'] : undefined };
 }
+
+export function createCollectionQuery(collection: string): QuerySpec {
+  return { collection, filters: [] };
+}

@@ -1,7 +1,5 @@
 import { z } from 'zod/v3';
 
-export const FUNCTIONS_REGION = 'europe-west3';
-
 /** The result of a callable function: `ok`, or the code of an expected refusal. */
 export interface OperationResult {
   status: string;

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
-import type { Profile } from '@lichthof/domain/accounts/users';
+import { getPublicProfile, type Profile, type User } from '@lichthof/domain/accounts/users';
 import { idSchema, newIdSchema } from '@lichthof/domain/core/ids';
 import { createTextSchema, titleSchema } from '@lichthof/domain/core/text';
 import { encodeValidationError } from '@lichthof/domain/core/validation';
-import { skillsSchema } from './skills';
+import { getSkillKey, skillsSchema } from './skills';
 
 export const PROJECT_DESCRIPTION_MAX_LENGTH = 5000;
 export const OPEN_ROLES_MAX = 20;
@@ -50,6 +50,25 @@ export interface Project extends ProjectFields {
   hidden: boolean;
   createdAtMs: number;
   editedAtMs: number | null;
+}
+
+/** Returns an open project without applications. */
+export function buildProject(fields: ProjectFields & { id: string }, owner: User, createdAtMs: number): Project {
+  return {
+    ...fields,
+    ownerId: owner.id,
+    owner: getPublicProfile(owner),
+    institutionId: owner.institutionId,
+    skillKeys: fields.skills.map(getSkillKey),
+    status: 'open',
+    pendingCount: 0,
+    acceptedCount: 0,
+    teamChatId: null,
+    version: 1,
+    hidden: false,
+    createdAtMs,
+    editedAtMs: null,
+  };
 }
 
 /** The copy that an application embeds, so that a list of applications is one query. */

@@ -28,7 +28,7 @@ export interface SavedSearch extends SearchCriteria {
   createdAtMs: number;
 }
 
-type ListingFields = Pick<Listing, (typeof FILTER_FIELDS)[number]>;
+type ListingFacets = Pick<Listing, (typeof FILTER_FIELDS)[number]>;
 
 /** Returns every id that a saved search of `userId` can have. A transaction thus checks the limit without a query. */
 export function getSavedSearchIds(userId: string): string[] {
@@ -55,12 +55,12 @@ export function getSearchMatchKey({ query, filter }: SearchCriteria): string {
 }
 
 /** Returns the `matchKey` of every search that a listing with these `tokens` can match. */
-export function getListingMatchKeys({ institutionId, city }: ListingFields, tokens: string[]): string[] {
+export function getListingMatchKeys({ institutionId, city }: ListingFacets, tokens: string[]): string[] {
   const areaKeys = [{ institutionId }, { city }, {}].map(getAreaKey);
   return areaKeys.flatMap((areaKey) => tokens.map((token) => `${areaKey}/${token}`));
 }
 
-export function matchesListing({ query, filter }: SearchCriteria, listing: ListingFields, tokens: string[]): boolean {
+export function matchesListing({ query, filter }: SearchCriteria, listing: ListingFacets, tokens: string[]): boolean {
   const matchesFilter = FILTER_FIELDS.every((field) => filter[field] === undefined || filter[field] === listing[field]);
   return matchesFilter && matchesAllTerms(tokens, getQueryTerms(query));
 }

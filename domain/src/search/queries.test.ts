@@ -2,7 +2,7 @@ import { combineValues, testQueryIndexes } from '@test/backend/queryIndexes';
 import * as queries from './queries';
 import { SEARCH_TYPES } from './search';
 
-const criteria = combineValues<queries.SearchCriteria>({
+const criteria = combineValues<queries.IndexQueryCriteria>({
   type: [...SEARCH_TYPES],
   terms: [['analysis', 'forster']],
   listingFilter: [{}, { institutionId: 'tum', city: 'München', category: 'books', mode: 'fixed' }],
@@ -13,5 +13,4 @@ testQueryIndexes(queries, {
   getMatchingEntriesQuery: criteria.map((example) => [example]),
   getItemEntriesQuery: [['post', 'post']],
   getBlocksAmongQuery: [['lena', ['jonas']]],
-  getWholeCollectionQuery: [['searchIndex']],
 });

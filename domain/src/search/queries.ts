@@ -5,7 +5,7 @@ import type { ListingSearchFilter, SearchType } from './search';
 /** Firestore limits the filters of a query. The caller checks further terms against the matching documents. */
 const FILTERED_TERM_MAX_COUNT = 12;
 
-export interface SearchCriteria {
+export interface IndexQueryCriteria {
   type: SearchType;
   /** Longest first. */
   terms: string[];
@@ -15,7 +15,7 @@ export interface SearchCriteria {
 }
 
 /** Has only equality filters and the order of the document ids, so Firestore merges single-field indexes for it. */
-export function getMatchingEntriesQuery({ type, terms, listingFilter, institutionId }: SearchCriteria): QuerySpec {
+export function getMatchingEntriesQuery({ type, terms, listingFilter, institutionId }: IndexQueryCriteria): QuerySpec {
   const filters: QueryFilter[] = [['type', '==', type]];
   for (const term of terms.slice(0, FILTERED_TERM_MAX_COUNT)) filters.push([`tokens.${term}`, '==', true]);
   if (type === 'poll') filters.push(['facets.audience', 'in', getMemberAudiences(institutionId)]);
@@ -38,8 +38,4 @@ export function getBlocksAmongQuery(userId: string, memberIds: string[]): QueryS
       ['blockedId', 'in', memberIds],
     ],
   };
-}
-
-export function getWholeCollectionQuery(collection: string): QuerySpec {
-  return { collection, filters: [] };
 }

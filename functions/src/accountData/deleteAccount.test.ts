@@ -4,7 +4,7 @@ import { getSignInToken } from '@lichthof/dev/seed/signInMail';
 import { requestSignup } from '@lichthof/functions/accounts/requestSignup';
 import { verifyLink } from '@lichthof/functions/accounts/verifyLink';
 import { refreshEmbeddedProfiles } from '@lichthof/functions/content/refreshEmbeddedProfiles';
-import { createAccountDataBackend, MEMBER_LOGIN, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend, MEMBER_LOGIN, type ThreeMemberBackend } from '@test/backend/threeMemberBackend';
 import { cloneDocument } from '@test/backend/bulkWrites';
 import { seedEveryFeature } from '@test/backend/seedEveryFeature';
 import { findStoredTexts, readAllFiles } from '@test/backend/storedData';
@@ -13,10 +13,10 @@ import { runBeforeNextCommit, runUntilCrash } from '@test/backend/writeFaults';
 import { deleteAccount, eraseMemberData, FINAL_PASS_DELAY_MS, finishAccountDeletions } from './deleteAccount';
 
 const PERSONAL_TEXTS = [...MEMBER_LOGIN.displayName.split(' '), MEMBER_LOGIN.email, MEMBER_LOGIN.program];
-let backend: AccountDataBackend;
+let backend: ThreeMemberBackend;
 
 beforeEach(async () => {
-  backend = await createAccountDataBackend();
+  backend = await createThreeMemberBackend();
 });
 
 const requestDeletion = () => deleteAccount(backend.services, backend.member, {});
@@ -167,9 +167,9 @@ it.each([
 });
 
 it('keeps the name out of a message although the deletion overtakes a profile refresh', async () => {
-  const { services, member, other, call, createGroup, sendMessage } = backend;
+  const { services, member, other, runOperation, createGroup, sendMessage } = backend;
   await sendMessage(member, await createGroup(other, [member]));
-  await call(member, 'updateProfile', { displayName: MEMBER_LOGIN.displayName, program: 'Physik' });
+  await runOperation(member, 'updateProfile', { displayName: MEMBER_LOGIN.displayName, program: 'Physik' });
   runBeforeNextCommit(services.firestore, () => backend.deleteMember());
 
   await refreshEmbeddedProfiles(services, member.userId);

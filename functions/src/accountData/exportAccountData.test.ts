@@ -1,17 +1,17 @@
 import { beforeEach, expect, it } from 'vitest';
 import {
-  createAccountDataBackend,
+  createThreeMemberBackend,
   MEMBER_LOGIN,
   OTHER_LOGIN,
-  type AccountDataBackend,
-} from '@test/backend/accountDataBackend';
+  type ThreeMemberBackend,
+} from '@test/backend/threeMemberBackend';
 import { cloneDocument } from '@test/backend/bulkWrites';
 import { OTHER_PRIVATE_TEXT, seedEveryFeature } from '@test/backend/seedEveryFeature';
 
-let backend: AccountDataBackend;
+let backend: ThreeMemberBackend;
 
 beforeEach(async () => {
-  backend = await createAccountDataBackend();
+  backend = await createThreeMemberBackend();
 });
 
 const readExport = async () => JSON.parse(await backend.exportMember());

@@ -5,7 +5,7 @@ import {
   institutionSchema,
   type Institution,
 } from '@lichthof/domain/accounts/institutions';
-import { getWholeCollectionQuery } from '@lichthof/domain/search/queries';
+import { createCollectionQuery } from '@lichthof/domain/core/querySpec';
 import { fetchItems, getDocumentRef } from '@lichthof/functions/core/firestore';
 
 // More than the directory can hold within Firestore's limit of 1 MiB per document.
@@ -23,11 +23,7 @@ function assertUniqueDomains(institutions: Institution[]): void {
  */
 export async function importInstitutions(firestore: Firestore, table: unknown): Promise<number> {
   const imported = institutionSchema.array().parse(table);
-  const stored = await fetchItems<Institution>(
-    firestore,
-    getWholeCollectionQuery('institutions'),
-    INSTITUTION_MAX_COUNT,
-  );
+  const stored = await fetchItems<Institution>(firestore, createCollectionQuery('institutions'), INSTITUTION_MAX_COUNT);
   const institutions = [...imported, ...stored.filter(({ id }) => !imported.some((entry) => entry.id === id))];
   assertUniqueDomains(institutions);
   const batch = firestore.batch();

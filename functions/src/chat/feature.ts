@@ -1,7 +1,8 @@
 import { LOW_LATENCY_OPTIONS, type Feature } from '@lichthof/functions/core/feature';
+import { deleteConversationData } from './deleteConversationData';
 import { openDirectConversation } from './directConversations';
 import { createGroup, leaveGroup, updateGroup } from './groups';
-import { deleteConversationData, sendMessage } from './messages';
+import { sendMessage } from './messages';
 import { pushMessage } from './pushMessage';
 
 export const chatFeature: Feature = {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Actor } from '@lichthof/dev/seed/actors';
 import { createTestBackend, type TestBackend } from '@test/backend/testBackend';
+import { deleteConversationData } from './deleteConversationData';
 import { createGroup, ensureGroupMembers, leaveGroup, updateGroup } from './groups';
-import { deleteConversationData, sendMessage } from './messages';
+import { sendMessage } from './messages';
 
 const conversationId = randomUUID();
 const DENIED = { code: 'permission-denied' };

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import type { User } from '@lichthof/domain/accounts/users';
-import { getInitialFields, type GroupConversation } from '@lichthof/domain/chat/conversations';
+import { getInitialConversationFields, type GroupConversation } from '@lichthof/domain/chat/conversations';
 import {
   appendMembers,
   createGroupRequestSchema,
@@ -25,7 +25,7 @@ type GroupFields = Pick<GroupConversation, 'id' | 'name' | 'adminId' | 'memberId
 
 function buildGroup({ id, name, adminId, memberIds, contextRef }: GroupFields, nowMs: number): GroupConversation {
   return {
-    ...getInitialFields(nowMs),
+    ...getInitialConversationFields(nowMs),
     id,
     kind: 'group',
     name,

@@ -5,30 +5,25 @@ import { getPublicProfile, type User } from '@lichthof/domain/accounts/users';
 import { getDirectPartnerId, type Conversation } from '@lichthof/domain/chat/conversations';
 import {
   DELETED_MESSAGE_FIELDS,
+  getImageKeys,
   getMessagePreview,
   sendMessageRequestSchema,
   type Message,
   type SendMessageResult,
 } from '@lichthof/domain/chat/messages';
-import { getAllMessagesQuery, getConversationReadPositionsQuery } from '@lichthof/domain/chat/queries';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import { getMutualBlockRefs } from '@lichthof/functions/blocking/blocks';
 import type { ContentDeleter } from '@lichthof/functions/content/contentDefinition';
 import { assertOwner } from '@lichthof/functions/core/access';
-import { deleteAll, forEachPage, hasErrorCode } from '@lichthof/functions/core/firestore';
+import { hasErrorCode } from '@lichthof/functions/core/firestore';
 import { isRepeatedRequest } from '@lichthof/functions/core/idempotency';
 import { defineOperation } from '@lichthof/functions/core/operation';
 import { deleteAttachments, replaceAttachments } from '@lichthof/functions/media/attachments';
-import { redactNotifications } from '@lichthof/functions/notifications/inbox';
 import type { Services } from '@lichthof/functions/services/services';
 import { assertConversationMember } from './membership';
 import { getConversationRef, getMessageRef } from './references';
 
 const REPEATED_RESULT: SendMessageResult = { status: 'ok', message: null };
-
-function getImageKeys({ imageKey }: Pick<Message, 'imageKey'>): string[] {
-  return imageKey === null ? [] : [imageKey];
-}
 
 /** The transaction reads only the upload and increments the counters, so simultaneous senders do not contend for a lock. */
 async function storeMessage(
@@ -134,19 +129,3 @@ export const deleteMessage: ContentDeleter = ({ firestore }, user, messageId) =>
       lastMessage: isLatest ? getMessagePreview({ ...message, ...DELETED_MESSAGE_FIELDS }) : conversation.lastMessage,
     });
   });
-
-/** Deletes the messages, images and read positions of a deleted conversation. */
-export async function deleteConversationData({ firestore }: Services, conversationId: string): Promise<void> {
-  // A team chat has a fixed id and may have been created again since the event.
-  if ((await getConversationRef(firestore, conversationId).get()).exists) return;
-  await forEachPage<Message>(firestore, getAllMessagesQuery(conversationId), (messages) =>
-    firestore.runTransaction(async (transaction) => {
-      for (const message of messages) {
-        transaction.delete(message.ref);
-        deleteAttachments(firestore, transaction, getImageKeys(message.data()));
-      }
-    }),
-  );
-  await deleteAll(firestore, getConversationReadPositionsQuery(conversationId));
-  await redactNotifications(firestore, { type: 'conversation', id: conversationId });
-}

@@ -9,7 +9,8 @@ import {
 import { HttpsError, onCall, onRequest, type Request } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { FUNCTIONS_REGION, type OperationResult } from '@lichthof/domain/core/results';
+import { FUNCTIONS_REGION } from '@lichthof/domain/core/appIdentity';
+import type { OperationResult } from '@lichthof/domain/core/results';
 import type { Services } from '@lichthof/functions/services/services';
 import type { DocumentTrigger, Feature, HttpHandler, RuntimeOptions, ScheduledJob } from './feature';
 import type { Operation } from './operation';

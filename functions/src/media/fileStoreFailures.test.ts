@@ -3,7 +3,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { DAY_MS } from '@lichthof/domain/core/time';
 import { uploadBytes } from '@lichthof/dev/seed/actors';
 import { createFunctions } from '@lichthof/functions/createFunctions';
-import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend, type ThreeMemberBackend } from '@test/backend/threeMemberBackend';
 import { createFunctionClient, type FunctionClient } from '@test/backend/functionClient';
 import { readAllFiles } from '@test/backend/storedData';
 import { createJpeg } from '@test/backend/testBackend';
@@ -11,11 +11,11 @@ import { runWithTriggers } from '@test/backend/triggers';
 import { deleteStoredFiles, purgeUnattachedUploads } from './deleteMedia';
 
 const FAILURE = new Error('The file store is unavailable.');
-let backend: AccountDataBackend;
+let backend: ThreeMemberBackend;
 let client: FunctionClient;
 
 beforeEach(async () => {
-  backend = await createAccountDataBackend();
+  backend = await createThreeMemberBackend();
   const { services } = backend;
   client = await createFunctionClient(
     createFunctions(() => services),
@@ -31,7 +31,7 @@ const uploadPhoto = async () =>
 async function prepareReport(attachmentKey: string) {
   const targetId = await backend.createPost(backend.member, { attachmentKeys: [attachmentKey] });
   const request = { id: randomUUID(), targetType: 'post', targetId, reason: 'spam' };
-  return () => backend.call(backend.other, 'createReport', request);
+  return () => backend.runOperation(backend.other, 'createReport', request);
 }
 
 it('answers an upload with a server error, not with a refusal of the file, and accepts the retry', async () => {

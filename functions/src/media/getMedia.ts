@@ -16,7 +16,7 @@ const downloadSchema = z.object({ key: idSchema, size: z.enum(['original', 'thum
 // Counts in memory, per instance: a Firestore counter would add a read and a write to every image.
 const downloadLimiter = new RateLimiterMemory({ points: 1200, duration: 60 });
 
-async function isInAudience({ firestore }: Services, user: User, { audience }: Media): Promise<boolean> {
+async function isInMediaAudience({ firestore }: Services, user: User, { audience }: Media): Promise<boolean> {
   if (audience.type === 'moderators') return user.role === 'moderator';
   if (audience.type !== 'conversation') return audience.type === 'members';
   const conversation = await firestore.collection('conversations').doc(audience.conversationId).get();
@@ -35,7 +35,7 @@ export async function readMedia(
   ]);
   const media = snapshot.data();
   if (!media) throw new HttpsError('not-found', `Media ${key} does not exist.`);
-  const canRead = media.ownerId === userId || (!media.hidden && (await isInAudience(services, user, media)));
+  const canRead = media.ownerId === userId || (!media.hidden && (await isInMediaAudience(services, user, media)));
   if (!canRead) throw new HttpsError('permission-denied', `User ${userId} may not read media ${key}.`);
 
   const isThumbnail = size === 'thumbnail' && isImage(media);

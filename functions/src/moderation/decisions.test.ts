@@ -240,7 +240,8 @@ describe('the team chat of a hidden project', () => {
 describe('setRole', () => {
   it('changes the role of the account with that address', async () => {
     const { services, moderator, readDocument } = await createModerationScenario();
-    await setRole(services.firestore, 'kim@lmu.de', 'member');
+    const { email } = (await readDocument(`users/${moderator.userId}`))!;
+    await setRole(services.firestore, email, 'member');
     expect(await readDocument(`users/${moderator.userId}`)).toMatchObject({ role: 'member' });
   });
 

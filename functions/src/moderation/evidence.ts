@@ -1,16 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import { isImage, type Attachment } from '@lichthof/domain/media/media';
-import { getCaseReportsQuery, getExpiredCasesQuery } from '@lichthof/domain/moderation/queries';
-import type { Evidence, Report } from '@lichthof/domain/moderation/reports';
+import type { Evidence } from '@lichthof/domain/moderation/reports';
 import { getTargetContent, type ReportTarget } from '@lichthof/domain/moderation/targets';
 import { getProfileRef } from '@lichthof/functions/accounts/references';
-import { forEachPage } from '@lichthof/functions/core/firestore';
 import { toAttachment } from '@lichthof/functions/media/attachments';
 import { getFilePath, getMediaRef } from '@lichthof/functions/media/references';
 import { storeMedia } from '@lichthof/functions/media/storeMedia';
 import type { Services } from '@lichthof/functions/services/services';
-import { getCaseRef } from './references';
 
 /** Returns null if the file was deleted meanwhile. */
 async function copyFile(services: Services, sourceKey: string): Promise<Attachment | null> {
@@ -52,24 +48,4 @@ export async function collectEvidence(
     Promise.all(mediaKeys.map((key) => copyFile(services, key))),
   ]);
   return { owner, title, text, files: copies.filter((copy) => copy !== null) };
-}
-
-/** Clears `purgeAt` last, so that the next run completes an interrupted one. */
-async function purgeCase(firestore: Firestore, caseId: string): Promise<void> {
-  await forEachPage<Report>(firestore, getCaseReportsQuery(caseId), (reports) => {
-    const batch = firestore.batch();
-    for (const report of reports) {
-      batch.delete(report.ref);
-      for (const { key } of report.data().evidence.files) batch.delete(getMediaRef(firestore, key));
-    }
-    return batch.commit();
-  });
-  await getCaseRef(firestore, caseId).update(toStoredFields({ evidence: null, details: '', purgeAtMs: null }));
-}
-
-/** Deletes the reports and evidence of each case whose retention has ended. The decision stays revertible. */
-export function purgeEvidence({ firestore, clock }: Services): Promise<void> {
-  return forEachPage(firestore, getExpiredCasesQuery(clock.getTimeMs()), (cases) =>
-    Promise.all(cases.map(({ id }) => purgeCase(firestore, id))),
-  );
 }

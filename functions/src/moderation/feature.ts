@@ -2,8 +2,8 @@ import type { Feature } from '@lichthof/functions/core/feature';
 import { completeAction } from './completeAction';
 import { createReport } from './createReport';
 import { resolveReport, revertMeasure } from './decisions';
-import { purgeEvidence } from './evidence';
 import { notifyModerators } from './notifyModerators';
+import { purgeEvidence } from './purgeEvidence';
 
 export const moderationFeature: Feature = {
   operations: { createReport, resolveReport, revertMeasure },

@@ -8,7 +8,7 @@ import { deleteStoredFiles, purgeUnattachedUploads } from '@lichthof/functions/m
 import { readMedia } from '@lichthof/functions/media/getMedia';
 import { createModerationScenario, OFFENDING_TEXT } from '@test/backend/moderationScenario';
 import { createReport } from './createReport';
-import { purgeEvidence } from './evidence';
+import { purgeEvidence } from './purgeEvidence';
 
 describe('createReport', () => {
   it.each(TARGET_TYPES)('keeps a copy of a reported %s', async (targetType) => {

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getPublicProfile, type User } from '@lichthof/domain/accounts/users';
+import type { User } from '@lichthof/domain/accounts/users';
 import type { NotFoundResult, OkResult } from '@lichthof/domain/core/results';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import {
+  buildProject,
   createProjectRequestSchema,
   setProjectStatusRequestSchema,
   updateProjectRequestSchema,
@@ -24,21 +25,7 @@ export const createProject = defineOperation(
     firestore.runTransaction(async (transaction): Promise<OkResult> => {
       const projectRef = getProjectRef(firestore, request.id);
       if (await isRepeatedRequest(transaction, projectRef, 'ownerId', user.id)) return { status: 'ok' };
-      transaction.create(projectRef, {
-        ...request,
-        ownerId: user.id,
-        owner: getPublicProfile(user),
-        institutionId: user.institutionId,
-        skillKeys: request.skills.map(getSkillKey),
-        status: 'open',
-        pendingCount: 0,
-        acceptedCount: 0,
-        teamChatId: null,
-        version: 1,
-        hidden: false,
-        createdAtMs: clock.getTimeMs(),
-        editedAtMs: null,
-      });
+      transaction.create(projectRef, buildProject(request, user, clock.getTimeMs()));
       return { status: 'ok' };
     }),
 );

@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { createCollectionQuery } from '@lichthof/domain/core/querySpec';
 import { buildIndexEntry, type IndexEntry } from '@lichthof/domain/search/indexEntries';
-import { getItemEntriesQuery, getWholeCollectionQuery } from '@lichthof/domain/search/queries';
+import { getItemEntriesQuery } from '@lichthof/domain/search/queries';
 import { SEARCH_TYPES, type SearchType } from '@lichthof/domain/search/search';
 import { buildQuery, forEachPage } from '@lichthof/functions/core/firestore';
 import { hashSha256 } from '@lichthof/functions/core/hashing';
@@ -33,13 +34,13 @@ export async function syncIndexEntry(firestore: Firestore, type: SearchType, ite
 
 /** Syncs every entry and then every item, and returns the number of items. Search keeps working meanwhile. */
 export async function rebuildSearchIndex(firestore: Firestore): Promise<number> {
-  await forEachPage<IndexEntry>(firestore, getWholeCollectionQuery('searchIndex'), (snapshots) => {
+  await forEachPage<IndexEntry>(firestore, createCollectionQuery('searchIndex'), (snapshots) => {
     const entries = snapshots.map((snapshot) => snapshot.data());
     return Promise.all(entries.map(({ type, itemId }) => syncIndexEntry(firestore, type, itemId)));
   });
   let itemCount = 0;
   for (const type of SEARCH_TYPES) {
-    await forEachPage(firestore, getWholeCollectionQuery(SEARCH_SOURCES[type].collection), (snapshots) => {
+    await forEachPage(firestore, createCollectionQuery(SEARCH_SOURCES[type].collection), (snapshots) => {
       itemCount += snapshots.length;
       return Promise.all(snapshots.map(({ id }) => syncIndexEntry(firestore, type, id)));
     });

@@ -3,7 +3,7 @@ import type { Block } from '@lichthof/domain/blocking/blocks';
 import { PAGE_SIZE } from '@lichthof/domain/core/querySpec';
 import { createMatchPreview } from '@lichthof/domain/search/highlights';
 import type { IndexEntry } from '@lichthof/domain/search/indexEntries';
-import { getBlocksAmongQuery, getMatchingEntriesQuery, type SearchCriteria } from '@lichthof/domain/search/queries';
+import { getBlocksAmongQuery, getMatchingEntriesQuery, type IndexQueryCriteria } from '@lichthof/domain/search/queries';
 import {
   SEARCH_TYPES,
   searchRequestSchema,
@@ -20,7 +20,7 @@ const OVERVIEW_PAGE_SIZE = 3;
 /** Bounds the reads of one request whose matches are all filtered out. */
 const SCANNED_PAGE_MAX_COUNT = 5;
 
-interface Search extends SearchCriteria {
+interface Search extends IndexQueryCriteria {
   userId: string;
   pageSize: number;
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Trash from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isFormerMember } from '@lichthof/domain/accountData/formerMember';
 import type { Message } from '@lichthof/domain/chat/messages';
+import { createDeleteAction } from '@/components/forms/deleteAction';
 import { MediaImage } from '@/components/media/MediaImage';
 import { createReportAction } from '@/components/moderation/reportAction';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { formatMemberName } from '@/i18n/memberNames';
 import { useAccount } from '@/queries/accounts/session';
 import { useDeleteMessage } from '@/queries/chat/messages';
-import { showConfirmation, type MenuAction } from '@/stores/overlays';
+import type { MenuAction } from '@/stores/overlays';
 import { getTintName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { formatClockTime, formatDay } from './chatTimes';
@@ -29,18 +29,11 @@ function StoredBubble({ message, isOwn }: { message: Message; isOwn: boolean }):
   const { mutate: deleteMessage } = useDeleteMessage();
   const photos = imageKey === null ? [] : [{ key: imageKey, aspectRatio: imageAspectRatio }];
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('chat.message.deleteTitle'),
-      message: t('chat.message.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteMessage(id),
-    });
-  }
-
   function getActions(): MenuAction[] {
-    if (isOwn) return [{ label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion }];
+    if (isOwn) {
+      const confirmation = { title: t('chat.message.deleteTitle'), message: t('chat.message.deleteMessage') };
+      return [createDeleteAction({ ...confirmation, onConfirm: () => deleteMessage(id) })];
+    }
     const reportAction = createReportAction({ type: 'message', item: message });
     if (isFormerMember(senderId)) return [reportAction];
     const openProfile = (): void => navigation.navigate('MemberProfile', { userId: senderId });

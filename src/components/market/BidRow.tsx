@@ -9,12 +9,12 @@ import { formatAge } from '@/i18n/format';
 import { formatAmount } from '@/i18n/marketFormat';
 import { useAccount } from '@/queries/accounts/session';
 import { useServerTimeValue } from '@/queries/core/serverClock';
-import { useBlockedUserIds } from '@/stores/blocks';
+import { useIsBlocked } from '@/stores/blocks';
 
 export const BidRow = memo(function BidRow({ bid, isHighBid }: { bid: Bid; isHighBid: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOwnBid = useAccount().id === bid.bidderId;
-  const isBlocked = useBlockedUserIds().includes(bid.bidderId);
+  const isBlocked = useIsBlocked(bid.bidderId);
   const bidder = isBlocked ? { id: bid.id, displayName: t('auctions.blockedBidder'), avatarKey: null } : bid.bidder;
   const age = useServerTimeValue((nowMs) => formatAge(bid.createdAtMs, nowMs));
   return (

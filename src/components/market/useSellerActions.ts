@@ -5,10 +5,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { getAllowedActions, type ListingAction } from '@lichthof/domain/market/listingActions';
 import { getEditRefusal, getOpenBidderIds, type Listing } from '@lichthof/domain/market/listings';
+import { createDeleteAction } from '@/components/forms/deleteAction';
 import { useChangeListingState, useDeleteListing } from '@/queries/market/listings';
 import { showConfirmation, type MenuAction } from '@/stores/overlays';
 import { showToast } from '@/stores/toast';
@@ -49,22 +49,13 @@ export function useSellerActions(listing: Listing): SellerAction[] {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('listingDetail.seller.deleteTitle'),
-      message: t(hasBidders ? 'listingDetail.seller.biddersMessage' : 'listingDetail.seller.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteListing(),
-    });
-  }
-
   const deleteAction: SellerAction = {
     name: 'delete',
-    label: t('common.delete'),
-    icon: Trash,
-    isDestructive: true,
-    onPress: confirmDeletion,
+    ...createDeleteAction({
+      title: t('listingDetail.seller.deleteTitle'),
+      message: t(hasBidders ? 'listingDetail.seller.biddersMessage' : 'listingDetail.seller.deleteMessage'),
+      onConfirm: () => deleteListing(),
+    }),
   };
   if (listing.hidden) return [deleteAction];
 

@@ -3,10 +3,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '@lichthof/domain/projects/projects';
+import { createDeleteAction } from '@/components/forms/deleteAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSetProjectStatus } from '@/queries/projects/projects';
 import { showActionMenu, showConfirmation } from '@/stores/overlays';
@@ -28,22 +28,16 @@ export function OwnerActions({ project, onDelete }: { project: Project; onDelete
     });
   }
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t('projects.delete.title'),
-      message: t('projects.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: onDelete,
-    });
-  }
-
   function openMenu(): void {
     const statusAction =
       project.status === 'open'
         ? { label: t('projects.close.action'), icon: Lock, onPress: confirmClosing }
         : { label: t('projects.reopen.action'), icon: LockOpen, onPress: () => setIsReopening(true) };
-    const deleteAction = { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion };
+    const deleteAction = createDeleteAction({
+      title: t('projects.delete.title'),
+      message: t('projects.delete.message'),
+      onConfirm: onDelete,
+    });
     showActionMenu({ title: project.title, actions: project.hidden ? [deleteAction] : [statusAction, deleteAction] });
   }
 

@@ -15,8 +15,6 @@ export function useMarketSelection(): ListingSelection {
   return { ...{ institution: { institution }, city: { city }, all: {} }[scope], category, mode };
 }
 
-/** Omits unset filters, which the callable protocol would send as null. */
-export function toListingFilter({ institution, city, category, mode }: ListingSelection): ListingSearchFilter {
-  const entries = Object.entries({ institutionId: institution?.id, city, category, mode });
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+export function toListingFilter({ institution, ...selection }: ListingSelection): ListingSearchFilter {
+  return { ...selection, institutionId: institution?.id };
 }

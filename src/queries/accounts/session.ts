@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { createContext, use, useEffect, useState } from 'react';
 import type { User } from '@lichthof/domain/accounts/users';
 import { clearCredentials, listenToAuth, signOut } from '@/api/accounts';
 import { listenToDocument } from '@/api/firestore';
 import { cachePersister } from '@/queries/core/cachePersister';
 import { useListener } from '@/queries/core/useListener';
+import { clearImageCache } from '@/services/imageCache';
 import { useServices, type AppServices } from '@/services/services';
 import { eraseAccountStores } from '@/stores/persistedStores';
 import { usePushStore } from '@/stores/push';
@@ -24,7 +24,8 @@ function eraseAccountData({ deviceFiles }: AppServices, queryClient: QueryClient
   eraseAccountStores();
   queryClient.clear();
   deviceFiles.clear();
-  void Promise.all([cachePersister.removeClient(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  clearImageCache();
+  void cachePersister.removeClient();
 }
 
 /** Signs out on this phone and erases what it stores about the account. */

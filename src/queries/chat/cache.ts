@@ -6,11 +6,11 @@ import {
   type Query,
   type QueryClient,
 } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
 import type { Message } from '@lichthof/domain/chat/messages';
 import type { LivePages } from '@/api/pageListener';
+import { clearImageCache } from '@/services/imageCache';
 import { useCachedRoomsStore } from '@/stores/cachedRooms';
 import { chatKeys } from './keys';
 
@@ -36,8 +36,7 @@ function evictOutdatedRooms(queryClient: QueryClient): void {
   if (outdatedRooms.length === 0) return;
   useCachedRoomsStore.setState({ rooms: Object.fromEntries(currentRooms) });
   // expo-image cannot remove a single image.
-  if (outdatedRooms.some(([, room]) => room.hasPhotos))
-    void Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  if (outdatedRooms.some(([, room]) => room.hasPhotos)) clearImageCache();
 }
 
 /**

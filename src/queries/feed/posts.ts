@@ -8,9 +8,9 @@ import { updatePost } from '@/api/feed';
 import { listenToItems } from '@/api/firestore';
 import { i18n } from '@/i18n/i18n';
 import type { ListState } from '@/queries/core/listState';
+import { useListedDocument } from '@/queries/core/useListedDocument';
 import { useListener } from '@/queries/core/useListener';
-import { useLiveDocument } from '@/queries/core/useLiveQuery';
-import { findPagedItem, replacePagedItem } from '@/queries/core/pagedListCache';
+import { replacePagedItem } from '@/queries/core/pagedListCache';
 import { usePagedList } from '@/queries/core/usePagedList';
 import { useUploader } from '@/queries/media/uploads';
 import { useServices } from '@/services/services';
@@ -48,16 +48,14 @@ export function useHasNewerPost(filter: FeedFilter, feed: ListState<Post>): bool
   return post.createdAtMs > (feed.items[0]?.createdAtMs ?? 0);
 }
 
-/** Listens to a post and copies each change into the lists that show it. */
 export function usePost(postId: string): Post | null | undefined {
-  const queryClient = useQueryClient();
-  const blockedUserIds = useBlockedUserIds();
-  const post = useLiveDocument<Post>(`posts/${postId}`, {
-    queryKey: postKeys.getDetailKey(postId),
-    getPlaceholder: () => findPagedItem<Post>(queryClient, postKeys.getListsKey(), postId),
-    onValue: (value) => replacePagedItem(queryClient, postKeys.getListsKey(), postId, value),
+  return useListedDocument({
+    collection: 'posts',
+    id: postId,
+    detailKey: postKeys.getDetailKey(postId),
+    listsKey: postKeys.getListsKey(),
+    getOwnerId: getAuthorId,
   });
-  return post && blockedUserIds.includes(post.authorId) ? null : post;
 }
 
 export function useUpdatePost(postId: string): UseMutationResult<void, Error, PostContent> {

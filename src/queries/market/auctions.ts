@@ -1,4 +1,4 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import type { Bid, BidRequest } from '@lichthof/domain/market/auctions';
@@ -8,11 +8,10 @@ import { closeAuction, placeBid } from '@/api/market';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
 import { useHasPassed } from '@/queries/core/serverClock';
+import { useDueRequest } from '@/queries/core/useDueRequest';
 import { useLiveList } from '@/queries/core/useLiveList';
 import { useServices } from '@/services/services';
 import { getSellerId } from './listings';
-
-const CLOSE_RETRY_COUNT = 5;
 
 const auctionKeys = {
   getHistoryKey: (listingId: string, round: number) => ['auctions', 'history', listingId, round] as const,
@@ -54,12 +53,6 @@ export function usePlaceBid(listingId: string): UseMutationResult<void, Error, n
 /** Asks the server to close `auction` when its countdown reaches zero. The listing's listener delivers the result. */
 export function useCloseWhenDue({ id, state, endsAtMs }: Auction): void {
   const { backend } = useServices();
-  // A query waits for the network and retries `notDue`, which an imprecise clock offset can cause.
-  useQuery({
-    queryKey: auctionKeys.getClosingKey(id, endsAtMs),
-    queryFn: () => closeAuction(backend, id).then(() => null),
-    enabled: useHasPassed(endsAtMs) && state === 'active',
-    retry: CLOSE_RETRY_COUNT,
-    gcTime: 0,
-  });
+  const isDue = useHasPassed(endsAtMs) && state === 'active';
+  useDueRequest(auctionKeys.getClosingKey(id, endsAtMs), isDue, () => closeAuction(backend, id));
 }

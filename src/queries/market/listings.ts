@@ -10,11 +10,10 @@ import { fetchDocument } from '@/api/firestore';
 import { changeListingState } from '@/api/market';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
-import { useLiveDocument } from '@/queries/core/useLiveQuery';
-import { findPagedItem, refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
+import { useListedDocument } from '@/queries/core/useListedDocument';
+import { refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
 import { usePagedList } from '@/queries/core/usePagedList';
 import { useServices } from '@/services/services';
-import { useBlockedUserIds } from '@/stores/blocks';
 import { useMarketFiltersStore } from '@/stores/marketFilters';
 
 const listingKeys = {
@@ -63,16 +62,14 @@ export function useOwnListings(): ListState<Listing> {
   return usePagedList({ queryKey: listingKeys.getOwnKey(), spec: getOwnListingsQuery(useAccount().id) });
 }
 
-/** Listens to a listing and copies each change into the lists that show it. */
 export function useListing(listingId: string): Listing | null | undefined {
-  const queryClient = useQueryClient();
-  const blockedUserIds = useBlockedUserIds();
-  const listing = useLiveDocument<Listing>(`listings/${listingId}`, {
-    queryKey: listingKeys.getDetailKey(listingId),
-    getPlaceholder: () => findPagedItem<Listing>(queryClient, listingKeys.getListsKey(), listingId),
-    onValue: (value) => replacePagedItem(queryClient, listingKeys.getListsKey(), listingId, value),
+  return useListedDocument({
+    collection: 'listings',
+    id: listingId,
+    detailKey: listingKeys.getDetailKey(listingId),
+    listsKey: listingKeys.getListsKey(),
+    getOwnerId: getSellerId,
   });
-  return listing && blockedUserIds.includes(listing.sellerId) ? null : listing;
 }
 
 /** Reads the media key of a cover without a listener, for rows of other lists. Null while unknown or gone. */

@@ -73,7 +73,7 @@ export function useUploader(kind: UploadKind): Uploader {
 
   return useMemo(() => {
     const getUploadedKey = (file: LocalFile): string | undefined => queryClient.getQueryData(getUploadKey(file));
-    const forgetUpload = (file: LocalFile): void => queryClient.removeQueries({ queryKey: getUploadKey(file) });
+    const removeUploadQuery = (file: LocalFile): void => queryClient.removeQueries({ queryKey: getUploadKey(file) });
 
     function uploadAll(files: FormFile[]): Promise<string[]> {
       return Promise.all(
@@ -99,7 +99,7 @@ export function useUploader(kind: UploadKind): Uploader {
           const expired = getRefusal<UploadExpiredResult>(error, 'uploadExpired');
           if (!expired) throw error;
           for (const file of files.filter(isLocalFile)) {
-            if (expired.keys.includes(getUploadedKey(file) ?? '')) forgetUpload(file);
+            if (expired.keys.includes(getUploadedKey(file) ?? '')) removeUploadQuery(file);
           }
           return send(await uploadAll(files));
         }

@@ -21,6 +21,7 @@ export const pollKeys = {
   getListKey: (scope: PollScope) => ['polls', 'list', scope] as const,
   getDetailKey: (pollId: string) => ['polls', 'detail', pollId] as const,
   getTallyKey: (pollId: string, version: number | undefined) => ['polls', 'tally', pollId, version] as const,
+  getClosingKey: (pollId: string) => ['polls', 'closing', pollId] as const,
   getOwnVoteKey: (pollId: string) => ['polls', 'ownVote', pollId] as const,
   getOptionVotesKey: (pollId: string, optionId: string) => ['polls', 'votes', pollId, optionId] as const,
 };

@@ -10,7 +10,7 @@ import { useServices } from '@/services/services';
 import { profileKeys } from './profiles';
 
 // A tab shows "99+" from here on.
-const MAX_COUNT = 100;
+const CONTENT_MAX_COUNT = 100;
 
 export type ContentCounts = Record<'posts' | 'listings' | 'projects', number>;
 
@@ -18,7 +18,7 @@ export type ContentCounts = Record<'posts' | 'listings' | 'projects', number>;
 export function useContentCounts(userId: string): ContentCounts | undefined {
   const { backend } = useServices();
   const isOwn = userId === useAccount().id;
-  const countMatches = (spec: QuerySpec): Promise<number> => countItems(backend, spec, MAX_COUNT);
+  const countMatches = (spec: QuerySpec): Promise<number> => countItems(backend, spec, CONTENT_MAX_COUNT);
   return useQuery({
     queryKey: profileKeys.getCountsKey(userId),
     async queryFn() {

@@ -18,12 +18,11 @@ import { createProject, setProjectStatus, updateProject } from '@/api/projects';
 import { useAccount } from '@/queries/accounts/session';
 import type { ListState } from '@/queries/core/listState';
 import { useEarlierAttempts } from '@/queries/core/useEarlierAttempts';
+import { useListedDocument } from '@/queries/core/useListedDocument';
 import { useLiveList } from '@/queries/core/useLiveList';
-import { useLiveDocument } from '@/queries/core/useLiveQuery';
-import { findPagedItem, refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
+import { refreshPagedLists, replacePagedItem } from '@/queries/core/pagedListCache';
 import { usePagedList } from '@/queries/core/usePagedList';
 import { useServices } from '@/services/services';
-import { useBlockedUserIds } from '@/stores/blocks';
 
 const projectKeys = {
   getListsKey: () => ['projects', 'list'] as const,
@@ -54,17 +53,14 @@ export function useOwnProjects(isEnabled: boolean): ListState<Project> {
   return useLiveList({ queryKey: projectKeys.getOwnLiveListKey(), spec, isEnabled });
 }
 
-/** Listens to a project and copies each change into the lists that show it. */
 export function useProject(projectId: string): Project | null | undefined {
-  const queryClient = useQueryClient();
-  const blockedUserIds = useBlockedUserIds();
-  const listsKey = projectKeys.getListsKey();
-  const project = useLiveDocument<Project>(`projects/${projectId}`, {
-    queryKey: projectKeys.getDetailKey(projectId),
-    getPlaceholder: () => findPagedItem<Project>(queryClient, listsKey, projectId),
-    onValue: (value) => replacePagedItem(queryClient, listsKey, projectId, value),
+  return useListedDocument({
+    collection: 'projects',
+    id: projectId,
+    detailKey: projectKeys.getDetailKey(projectId),
+    listsKey: projectKeys.getListsKey(),
+    getOwnerId,
   });
-  return project && blockedUserIds.includes(project.ownerId) ? null : project;
 }
 
 /** Returns a function for after a change that can move a project into or out of a list. */

@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createGroupRequestSchema, GROUP_NAME_MAX_LENGTH, type CreateGroupRequest } from '@lichthof/domain/chat/groups';
 import { MemberPicker } from '@/components/chat/MemberPicker';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/TextField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { ActionBar } from '@/components/layout/ActionBar';
@@ -12,8 +13,6 @@ import { KeyboardLayout } from '@/components/layout/KeyboardLayout';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Notice';
 import { getErrorMessage, getValidationMessage } from '@/i18n/errorMessages';
 import { useCreateGroup } from '@/queries/chat/groups';
 import type { ScreenProps } from '@/screens/screenProps';
@@ -54,8 +53,12 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
           }
         />
         <ActionBar>
-          <ErrorText message={getValidationMessage(membersState.error?.message) ?? (error && getErrorMessage(error))} />
-          <Button label={t('chat.group.create')} isBusy={isPending} onPress={() => void submitForm()} />
+          <FormFooter
+            label={t('chat.group.create')}
+            error={getValidationMessage(membersState.error?.message) ?? (error && getErrorMessage(error))}
+            isBusy={isPending}
+            onSubmit={submitForm}
+          />
         </ActionBar>
       </KeyboardLayout>
     </Screen>

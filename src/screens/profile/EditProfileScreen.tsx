@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { profileRequestSchema, type Profile, type ProfileRequest } from '@lichthof/domain/accounts/users';
 import type { Attachment } from '@lichthof/domain/media/media';
 import { ProfileFields } from '@/components/accounts/ProfileFields';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { FormLayout } from '@/components/layout/FormLayout';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { AvatarPicker } from '@/components/members/AvatarPicker';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useUpdateProfile } from '@/queries/accounts/profile';
 import { useAccount } from '@/queries/accounts/session';
@@ -48,10 +47,12 @@ export function EditProfileScreen(): ReactNode {
 
   const submitForm = handleSubmit((fields) => updateProfile({ fields, avatar }, { onSuccess: finishEditing }));
   const footer = (
-    <>
-      <ErrorText message={error && getErrorMessage(error)} />
-      <Button label={t('common.save')} isBusy={isPending} onPress={() => void submitForm()} />
-    </>
+    <FormFooter
+      label={t('common.save')}
+      error={error && getErrorMessage(error)}
+      isBusy={isPending}
+      onSubmit={submitForm}
+    />
   );
 
   return (

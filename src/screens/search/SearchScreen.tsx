@@ -36,7 +36,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const filter = scope === 'listing' ? toListingFilter(selection) : {};
   const results = useSearchResults(query, scope, filter);
   const hasTerms = getQueryTerms(query).length > 0;
-  const rememberQuery = (): void => addRecentSearch(query);
+  const saveRecentQuery = (): void => addRecentSearch(query);
 
   /** The overview is not filtered, so the full list that it links to is not either. */
   function showAllOfType(type: SearchType): void {
@@ -65,7 +65,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
             autoFocus={route.params.query === undefined}
             value={query}
             onChangeText={setQuery}
-            onSubmitEditing={rememberQuery}
+            onSubmitEditing={saveRecentQuery}
             placeholder={t(`search.placeholders.${scope}`)}
             isBusy={hasTerms && results.isOutdated}
           />
@@ -83,7 +83,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
             key={scope}
             list={results}
             emptyState={renderEmptyState()}
-            onOpenResult={rememberQuery}
+            onOpenResult={saveRecentQuery}
             onShowAll={scope === 'all' ? showAllOfType : undefined}
           />
         ) : (

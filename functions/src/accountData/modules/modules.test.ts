@@ -5,19 +5,19 @@ import type { ClosedPoll } from '@lichthof/domain/polls/polls';
 import { getCanonicalResult } from '@lichthof/domain/polls/results';
 import { hashSha256 } from '@lichthof/functions/core/hashing';
 import { getPollRef } from '@lichthof/functions/polls/references';
-import { createAccountDataBackend, type AccountDataBackend } from '@test/backend/accountDataBackend';
+import { createThreeMemberBackend, type ThreeMemberBackend } from '@test/backend/threeMemberBackend';
 
-let backend: AccountDataBackend;
+let backend: ThreeMemberBackend;
 
 beforeEach(async () => {
-  backend = await createAccountDataBackend();
+  backend = await createThreeMemberBackend();
 });
 
 describe('feed', () => {
   it('takes a deleted comment out of the count and the helpful mark', async () => {
     const postId = await backend.createPost(backend.other);
     const commentId = await backend.createItem(backend.member, 'createComment', { postId, body: 'So geht es.' });
-    await backend.call(backend.other, 'markCommentHelpful', { postId, commentId });
+    await backend.runOperation(backend.other, 'markCommentHelpful', { postId, commentId });
     await backend.deleteMember();
     expect(await backend.readDocument(`posts/${postId}`)).toMatchObject({ commentCount: 0, helpfulCommentId: null });
   });
@@ -26,7 +26,7 @@ describe('feed', () => {
 describe('market', () => {
   async function closeAuction(listingId: string) {
     backend.advanceTime(DAY_MS);
-    await backend.call(backend.third, 'closeAuction', { listingId });
+    await backend.runOperation(backend.third, 'closeAuction', { listingId });
   }
 
   it('ends an open auction without a winner and tells its bidders', async () => {
@@ -95,14 +95,14 @@ describe('projects', () => {
       reason: 'spam',
     });
     await backend.services.firestore.doc(`users/${backend.third.userId}`).update({ role: 'moderator' });
-    await backend.call(backend.third, 'resolveReport', { reportId, action: 'hide', explanation: 'Spam' });
+    await backend.runOperation(backend.third, 'resolveReport', { reportId, action: 'hide', explanation: 'Spam' });
     await backend.deleteMember();
     expect(await backend.readDocument(`projects/${projectId}`)).toMatchObject({ pendingCount: 0 });
   });
 
   it('takes an accepted member out of the team and keeps the number of open roles', async () => {
     const projectId = await backend.createProject(backend.other);
-    await backend.call(backend.other, 'acceptApplication', {
+    await backend.runOperation(backend.other, 'acceptApplication', {
       applicationId: await backend.applyToProject(backend.member, projectId),
     });
     await backend.deleteMember();
@@ -113,12 +113,12 @@ describe('projects', () => {
 describe('polls', () => {
   async function closePoll(pollId: string) {
     backend.advanceTime(DAY_MS);
-    await backend.call(backend.other, 'closePoll', { pollId });
+    await backend.runOperation(backend.other, 'closePoll', { pollId });
   }
 
   it('keeps a closed poll without its author and with a valid hash', async () => {
     const pollId = await backend.createPoll(backend.member);
-    await backend.call(backend.member, 'castVote', { pollId, optionIds: ['a'] });
+    await backend.runOperation(backend.member, 'castVote', { pollId, optionIds: ['a'] });
     await closePoll(pollId);
     await backend.deleteMember();
     const poll = (await getPollRef(backend.services.firestore, pollId).get()).data() as ClosedPoll;
@@ -132,7 +132,7 @@ describe('polls', () => {
 
   it('still counts the vote in a poll that closes later', async () => {
     const pollId = await backend.createPoll(backend.member);
-    await backend.call(backend.member, 'castVote', { pollId, optionIds: ['a'] });
+    await backend.runOperation(backend.member, 'castVote', { pollId, optionIds: ['a'] });
     await backend.deleteMember();
     await closePoll(pollId);
     expect(await backend.readDocument(`polls/${pollId}`)).toMatchObject({ counts: { a: 1, b: 0 }, totalVotes: 1 });

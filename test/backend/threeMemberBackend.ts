@@ -13,10 +13,10 @@ export const MEMBER_LOGIN = {
 };
 export const OTHER_LOGIN = { displayName: 'Elif Yilmaz', email: 'elif.yilmaz@tum.de', program: 'Informatik' };
 
-export type AccountDataBackend = Awaited<ReturnType<typeof createAccountDataBackend>>;
+export type ThreeMemberBackend = Awaited<ReturnType<typeof createThreeMemberBackend>>;
 
-/** Returns a test backend with the `member` whose data is exported or deleted, and two other members. */
-export async function createAccountDataBackend() {
+/** Returns a test backend with `member`, whose name and address occur nowhere else, and two other members. */
+export async function createThreeMemberBackend() {
   const backend = await createTestBackend();
   const { services } = backend;
   // The dev stand-in records pushes in Firestore, where the scan would take them for stored data.

@@ -1,0 +1,5 @@
+import { Image } from 'expo-image';
+
+export function clearImageCache(): void {
+  void Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
