@@ -7,7 +7,7 @@ import { AndroidConfig, withAndroidManifest, withDangerousMod } from 'expo/confi
 
 const BRAND_COLOR = '#0A7548';
 /** Both stores need a higher number with each upload. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 const SETTING_NAMES = [
   'LICHTHOF_PUBLIC_ORIGIN',
@@ -78,7 +78,7 @@ const appConfig: ExpoConfig = {
   name: 'Lichthof',
   slug: 'lichthof',
   scheme: 'lichthof',
-  version: '1.1.0',
+  version: '1.1.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
