@@ -28,6 +28,7 @@ function Outcome({ auction }: { auction: Auction }): ReactNode {
   const standing = getBidStanding(auction, userId);
   if (standing)
     return <Notice {...STANDING_APPEARANCES[standing]} message={t(`auctions.standingMessages.${standing}`)} />;
+  if (auction.hidden && auction.state === 'active') return <Notice message={t('auctions.hidden')} />;
   if (auction.state !== 'ended') return null;
   if (auction.winnerId === null) return <Notice message={t('auctions.noWinner')} />;
   return auction.sellerId === userId && <Notice {...STANDING_APPEARANCES.won} message={t('auctions.sold')} />;

@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { getFirstName } from '@lichthof/domain/accounts/users';
 import type { Auction, Listing } from '@lichthof/domain/market/listings';
 import { AuthorRow } from '@/components/members/AuthorRow';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Card, SectionHeader } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -32,7 +32,7 @@ function ListingBadges({ listing }: { listing: Listing }): ReactNode {
   const stateLabel = getStateLabel(listing);
   return (
     <Row wraps gap={6}>
-      {stateLabel !== null && <Badge label={stateLabel} tone="accent" />}
+      {stateLabel !== null && <Badge label={stateLabel} tone={listing.hidden ? 'danger' : 'accent'} />}
       <Badge {...MODE_APPEARANCES[mode]} label={t(`market.modes.${mode}`)} />
       <Badge {...CATEGORY_APPEARANCES[category]} label={t(`market.categories.${category}`)} />
       <Badge tone="surface" label={t('listingDetail.condition', { condition: t(`market.conditions.${condition}`) })} />
@@ -110,7 +110,7 @@ export function ListingArticle({ listing }: { listing: Listing }): ReactNode {
         </Text>
         <ListingBadges listing={listing} />
       </Column>
-      {listing.hidden && <Notice tone="danger" icon={EyeOff} message={t('listingDetail.seller.hiddenNotice')} />}
+      {listing.hidden && <HiddenNotice />}
       {listing.mode === 'auction' ? <AuctionCard auction={listing} /> : <TermsCard listing={listing} />}
       <SellerCard listing={listing} />
       {!isSeller && <Notice tone="surface" icon={Handshake} message={t('listingDetail.handover')} />}

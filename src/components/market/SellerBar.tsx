@@ -20,8 +20,9 @@ export function SellerBar({ listing, actions }: { listing: Listing; actions: Sel
   const { t } = useTranslation();
   const barActions = getBarActionNames(listing).flatMap((name) => actions.filter((action) => action.name === name));
   const winnerId = getHandoverPartnerId(listing);
+  const isLockedByBids = !listing.hidden && getOpenBidderIds(listing).length > 0;
   return (
-    <ListingActionBar caption={getOpenBidderIds(listing).length > 0 ? t('listingDetail.seller.locked') : undefined}>
+    <ListingActionBar caption={isLockedByBids ? t('listingDetail.seller.locked') : undefined}>
       {barActions.map(({ name, label, isBusy, onPress }, index) => (
         <BarButton
           key={name}

@@ -1,11 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Application } from '@lichthof/domain/projects/applications';
 import { hasOneRoleLeft, type Project } from '@lichthof/domain/projects/projects';
 import { ActionBar } from '@/components/layout/ActionBar';
+import { HiddenNotice } from '@/components/moderation/HiddenNotice';
 import { CardListSkeleton } from '@/components/status/Skeleton';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useListProps } from '@/components/status/useListProps';
@@ -84,9 +84,11 @@ export function OwnerProjectView({ project, onDelete }: { project: Project; onDe
         )
       }
     >
-      {project.hidden && <Notice tone="danger" icon={EyeOff} message={t('projects.detail.hiddenNotice')} />}
+      {project.hidden && <HiddenNotice />}
       {tab === 'overview' && <ProjectOverview project={project} />}
-      {isReviewing && isLastRole && <Notice tone="caution" message={t('projects.review.lastRoleNotice')} />}
+      {isReviewing && isLastRole && !project.hidden && (
+        <Notice tone="caution" message={t('projects.review.lastRoleNotice')} />
+      )}
     </ProjectDetailLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
@@ -13,6 +14,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/queries/accounts/session';
+import type { ToneName } from '@/theme/theme';
 import { ProjectHeading } from './ProjectHeading';
 import { formatOwner, formatVacancy } from './projectLabels';
 
@@ -31,11 +33,15 @@ function SkillPreview({ skills }: { skills: string[] }): ReactNode {
   );
 }
 
+function getVacancyAppearance({ hidden, status }: Project): { icon: LucideIcon; tone: ToneName } {
+  if (hidden) return { icon: EyeOff, tone: 'danger' };
+  return status === 'open' ? { icon: UserPlus, tone: 'tonal' } : { icon: Lock, tone: 'neutral' };
+}
+
 export const ProjectCard = memo(function ProjectCard({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const needsReview = project.ownerId === useAccount().id && project.pendingCount > 0;
-  const isOpen = project.status === 'open';
   return (
     <Touchable onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}>
       <Card>
@@ -44,8 +50,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
           {truncateText(project.description, PREVIEW_MAX_LENGTH)}
         </Text>
         <Row wraps gap={6}>
-          {project.hidden && <Tag label={t('projects.hidden')} icon={EyeOff} tone="danger" />}
-          <Tag label={formatVacancy(project)} icon={isOpen ? UserPlus : Lock} tone={isOpen ? 'tonal' : 'neutral'} />
+          <Tag label={formatVacancy(project)} {...getVacancyAppearance(project)} />
           {needsReview ? (
             <Tag label={t('projects.pendingCount', { count: project.pendingCount })} icon={Inbox} tone="caution" />
           ) : (

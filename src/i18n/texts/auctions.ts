@@ -15,6 +15,7 @@ const de = {
   blockedBidder: 'Blockiertes Mitglied',
   sold: 'Deine Auktion hat einen Zuschlag. Klärt die Übergabe im Chat.',
   noWinner: 'Die Auktion ist ohne Zuschlag zu Ende gegangen.',
+  hidden: 'Solange sie ausgeblendet ist, nimmt die Auktion keine Gebote an und endet ohne Zuschlag.',
   standings: { leading: 'Du führst', outbid: 'Überboten', won: 'Gewonnen', lost: 'Nicht gewonnen' },
   standingMessages: {
     leading: 'Du hast das Höchstgebot.',
@@ -60,6 +61,7 @@ const en: typeof de = {
   blockedBidder: 'Blocked member',
   sold: 'Your auction has a winner. Arrange the handover in the chat.',
   noWinner: 'The auction ended without a winner.',
+  hidden: 'While it is hidden, the auction takes no bids and ends without a winner.',
   standings: { leading: 'Leading', outbid: 'Outbid', won: 'Won', lost: 'Not won' },
   standingMessages: {
     leading: 'You are the highest bidder.',

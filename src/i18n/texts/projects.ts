@@ -57,7 +57,6 @@ const de = {
     started: 'Gestartet',
     messageOwner: 'Nachricht',
     closedNotice: 'Dieses Projekt nimmt keine Bewerbungen mehr an.',
-    hiddenNotice: 'Die Moderation hat dieses Projekt ausgeblendet. Nur du siehst es.',
   },
   close: {
     action: 'Projekt schließen',
@@ -181,7 +180,6 @@ const en: typeof de = {
     started: 'Started',
     messageOwner: 'Message',
     closedNotice: 'This project no longer takes applications.',
-    hiddenNotice: 'The moderators have hidden this project. Only you can see it.',
   },
   close: {
     action: 'Close project',
