@@ -1,9 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { getFirstName, type Profile } from '@lichthof/domain/accounts/users';
 import type { Conversation } from '@lichthof/domain/chat/conversations';
+import type { Message } from '@lichthof/domain/chat/messages';
 import { createFieldQuery } from '@lichthof/domain/core/querySpec';
 import { toStoredFields } from '@lichthof/domain/core/storedFields';
 import type { InboxEntry } from '@lichthof/domain/notifications/notifications';
+import { getConversationRef } from '@lichthof/functions/chat/references';
 import { forEachPage, ignoreStaleTarget } from '@lichthof/functions/core/firestore';
 
 function refreshActorNames(firestore: Firestore, { id, displayName }: Profile): Promise<void> {
@@ -17,26 +19,26 @@ function refreshActorNames(firestore: Firestore, { id, displayName }: Profile): 
   );
 }
 
+/** Finds the conversations through the member's messages, which also reaches the groups that they have left. */
 function refreshPreviewNames(firestore: Firestore, { id, displayName }: Profile): Promise<void> {
   const senderName = getFirstName(displayName);
   const isOutdated = (conversation: Conversation | undefined): boolean =>
     conversation?.lastMessage?.senderId === id && conversation.lastMessage.senderName !== senderName;
-  return forEachPage<Conversation>(
-    firestore,
-    createFieldQuery('conversations', 'memberIds', 'array-contains', id),
-    (conversations) =>
-      Promise.all(
-        conversations
-          .filter((conversation) => isOutdated(conversation.data()))
-          .map(({ ref }) =>
-            // Another member's message may have replaced the preview since the page was read.
-            firestore.runTransaction(async (transaction) => {
-              if (isOutdated((await transaction.get(ref)).data()))
-                transaction.update(ref, toStoredFields({ 'lastMessage.senderName': senderName }));
-            }),
-          ),
-      ),
-  );
+
+  async function refreshPreview(conversationId: string): Promise<void> {
+    const ref = getConversationRef(firestore, conversationId);
+    // Most conversations need no change, and a read outside a transaction does not lock them.
+    if (!isOutdated((await ref.get()).data())) return;
+    await firestore.runTransaction(async (transaction) => {
+      if (isOutdated((await transaction.get(ref)).data()))
+        transaction.update(ref, toStoredFields({ 'lastMessage.senderName': senderName }));
+    });
+  }
+
+  return forEachPage<Message>(firestore, createFieldQuery('messages', 'senderId', '==', id), (messages) => {
+    const conversationIds = new Set(messages.map((message) => message.data().conversationId));
+    return Promise.all([...conversationIds].map(refreshPreview));
+  });
 }
 
 /** Updates the documents that hold only the member's name: the notifications that they caused and chat list previews. */
