@@ -6,6 +6,7 @@ import { CHAT_GROUP_SCENES } from './scenes/chatGroupScenes';
 import { CHAT_SCENES } from './scenes/chatScenes';
 import { COMPOSE_SCENES } from './scenes/composeScenes';
 import { FEED_SCENES } from './scenes/feedScenes';
+import { HIDDEN_CONTENT_SCENES } from './scenes/hiddenContentScenes';
 import { INSTITUTION_SCENES } from './scenes/institutionScenes';
 import { LISTING_SCENES } from './scenes/listingScenes';
 import { MARKET_SCENES } from './scenes/marketScenes';
@@ -29,6 +30,7 @@ export const ALL_SCENES: Scene[] = [
   ...CHAT_GROUP_SCENES,
   ...LISTING_SCENES,
   ...MARKET_SCENES,
+  ...HIDDEN_CONTENT_SCENES,
   ...MODERATION_SCENES,
   ...POLL_SCENES,
   ...PROFILE_SCENES,

@@ -3,10 +3,11 @@ import type { Browser, Page } from 'playwright-core';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { Ports } from '@lichthof/dev/backendSettings';
 import { ROOT_DIRECTORY } from '@scripts/lib/paths';
+import { applyVariant } from './applyVariant';
 import { auditLayout } from './auditLayout';
 import { openScene } from './openScene';
 import type { Scene } from './scene';
-import { applyVariant, PHONE, type Variant } from './variants';
+import { PHONE, type Variant } from './variants';
 
 const SETTLE_TIME_MS = 600;
 const PAUSE_DELAY_MS = 600;

@@ -1,22 +1,12 @@
 import type { Page } from 'playwright-core';
-import { goOffline, type Scene, type SceneContext } from './scene';
+import type { Scene, SceneContext, Step } from './scene';
+import { failBackend, goOffline, stallBackend } from './steps/networkSteps';
 
-// Firestore's channel and the functions. The reachability check is left out, so the phone stays online.
-const DATA_REQUEST_PATTERN = /google\.firestore\.v1\.Firestore|\/europe-west3\/(?!publicSite)/;
 const FAILURE_TIMEOUT_MS = 60_000;
-
-/** Leaves every later data request unanswered, which shows the loading state. */
-export async function stallBackend(page: Page): Promise<void> {
-  await page.route(DATA_REQUEST_PATTERN, () => undefined);
-}
-
-export async function failBackend(page: Page): Promise<void> {
-  await page.route(DATA_REQUEST_PATTERN, (route) => route.abort());
-}
 
 interface LoadingScreen extends Required<Scene> {
   /** Navigates to the screen from which `open` leads to this one. It runs while the backend still answers. */
-  prepare?: (context: SceneContext) => Promise<unknown>;
+  prepare?: Step;
   /** A live list or document has no error state: it shows the offline state and recovers by itself. */
   isLive?: boolean;
 }

@@ -4,7 +4,9 @@ import { getTranslations } from '@/i18n/translations';
 import type { Locale } from '@lichthof/domain/core/locale';
 import type { Ports } from '@lichthof/dev/backendSettings';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
-import { pickTestLogin, type Scene } from './scene';
+import type { Scene } from './scene';
+import { pickTestLogin } from './steps/accountSteps';
+import { waitUntilLoaded } from './steps/controls';
 
 // The first scene waits for Metro's bundle and for the triggers that the seed has queued.
 const STARTUP_TIMEOUT_MS = 120_000;
@@ -16,7 +18,7 @@ async function signIn(page: Page, login: TestLoginName): Promise<void> {
     .getByRole('tab', { name: 'Feed' })
     .or(page.getByRole('heading', { name: /gesperrt|suspended/ }))
     .waitFor({ timeout: STARTUP_TIMEOUT_MS });
-  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+  await waitUntilLoaded(page);
 }
 
 /** Loads the app and operates it until it shows `scene`. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { OperationResult } from '@lichthof/domain/core/results';
 import type { UploadKind } from '@lichthof/domain/media/media';
 import type { TestLogin } from '@lichthof/dev/testLogins';
@@ -5,6 +6,7 @@ import { getAddressId, getEmailAddressRef, getUserRef } from '@lichthof/function
 import { requestSignup } from '@lichthof/functions/accounts/requestSignup';
 import { updateProfile } from '@lichthof/functions/accounts/updateProfile';
 import { verifyLink } from '@lichthof/functions/accounts/verifyLink';
+import { sendMessage } from '@lichthof/functions/chat/messages';
 import type { Caller } from '@lichthof/functions/core/operation';
 import { storeUpload } from '@lichthof/functions/media/uploadMedia';
 import type { Services } from '@lichthof/functions/services/services';
@@ -44,6 +46,10 @@ export async function createMember(services: Services, { email, role, ...profile
   await requireOk(updateProfile(services, actor, profile));
   if (role) await getUserRef(services.firestore, actor.userId).update({ role });
   return actor;
+}
+
+export async function sendText(services: Services, sender: Actor, conversationId: string, text: string): Promise<void> {
+  await requireOk(sendMessage(services, sender, { id: randomUUID(), conversationId, text }));
 }
 
 export async function uploadBytes(

@@ -1,4 +1,5 @@
 import type { TestLoginName } from '@lichthof/dev/testLogins';
+import { DAY_MINUTES } from './seedContext';
 
 export interface SampleMessage {
   sender: TestLoginName;
@@ -21,8 +22,6 @@ export interface SampleChat {
   /** Lena has not read this many of the last messages. */
   unreadCount?: number;
 }
-
-const DAY_MINUTES = 24 * 60;
 
 export const SAMPLE_CHATS: SampleChat[] = [
   {

@@ -2,6 +2,7 @@ import type { ListingAction } from '@lichthof/domain/market/listingActions';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SampleListing {
+  id?: string;
   seller: TestLoginName;
   ageMinutes: number;
   illustrations: string[];

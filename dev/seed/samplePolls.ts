@@ -1,8 +1,8 @@
 import type { PollFields } from '@lichthof/domain/polls/polls';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
+import { DAY_MINUTES } from './seedContext';
 
 const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 export interface SamplePoll extends Partial<Pick<PollFields, 'multi' | 'anonymous' | 'visibility'>> {
   creator: TestLoginName;

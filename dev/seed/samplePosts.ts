@@ -2,6 +2,7 @@ import type { PostFields } from '@lichthof/domain/feed/posts';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SamplePost {
+  id?: string;
   author: TestLoginName;
   ageMinutes: number;
   fields: PostFields;

@@ -2,6 +2,7 @@ import type { ProjectFields } from '@lichthof/domain/projects/projects';
 import type { TestLoginName } from '@lichthof/dev/testLogins';
 
 export interface SampleProject {
+  id?: string;
   owner: TestLoginName;
   ageMinutes: number;
   fields: ProjectFields;

@@ -5,17 +5,18 @@ import type { Services } from '@lichthof/functions/services/services';
 import { createMember } from './actors';
 import { seedLongestTexts } from './longestTexts/seedLongestTexts';
 import { seedAccountData } from './seedAccountData';
+import { seedBlocks } from './seedBlocks';
 import { seedChats } from './seedChats';
-import { backdateServices, type SeedContext } from './seedContext';
+import { backdateServices, DAY_MINUTES, type SeedContext } from './seedContext';
 import { seedFeed } from './seedFeed';
 import { seedMarket } from './seedMarket';
 import { seedModeration } from './seedModeration';
-import { seedPolls } from './seedPolls';
 import { seedNotifications } from './seedNotifications';
+import { seedPolls } from './seedPolls';
 import { seedProjects } from './seedProjects';
 import { seedSaved } from './seedSaved';
 
-const MEMBERSHIP_AGE_MINUTES = 30 * 24 * 60;
+const MEMBERSHIP_AGE_MINUTES = 30 * DAY_MINUTES;
 
 export async function isSeeded({ firestore }: Services): Promise<boolean> {
   return !(await firestore.collection('users').limit(1).get()).empty;
@@ -39,5 +40,6 @@ export async function seedCampus(services: Services): Promise<SeedContext> {
   await seedModeration(context);
   await seedNotifications(context);
   await seedLongestTexts(context);
+  await seedBlocks(context);
   return context;
 }

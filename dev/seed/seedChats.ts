@@ -1,28 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { ContextRef } from '@lichthof/domain/chat/conversations';
 import { getReadPositionId } from '@lichthof/domain/chat/readPositions';
 import { openDirectConversation } from '@lichthof/functions/chat/directConversations';
 import { createGroup, updateGroup } from '@lichthof/functions/chat/groups';
 import { sendMessage } from '@lichthof/functions/chat/messages';
 import { getConversationRef } from '@lichthof/functions/chat/references';
 import { deleteContent } from '@lichthof/functions/content/deleteContent';
-import type { Services } from '@lichthof/functions/services/services';
 import { requireOk, uploadBytes } from './actors';
 import { SAMPLE_CHATS, type SampleChat, type SampleMessage } from './sampleChats';
 import { renderIllustration } from './sampleFiles';
 import { backdateServices, type SeedContext } from './seedContext';
-
-async function findListingRef({ firestore }: Services, title: string): Promise<ContextRef> {
-  const [listing] = (await firestore.collection('listings').where('title', '==', title).limit(1).get()).docs;
-  if (!listing) throw new Error(`No seeded listing has the title "${title}".`);
-  return { type: 'listing', id: listing.id };
-}
+import { findListingId } from './seedMarket';
 
 async function createConversation({ services, members }: SeedContext, sample: SampleChat): Promise<string> {
   const [creator, ...others] = sample.members;
   const earlierServices = backdateServices(services, (sample.messages[0]?.ageMinutes ?? 0) + 1);
   if (sample.groupName === undefined) {
-    const contextRef = sample.listingTitle === undefined ? null : await findListingRef(services, sample.listingTitle);
+    const contextRef =
+      sample.listingTitle === undefined
+        ? null
+        : { type: 'listing', id: await findListingId(services, sample.listingTitle) };
     const request = { userId: members[others[0]].userId, contextRef };
     return (await requireOk(openDirectConversation(earlierServices, members[creator], request))).conversationId;
   }

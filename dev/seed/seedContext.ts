@@ -3,6 +3,8 @@ import type { TestLoginName } from '@lichthof/dev/testLogins';
 import type { Services } from '@lichthof/functions/services/services';
 import type { Actor } from './actors';
 
+export const DAY_MINUTES = 24 * 60;
+
 export interface SeedContext {
   services: Services;
   members: Record<TestLoginName, Actor>;

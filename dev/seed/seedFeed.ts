@@ -19,9 +19,10 @@ async function uploadAttachments({ services, members }: SeedContext, sample: Sam
   return keys;
 }
 
-async function seedPost(context: SeedContext, sample: SamplePost): Promise<void> {
+/** Returns the id of the post. */
+export async function seedPost(context: SeedContext, sample: SamplePost): Promise<string> {
   const { services, members } = context;
-  const postId = randomUUID();
+  const postId = sample.id ?? randomUUID();
   const author = members[sample.author];
   const request = { ...sample.fields, id: postId, attachmentKeys: await uploadAttachments(context, sample) };
   await requireOk(createPost(backdateServices(services, sample.ageMinutes), author, request));
@@ -34,6 +35,7 @@ async function seedPost(context: SeedContext, sample: SamplePost): Promise<void>
     );
     if (comment.isHelpful) await requireOk(markCommentHelpful(earlierServices, author, { postId, commentId }));
   }
+  return postId;
 }
 
 export async function seedFeed(context: SeedContext): Promise<void> {

@@ -4,14 +4,16 @@ import { closeDueAuctions } from '@lichthof/functions/market/closeAuction';
 import { changeListingState } from '@lichthof/functions/market/listingState';
 import { placeBid } from '@lichthof/functions/market/placeBid';
 import { createListing } from '@lichthof/functions/market/saveListing';
+import type { Services } from '@lichthof/functions/services/services';
 import { requireOk, uploadBytes } from './actors';
 import { renderIllustration } from './sampleFiles';
 import { SAMPLE_LISTINGS, type SampleListing } from './sampleListings';
 import { backdateServices, type SeedContext } from './seedContext';
 
-export async function seedListing({ services, members }: SeedContext, sample: SampleListing): Promise<void> {
+/** Returns the id of the listing. */
+export async function seedListing({ services, members }: SeedContext, sample: SampleListing): Promise<string> {
   const { fields, ageMinutes, illustrations, endsInMinutes, bids = [], action } = sample;
-  const listingId = randomUUID();
+  const listingId = sample.id ?? randomUUID();
   const seller = members[sample.seller];
   const photoKeys = await Promise.all(
     illustrations.map(async (name) => uploadBytes(services, seller, 'listing', await renderIllustration(name))),
@@ -31,6 +33,13 @@ export async function seedListing({ services, members }: SeedContext, sample: Sa
     );
   }
   if (action) await requireOk(changeListingState(services, seller, { listingId, action }));
+  return listingId;
+}
+
+export async function findListingId({ firestore }: Services, title: string): Promise<string> {
+  const [listing] = (await firestore.collection('listings').where('title', '==', title).limit(1).get()).docs;
+  if (!listing) throw new Error(`No seeded listing has the title "${title}".`);
+  return listing.id;
 }
 
 export async function seedMarket(context: SeedContext): Promise<void> {

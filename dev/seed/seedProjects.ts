@@ -7,8 +7,9 @@ import { requireOk } from './actors';
 import { SAMPLE_PROJECTS, type SampleProject } from './sampleProjects';
 import { backdateServices, type SeedContext } from './seedContext';
 
-export async function seedProject({ services, members }: SeedContext, sample: SampleProject): Promise<void> {
-  const projectId = randomUUID();
+/** Returns the id of the project. */
+export async function seedProject({ services, members }: SeedContext, sample: SampleProject): Promise<string> {
+  const projectId = sample.id ?? randomUUID();
   const owner = members[sample.owner];
   await requireOk(
     createProject(backdateServices(services, sample.ageMinutes), owner, { ...sample.fields, id: projectId }),
@@ -24,6 +25,7 @@ export async function seedProject({ services, members }: SeedContext, sample: Sa
     // The trigger does the same, but at the current time and possibly after the seed has finished.
     await syncApplications(earlierServices, projectId);
   }
+  return projectId;
 }
 
 export async function seedProjects(context: SeedContext): Promise<void> {

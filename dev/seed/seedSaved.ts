@@ -7,6 +7,7 @@ import { notifySavedSearches } from '@lichthof/functions/saved/notifySavedSearch
 import { saveSearch } from '@lichthof/functions/saved/saveSearch';
 import { requireOk } from './actors';
 import type { SeedContext } from './seedContext';
+import { findListingId } from './seedMarket';
 
 const ANALYSIS_TITLE = 'Analysis 1 + 2 von Forster';
 const SAVED_TITLES = [
@@ -23,19 +24,12 @@ const SAVED_SEARCHES: SearchCriteria[] = [
 
 export async function seedSaved({ services, members: { lena } }: SeedContext): Promise<void> {
   const { firestore, clock } = services;
-  const listings = await firestore.collection('listings').get();
-
-  function getListingId(title: string): string {
-    const listing = listings.docs.find((document) => document.get('title') === title);
-    if (!listing) throw new Error(`No seeded listing has the title "${title}".`);
-    return listing.id;
-  }
-
+  const savedIds = await Promise.all(SAVED_TITLES.map((title) => findListingId(services, title)));
   const deletedListingId = randomUUID();
-  for (const [index, listingId] of [...SAVED_TITLES.map(getListingId), deletedListingId].entries()) {
+  for (const [index, listingId] of [...savedIds, deletedListingId].entries()) {
     const fields = { userId: lena.userId, listingId, savedAtMs: clock.getTimeMs() - index * MINUTE_MS };
     await firestore.doc(getSavedListingPath(lena.userId, listingId)).set(toStoredFields(fields));
   }
   for (const criteria of SAVED_SEARCHES) await requireOk(saveSearch(services, lena, criteria));
-  await notifySavedSearches(services, getListingId(ANALYSIS_TITLE));
+  await notifySavedSearches(services, await findListingId(services, ANALYSIS_TITLE));
 }

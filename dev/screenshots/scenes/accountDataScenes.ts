@@ -1,11 +1,11 @@
-import {
-  goOffline,
-  openSettings,
-  pressControl,
-  findControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { openSettings } from '@lichthof/dev/screenshots/steps/accountSteps';
+import { openChats } from '@lichthof/dev/screenshots/steps/chatSteps';
+import { findControl, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
+import { openShareLink } from '@lichthof/dev/screenshots/steps/shareLinkSteps';
+import { DELETED_AUTHOR_POST_ID } from '@lichthof/dev/seed/fixedIds';
+import { DELETED_AUTHOR } from '@lichthof/dev/seed/seedAccountData';
 
 async function openDeletionScreen(context: SceneContext): Promise<void> {
   await openSettings(context);
@@ -42,10 +42,20 @@ export const ACCOUNT_DATA_SCENES: Scene[] = [
   {
     name: 'chat-former-member',
     login: 'hannah',
-    async open({ page, texts }) {
-      await pressControl(page, /Chats/, 'tab');
+    async open(context) {
+      const { page, texts } = context;
+      await openChats(context);
       await pressControl(page, new RegExp(`^${texts.accountData.formerMember}`));
       await page.getByText(texts.accountData.closedChat).waitFor();
+    },
+  },
+  {
+    name: 'profile-gone',
+    login: 'lena',
+    async open({ page, texts }) {
+      await openShareLink(page, { type: 'post', id: DELETED_AUTHOR_POST_ID });
+      await page.getByRole('link', { name: DELETED_AUTHOR.displayName }).click();
+      await page.getByText(texts.profile.goneMessage).waitFor();
     },
   },
 ];

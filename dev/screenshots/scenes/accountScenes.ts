@@ -1,13 +1,8 @@
 import type { Page } from 'playwright-core';
-import { failBackend, stallBackend } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  fillField,
-  openSettings,
-  pickTestLogin,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { pickTestLogin } from '@lichthof/dev/screenshots/steps/accountSteps';
+import { fillField, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { failBackend, stallBackend } from '@lichthof/dev/screenshots/steps/networkSteps';
 import { fetchMailTexts, getSignInCode } from '@lichthof/dev/seed/signInMail';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 
@@ -135,21 +130,4 @@ export const ACCOUNT_SCENES: Scene[] = [
   },
   { name: 'legal-terms', open: ({ page, texts }) => pressControl(page, texts.settings.legal.terms) },
   { name: 'legal', open: ({ page, texts }) => pressControl(page, texts.settings.legal.privacy) },
-  { name: 'settings', login: 'lena', open: openSettings },
-  {
-    name: 'settings-theme',
-    login: 'lena',
-    async open(context) {
-      await openSettings(context);
-      await pressControl(context.page, context.texts.settings.theme);
-    },
-  },
-  {
-    name: 'settings-sign-out',
-    login: 'lena',
-    async open(context) {
-      await openSettings(context);
-      await pressControl(context.page, context.texts.settings.signOut.label);
-    },
-  },
 ];

@@ -1,7 +1,8 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { openSettings, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { openMemberProfile, openSettings } from '@lichthof/dev/screenshots/steps/accountSteps';
+import { pressControl } from '@lichthof/dev/screenshots/steps/controls';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
-import { openMemberProfile } from './profileScenes';
 
 function pressBlockedMembers({ page, texts }: SceneContext): Promise<void> {
   return pressControl(page, texts.blocking.title);

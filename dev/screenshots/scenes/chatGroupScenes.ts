@@ -1,9 +1,10 @@
 import { GROUP_NAME_MAX_LENGTH } from '@lichthof/domain/chat/groups';
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { fillField, findControl, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { GROUP_TITLE, LONGEST_GROUP_TITLE, openGroupChats, openRoom } from '@lichthof/dev/screenshots/steps/chatSteps';
+import { fillField, findControl, pressControl } from '@lichthof/dev/screenshots/steps/controls';
 import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
-import { GROUP_TITLE, LONGEST_GROUP_TITLE, openGroupChats, openRoom } from './chatActions';
 
 async function openGroupDetail(context: SceneContext, title = GROUP_TITLE): Promise<void> {
   await openRoom(context, title);
@@ -75,8 +76,10 @@ export const CHAT_GROUP_SCENES: Scene[] = [
   ...createLoadStateScenes({
     name: 'group-new',
     login: 'newcomer',
-    prepare: (context) =>
-      openGroupChats(context).then(() => findControl(context.page, context.texts.chat.group.new).waitFor()),
+    async prepare(context) {
+      await openGroupChats(context);
+      await findControl(context.page, context.texts.chat.group.new).waitFor();
+    },
     open: ({ page, texts }) => pressControl(page, texts.chat.group.new),
     isLive: true,
   }),

@@ -1,16 +1,7 @@
 import { MESSAGE_MAX_LENGTH } from '@lichthof/domain/chat/messages';
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  chooseFile,
-  fillField,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
-import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
-import { renderIllustration } from '@lichthof/dev/seed/sampleFiles';
-import { TEST_LOGINS } from '@lichthof/dev/testLogins';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { openInbox, openMemberProfile } from '@lichthof/dev/screenshots/steps/accountSteps';
 import {
   DIRECT_CHAT_TITLE,
   GROUP_TITLE,
@@ -21,7 +12,11 @@ import {
   openRoom,
   writeMessage,
   writeRefusedMessage,
-} from './chatActions';
+} from '@lichthof/dev/screenshots/steps/chatSteps';
+import { fillField, pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
+import { choosePhoto } from '@lichthof/dev/screenshots/steps/fileSteps';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
+import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
 
 const LONG_PRESS_MS = 800;
 const UNSENT_TEXT = 'Ich bringe das Geld passend mit.';
@@ -70,9 +65,10 @@ const ROOM_SCENES: Scene[] = [
   {
     name: 'chat-empty',
     login: 'paul',
-    async open({ page, texts }) {
-      await page.getByRole('link', { name: TEST_LOGINS.mira.displayName }).first().click();
-      await pressControl(page, new RegExp(`^${texts.profile.message}$`));
+    async open(context) {
+      const { page, texts } = context;
+      await openMemberProfile(context);
+      await pressExactControl(page, texts.profile.message);
       await page.getByText(texts.chat.room.emptyTitle).waitFor();
     },
   },
@@ -104,8 +100,9 @@ const ROOM_SCENES: Scene[] = [
   {
     name: 'chat-gone',
     login: 'marc',
-    async open({ page, texts }) {
-      await pressControl(page, new RegExp(`^${texts.notifications.title}`));
+    async open(context) {
+      const { page, texts } = context;
+      await openInbox(context);
       await pressControl(page, /Lerngruppe Thermo II/);
       await page.getByText(texts.chat.room.goneMessage).waitFor();
     },
@@ -133,11 +130,7 @@ const ROOM_SCENES: Scene[] = [
       const { page, texts } = context;
       await openRoom(context, DIRECT_CHAT_TITLE);
       await pressControl(page, texts.chat.room.addPhoto);
-      await chooseFile(page, texts.media.sources.library, {
-        name: 'regal.jpg',
-        mimeType: 'image/jpeg',
-        buffer: await renderIllustration('shelf'),
-      });
+      await choosePhoto(page, texts.media.sources.library, 'shelf');
       // A press waits until the sheet has stopped moving.
       await pressControl(page, texts.chat.room.caption, 'textbox');
       await fillField(page, texts.chat.room.caption, 'Oder tauschen wir?');

@@ -1,16 +1,12 @@
-import { POST_BODY_MAX_LENGTH } from '@lichthof/domain/feed/posts';
 import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
+import { POST_BODY_MAX_LENGTH } from '@lichthof/domain/feed/posts';
 import { FILE_MAX_BYTE_COUNT } from '@lichthof/domain/media/media';
-import {
-  chooseFile,
-  fillField,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { chooseFile, choosePhoto } from '@lichthof/dev/screenshots/steps/fileSteps';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
-import { renderIllustration, renderPdf } from '@lichthof/dev/seed/sampleFiles';
+import { renderPdf } from '@lichthof/dev/seed/sampleFiles';
 
 async function writePost({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.feed.write);
@@ -21,11 +17,7 @@ async function writePost({ page, texts }: SceneContext): Promise<void> {
 
 async function attachPhoto({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.feed.form.addAttachment);
-  await chooseFile(page, texts.media.sources.library, {
-    name: 'regal.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await renderIllustration('shelf'),
-  });
+  await choosePhoto(page, texts.media.sources.library, 'shelf');
 }
 
 async function attachPdf({ page, texts }: SceneContext, buffer: Buffer): Promise<void> {
@@ -54,7 +46,7 @@ export const COMPOSE_SCENES: Scene[] = [
       await writePost(context);
       await context.page.route(/uploadMedia/, () => undefined);
       await attachPhoto(context);
-      await context.page.getByRole('progressbar', { name: /regal/ }).waitFor();
+      await context.page.getByRole('progressbar', { name: /shelf/ }).waitFor();
       await attachPdf(context, Buffer.alloc(FILE_MAX_BYTE_COUNT + 1));
       await context.page.getByText(context.texts.media.refusals.tooLarge).waitFor();
     },

@@ -1,7 +1,7 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { findControl, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-import { HIDDEN_POST_ID } from '@lichthof/dev/seed/seedModeration';
-import { openShareLink } from './shareLinkActions';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { findControl, pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 const QUESTION_TITLE = /Wieso schwingt/;
 const LONGEST_TITLE = /Längster Beitrag/;
@@ -12,7 +12,7 @@ function openQuestion({ page }: SceneContext): Promise<void> {
 
 async function openPostMenu({ page, texts }: SceneContext, title: RegExp): Promise<void> {
   await pressControl(page, title);
-  await pressControl(page, new RegExp(`^${texts.common.options}$`));
+  await pressExactControl(page, texts.common.options);
 }
 
 async function showComments({ page, texts }: SceneContext, title: RegExp): Promise<void> {
@@ -58,14 +58,6 @@ export const FEED_SCENES: Scene[] = [
   },
   { name: 'post-longest', login: 'longest', open: ({ page }) => pressControl(page, LONGEST_TITLE) },
   { name: 'post-longest-comments', login: 'longest', open: (context) => showComments(context, LONGEST_TITLE) },
-  {
-    name: 'post-hidden',
-    login: 'marc',
-    async open({ page, texts }) {
-      await openShareLink(page, { type: 'post', id: HIDDEN_POST_ID });
-      await page.getByText(texts.moderation.hide.notice).waitFor();
-    },
-  },
   { name: 'post-menu', login: 'jonas', open: (context) => openPostMenu(context, QUESTION_TITLE) },
   {
     name: 'post-edit-longest',

@@ -1,9 +1,10 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { fillField, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
 
 async function openLocationMenu({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.market.tab, 'tab');
-  await pressControl(page, new RegExp(`^${texts.market.filters.location}$`));
+  await pressExactControl(page, texts.market.filters.location);
 }
 
 function openPicker({ page, texts }: SceneContext): Promise<void> {

@@ -1,16 +1,9 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  chooseFile,
-  fillField,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
-import { renderIllustration } from '@lichthof/dev/seed/sampleFiles';
-import { openMarket, openOwnMarket } from './marketSteps';
-
-type Step = (context: SceneContext) => Promise<unknown>;
+import type { Scene, SceneContext, Step } from '@lichthof/dev/screenshots/scene';
+import { fillField, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { choosePhoto } from '@lichthof/dev/screenshots/steps/fileSteps';
+import { openMarket, openOwnMarket } from '@lichthof/dev/screenshots/steps/marketSteps';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 const AUCTION_TITLE = /Architektenlampe/;
 const LONGEST_AUCTION_TITLE = /Längste Auktion/;
@@ -47,10 +40,9 @@ async function openForm(context: SceneContext): Promise<void> {
 async function fillForm(context: SceneContext): Promise<void> {
   const { page, texts } = context;
   await openForm(context);
-  const buffer = await renderIllustration('office-chair');
   await Promise.all([
     page.waitForResponse(/uploadMedia/),
-    chooseFile(page, texts.listingForm.library, { name: 'stuhl.jpg', mimeType: 'image/jpeg', buffer }),
+    choosePhoto(page, texts.listingForm.library, 'office-chair'),
   ]);
   await fillField(page, texts.listingForm.title, 'Bürostuhl, höhenverstellbar');
   await fillField(page, texts.listingForm.description, 'Zwei Jahre alt, Polster ohne Flecken. Abholung in Moabit.');

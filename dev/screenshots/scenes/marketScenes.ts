@@ -1,6 +1,8 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-import { openMarket, openOwnMarket } from './marketSteps';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
+import { openMarket, openOwnMarket } from '@lichthof/dev/screenshots/steps/marketSteps';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 async function openOwnBids(context: SceneContext): Promise<void> {
   await openOwnMarket(context);
@@ -32,7 +34,7 @@ export const MARKET_SCENES: Scene[] = [
       const { page, texts } = context;
       await openMarket(context);
       await pressControl(page, texts.market.categories.books);
-      await pressControl(page, new RegExp(`^${texts.market.modes.swap}$`));
+      await pressExactControl(page, texts.market.modes.swap);
     },
   },
   {
@@ -41,7 +43,7 @@ export const MARKET_SCENES: Scene[] = [
     async open(context) {
       const { page, texts } = context;
       await openMarket(context);
-      await pressControl(page, new RegExp(`^${texts.market.filters.location}$`));
+      await pressExactControl(page, texts.market.filters.location);
       await pressControl(page, texts.market.filters.otherCity);
     },
   },

@@ -1,17 +1,13 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  findControl,
-  goOffline,
-  openSettings,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext, Step } from '@lichthof/dev/screenshots/scene';
+import { openInbox, openSettings } from '@lichthof/dev/screenshots/steps/accountSteps';
+import { findControl, pressControl, waitUntilSheetOpened } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 const REPORTED_LISTING = /Laptop, neu/;
 const LONGEST_CASE = /Gemeldete Umfrage/;
 const NOTICE_ENTRY = /wurde ausgeblendet|was hidden/;
-const SHEET_OPENING_TIME_MS = 1500;
+const QUEUE_UPDATE_TIME_MS = 1500;
 
 async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.market.tab, 'tab');
@@ -19,9 +15,8 @@ async function openReportSheet({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.moderation.report.titles.listing);
 }
 
-/** Playwright scrolls to a control outside the viewport, which would displace a sheet that is still opening. */
 async function chooseReason({ page, texts }: SceneContext): Promise<void> {
-  await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+  await waitUntilSheetOpened(page, texts.common.close);
   await pressControl(page, texts.moderation.reasons.fraud, 'radio');
 }
 
@@ -32,7 +27,7 @@ async function loadQueue(context: SceneContext): Promise<void> {
 }
 
 /** Returns a scene of the moderator that starts in the loaded queue. */
-function createQueueScene(name: string, open?: Scene['open']): Scene {
+function createQueueScene(name: string, open?: Step): Scene {
   return {
     name,
     login: 'moderator',
@@ -43,9 +38,9 @@ function createQueueScene(name: string, open?: Scene['open']): Scene {
   };
 }
 
-async function loadInbox({ page, texts }: SceneContext): Promise<void> {
-  await pressControl(page, new RegExp(`^${texts.notifications.title}`));
-  await findControl(page, NOTICE_ENTRY).waitFor();
+async function loadInbox(context: SceneContext): Promise<void> {
+  await openInbox(context);
+  await findControl(context.page, NOTICE_ENTRY).waitFor();
 }
 
 async function openNotice(context: SceneContext): Promise<void> {
@@ -63,7 +58,7 @@ async function dismissAllCases(context: SceneContext): Promise<void> {
   while (!(await emptyTitle.isVisible())) {
     await page.getByRole('button', { name: dismiss.label }).first().click();
     await Promise.all([page.waitForResponse(/resolveReport/), pressControl(page, dismiss.label)]);
-    await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+    await page.waitForTimeout(QUEUE_UPDATE_TIME_MS);
   }
 }
 
@@ -119,7 +114,7 @@ export const MODERATION_SCENES: Scene[] = [
     async open({ page, texts }) {
       await pressControl(page, texts.feed.post.options);
       await pressControl(page, texts.moderation.report.titles.post);
-      await page.waitForTimeout(SHEET_OPENING_TIME_MS);
+      await waitUntilSheetOpened(page, texts.common.close);
       await pressControl(page, texts.moderation.report.submit);
     },
   },

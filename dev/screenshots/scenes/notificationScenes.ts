@@ -1,9 +1,6 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-
-function openInbox({ page, texts }: SceneContext): Promise<void> {
-  return pressControl(page, new RegExp(`^${texts.notifications.title}`));
-}
+import type { Scene } from '@lichthof/dev/screenshots/scene';
+import { openInbox } from '@lichthof/dev/screenshots/steps/accountSteps';
 
 export const NOTIFICATION_SCENES: Scene[] = [
   { name: 'notifications', login: 'lena', open: openInbox },

@@ -1,28 +1,18 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import {
-  fillField,
-  findControl,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, findControl, pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
+import { LIBRARY_POLL, LONGEST_POLL, openPoll, openPolls } from '@lichthof/dev/screenshots/steps/pollSteps';
 
-const LIBRARY_POLL = /Wie lange soll die Bib/;
 const STUDY_GROUP_POLL = /Wann passt euch die Lerngruppe/;
-
-function openPolls({ page, texts }: SceneContext): Promise<void> {
-  return pressControl(page, texts.polls.tab, 'tab');
-}
 
 async function loadPolls(context: SceneContext): Promise<void> {
   await openPolls(context);
   await findControl(context.page, LIBRARY_POLL).waitFor();
 }
 
-async function openLongestPoll(context: SceneContext): Promise<void> {
-  await openPolls(context);
-  await pressControl(context.page, /Längste Umfrage/);
+function openLongestPoll(context: SceneContext): Promise<void> {
+  return openPoll(context, LONGEST_POLL);
 }
 
 function openVoters({ page, texts }: SceneContext): Promise<void> {
@@ -35,14 +25,12 @@ async function openScope(context: SceneContext, scope: 'closed' | 'mine'): Promi
 }
 
 async function chooseLibraryOption(context: SceneContext): Promise<void> {
-  await openPolls(context);
-  await pressControl(context.page, LIBRARY_POLL);
+  await openPoll(context, LIBRARY_POLL);
   await pressControl(context.page, 'Bis Mitternacht', 'radio');
 }
 
-async function openStudyGroupPoll(context: SceneContext): Promise<void> {
-  await openPolls(context);
-  await pressControl(context.page, STUDY_GROUP_POLL);
+function openStudyGroupPoll(context: SceneContext): Promise<void> {
+  return openPoll(context, STUDY_GROUP_POLL);
 }
 
 async function openBudgetPoll(context: SceneContext): Promise<void> {
@@ -51,7 +39,7 @@ async function openBudgetPoll(context: SceneContext): Promise<void> {
 }
 
 function pressVote({ page, texts }: SceneContext): Promise<void> {
-  return pressControl(page, new RegExp(`^${texts.polls.ballot.vote}$`));
+  return pressExactControl(page, texts.polls.ballot.vote);
 }
 
 async function fillPollForm(context: SceneContext, optionLabels: string[]): Promise<void> {

@@ -1,10 +1,8 @@
-import { createLoadStateScenes, failBackend } from '@lichthof/dev/screenshots/loadStateScenes';
-import { fillField, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-import { TEST_LOGINS } from '@lichthof/dev/testLogins';
-
-function openOwnProfile({ page, texts }: SceneContext): Promise<void> {
-  return pressControl(page, texts.profile.own);
-}
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { openMemberProfile, openOwnProfile } from '@lichthof/dev/screenshots/steps/accountSteps';
+import { fillField, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { failBackend, goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 async function openOwnProfileTab(context: SceneContext, tabName: 'listings' | 'projects'): Promise<void> {
   await openOwnProfile(context);
@@ -14,10 +12,6 @@ async function openOwnProfileTab(context: SceneContext, tabName: 'listings' | 'p
 async function openProfileForm(context: SceneContext): Promise<void> {
   await openOwnProfile(context);
   await pressControl(context.page, context.texts.profile.edit);
-}
-
-export function openMemberProfile({ page }: SceneContext): Promise<void> {
-  return page.getByRole('link', { name: TEST_LOGINS.mira.displayName }).first().click();
 }
 
 const OWN_PROFILE_SCENES: Scene[] = [

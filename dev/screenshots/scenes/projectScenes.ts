@@ -1,19 +1,14 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { fillField, goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import type { Scene, Step } from '@lichthof/dev/screenshots/scene';
+import { fillField, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
+import { openProjects, type ProjectScope } from '@lichthof/dev/screenshots/steps/projectSteps';
 
-type Step = (context: SceneContext) => Promise<void>;
+const LONGEST_TITLE = /Längstes Projekt/;
 
-async function openTab(
-  { page, texts }: SceneContext,
-  scope: 'discover' | 'mine' | 'applied' = 'discover',
-): Promise<void> {
-  await pressControl(page, texts.projects.tab, 'tab');
-  await pressControl(page, texts.projects.scopes[scope], 'tab');
-}
-
-function openProject(title: RegExp, scope: Parameters<typeof openTab>[1], nextStep?: Step): Step {
+function openProject(title: RegExp, scope: ProjectScope, nextStep?: Step): Step {
   return async (context) => {
-    await openTab(context, scope);
+    await openProjects(context, scope);
     await pressControl(context.page, title);
     await nextStep?.(context);
   };
@@ -21,28 +16,26 @@ function openProject(title: RegExp, scope: Parameters<typeof openTab>[1], nextSt
 
 function filterByOwnInstitution(name: RegExp): Step {
   return async (context) => {
-    await openTab(context);
+    await openProjects(context);
     await pressControl(context.page, name);
   };
 }
 
-const LONGEST_TITLE = /Längstes Projekt/;
-
 export const PROJECT_SCENES: Scene[] = [
-  { name: 'projects', login: 'lena', open: openTab },
-  { name: 'projects-mine', login: 'lena', open: (context) => openTab(context, 'mine') },
-  { name: 'projects-applied', login: 'lena', open: (context) => openTab(context, 'applied') },
-  { name: 'projects-mine-empty', login: 'newcomer', open: (context) => openTab(context, 'mine') },
-  { name: 'projects-applied-empty', login: 'newcomer', open: (context) => openTab(context, 'applied') },
+  { name: 'projects', login: 'lena', open: openProjects },
+  { name: 'projects-mine', login: 'lena', open: (context) => openProjects(context, 'mine') },
+  { name: 'projects-applied', login: 'lena', open: (context) => openProjects(context, 'applied') },
+  { name: 'projects-mine-empty', login: 'newcomer', open: (context) => openProjects(context, 'mine') },
+  { name: 'projects-applied-empty', login: 'newcomer', open: (context) => openProjects(context, 'applied') },
   { name: 'projects-no-match', login: 'newcomer', open: filterByOwnInstitution(/^Uni.* Rostock$/) },
   { name: 'projects-longest', login: 'longestPartner', open: filterByOwnInstitution(/^[^·]*Mannheim$/) },
-  { name: 'projects-applied-longest', login: 'longestPartner', open: (context) => openTab(context, 'applied') },
-  ...createLoadStateScenes({ name: 'projects', login: 'lena', open: openTab }),
+  { name: 'projects-applied-longest', login: 'longestPartner', open: (context) => openProjects(context, 'applied') },
+  ...createLoadStateScenes({ name: 'projects', login: 'lena', open: openProjects }),
   {
     name: 'projects-skill-filter',
     login: 'lena',
     async open(context) {
-      await openTab(context);
+      await openProjects(context);
       await context.page.getByText('Mensa-Radar').waitFor();
       await pressControl(context.page, context.texts.projects.filter.skill);
     },
@@ -91,7 +84,7 @@ export const PROJECT_SCENES: Scene[] = [
     login: 'lena',
     isLive: true,
     async prepare(context) {
-      await openTab(context);
+      await openProjects(context);
       await context.page.getByText('Mensa-Radar').waitFor();
     },
     open: ({ page }) => pressControl(page, /Solar-Lastenrad/),
@@ -126,7 +119,7 @@ export const PROJECT_SCENES: Scene[] = [
     name: 'project-create-invalid',
     login: 'lena',
     async open(context) {
-      await openTab(context);
+      await openProjects(context);
       await pressControl(context.page, context.texts.projects.create);
       await pressControl(context.page, context.texts.projects.form.publish);
     },

@@ -1,6 +1,8 @@
 import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
-import { goOffline, pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-import { openMarket } from './marketSteps';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
+import { openMarket } from '@lichthof/dev/screenshots/steps/marketSteps';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 
 async function openSaved(context: SceneContext): Promise<void> {
   await openMarket(context);
@@ -8,7 +10,7 @@ async function openSaved(context: SceneContext): Promise<void> {
 }
 
 function selectSearchesTab({ page, texts }: SceneContext): Promise<void> {
-  return pressControl(page, new RegExp(`^${texts.saved.searches.title}$`), 'tab');
+  return pressExactControl(page, texts.saved.searches.title, 'tab');
 }
 
 async function openSavedListings(context: SceneContext): Promise<void> {

@@ -1,13 +1,8 @@
-import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
 import type { SearchScope } from '@lichthof/domain/search/search';
-import {
-  fillField,
-  findControl,
-  goOffline,
-  pressControl,
-  type Scene,
-  type SceneContext,
-} from '@lichthof/dev/screenshots/scene';
+import { createLoadStateScenes } from '@lichthof/dev/screenshots/loadStateScenes';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, findControl, pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
 import { TEST_LOGINS } from '@lichthof/dev/testLogins';
 
 async function openSearch({ page, texts }: SceneContext, scope: SearchScope, query: string): Promise<void> {

@@ -1,12 +1,13 @@
-import { pressControl, type Scene, type SceneContext } from '@lichthof/dev/screenshots/scene';
-import { MISSING_ID, openShareLink } from './shareLinkActions';
+import type { Scene, SceneContext } from '@lichthof/dev/screenshots/scene';
+import { pressControl } from '@lichthof/dev/screenshots/steps/controls';
+import { LIBRARY_POLL, LONGEST_POLL, openPoll } from '@lichthof/dev/screenshots/steps/pollSteps';
+import { openShareLink } from '@lichthof/dev/screenshots/steps/shareLinkSteps';
 
-const LIBRARY_POLL = /Wie lange soll die Bib/;
+const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
-async function openShareMenu({ page, texts }: SceneContext, question: RegExp): Promise<void> {
-  await pressControl(page, texts.polls.tab, 'tab');
-  await pressControl(page, question);
-  await pressControl(page, texts.sharing.share);
+async function openShareMenu(context: SceneContext, question: RegExp): Promise<void> {
+  await openPoll(context, question);
+  await pressControl(context.page, context.texts.sharing.share);
 }
 
 async function openQrCode(context: SceneContext, question: RegExp): Promise<void> {
@@ -17,7 +18,7 @@ async function openQrCode(context: SceneContext, question: RegExp): Promise<void
 export const SHARING_SCENES: Scene[] = [
   { name: 'share-poll-menu', login: 'lena', open: (context) => openShareMenu(context, LIBRARY_POLL) },
   { name: 'share-poll-qr-code', login: 'lena', open: (context) => openQrCode(context, LIBRARY_POLL) },
-  { name: 'share-poll-qr-code-longest', login: 'longest', open: (context) => openQrCode(context, /Längste Umfrage/) },
+  { name: 'share-poll-qr-code-longest', login: 'longest', open: (context) => openQrCode(context, LONGEST_POLL) },
   {
     name: 'share-link-signed-out',
     async open({ page, texts }) {

@@ -1,4 +1,5 @@
-import { fillField, findControl, pressControl, type SceneContext } from '@lichthof/dev/screenshots/scene';
+import type { SceneContext } from '@lichthof/dev/screenshots/scene';
+import { fillField, findControl, pressControl, pressExactControl } from './controls';
 
 export const DIRECT_CHAT_TITLE = /^Tarek Haddad · /;
 export const GROUP_TITLE = /^Lerngruppe Thermo II · /;
@@ -23,7 +24,7 @@ export async function openRoom(context: SceneContext, title: RegExp): Promise<vo
 
 export async function writeMessage({ page, texts }: SceneContext, text: string): Promise<void> {
   await fillField(page, texts.chat.room.placeholder, text);
-  await pressControl(page, new RegExp(`^${texts.common.send}$`));
+  await pressExactControl(page, texts.common.send);
 }
 
 /** Sends `text` in the open room and answers the request with a refusal. */

@@ -1,9 +1,5 @@
-import type { Page } from 'playwright-core';
-import { pressControl, type SceneContext } from '@lichthof/dev/screenshots/scene';
-
-async function waitUntilLoaded(page: Page): Promise<void> {
-  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
-}
+import type { SceneContext } from '@lichthof/dev/screenshots/scene';
+import { pressControl, waitUntilLoaded } from './controls';
 
 export async function openMarket({ page, texts }: SceneContext): Promise<void> {
   await pressControl(page, texts.market.tab, 'tab');

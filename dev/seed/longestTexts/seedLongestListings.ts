@@ -4,13 +4,11 @@ import { LISTING_DESCRIPTION_MAX_LENGTH, WANTS_MAX_LENGTH } from '@lichthof/doma
 import { QUERY_MAX_LENGTH } from '@lichthof/domain/search/search';
 import { requireOk } from '@lichthof/dev/seed/actors';
 import type { SampleListing } from '@lichthof/dev/seed/sampleListings';
-import type { SeedContext } from '@lichthof/dev/seed/seedContext';
+import { DAY_MINUTES, type SeedContext } from '@lichthof/dev/seed/seedContext';
 import { seedListing } from '@lichthof/dev/seed/seedMarket';
 import { closeDueAuctions } from '@lichthof/functions/market/closeAuction';
 import { saveSearch } from '@lichthof/functions/saved/saveSearch';
 import { createLongText } from './createLongText';
-
-const DAY_MINUTES = 24 * 60;
 
 function createSample(titlePrefix: string, terms: object, options: Partial<SampleListing>): SampleListing {
   const fields = {

@@ -2,14 +2,14 @@ import { TITLE_MAX_LENGTH } from '@lichthof/domain/core/text';
 import { PITCH_MAX_LENGTH } from '@lichthof/domain/projects/applications';
 import { OPEN_ROLES_MAX, PROJECT_DESCRIPTION_MAX_LENGTH } from '@lichthof/domain/projects/projects';
 import { SKILL_MAX_COUNT, SKILL_MAX_LENGTH } from '@lichthof/domain/projects/skills';
-import type { SeedContext } from '@lichthof/dev/seed/seedContext';
+import { DAY_MINUTES, type SeedContext } from '@lichthof/dev/seed/seedContext';
 import { seedProject } from '@lichthof/dev/seed/seedProjects';
 import { createLongText } from './createLongText';
 
-const AGE_MINUTES = 12 * 24 * 60;
+const AGE_MINUTES = 12 * DAY_MINUTES;
 
-export function seedLongestProject(context: SeedContext): Promise<void> {
-  return seedProject(context, {
+export async function seedLongestProject(context: SeedContext): Promise<void> {
+  await seedProject(context, {
     owner: 'longest',
     ageMinutes: AGE_MINUTES,
     fields: {

@@ -1,13 +1,13 @@
-import { backdateServices, type SeedContext } from '@lichthof/dev/seed/seedContext';
+import { backdateServices, DAY_MINUTES, type SeedContext } from '@lichthof/dev/seed/seedContext';
+import { seedLongestCases } from './seedLongestCases';
 import { seedLongestChats } from './seedLongestChats';
 import { seedLongestListings } from './seedLongestListings';
-import { seedLongestCases } from './seedLongestCases';
 import { seedLongestPolls } from './seedLongestPolls';
 import { seedLongestPost } from './seedLongestPost';
 import { seedLongestProject } from './seedLongestProject';
 
 // Old enough to follow the sample content in the lists of all universities.
-const AGE_MINUTES = 10 * 24 * 60;
+const AGE_MINUTES = 10 * DAY_MINUTES;
 
 /** Creates content with every field at its limit, owned by the logins `longest` and `longestPartner`. */
 export async function seedLongestTexts(context: SeedContext): Promise<void> {

@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, type ReactNode, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { TextPrimitivesContext } from '@/components/ui/textPrimitives';
 import { createStyles, useTheme } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
 
@@ -14,8 +15,9 @@ export const NEXT_FIELD_PROPS = {
 /** A themed text input without a frame. */
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
   const { colors, isDark } = useTheme();
+  const { TextInput: NativeTextInput } = use(TextPrimitivesContext);
   return (
-    <TextInput
+    <NativeTextInput
       placeholderTextColor={colors.textTertiary}
       selectionColor={colors.chartMuted}
       cursorColor={colors.primary}

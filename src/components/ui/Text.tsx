@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { use, type ReactNode } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { TYPOGRAPHY, type TextVariant } from '@/theme/typography';
+import { TextPrimitivesContext } from './textPrimitives';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,6 +13,7 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'textPrimary', isCentered, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const { Text: NativeText } = use(TextPrimitivesContext);
   return (
     <NativeText
       {...props}
