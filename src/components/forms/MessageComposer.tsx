@@ -1,21 +1,21 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { z } from 'zod/v3';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { ErrorText } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { getValidationMessage } from '@/i18n/errorMessages';
 import { saveTextDraft, useTextDraft, type TextDraft } from '@/stores/textDrafts';
 import { createStyles } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
 import { Input } from './Input';
 
-const LINE_HEIGHT = 22;
-const INPUT_PADDING = 11;
+const TEXT_PADDING = { paddingHorizontal: 16, paddingTop: 11, paddingBottom: 11 };
 
 interface MessageComposerProps {
   /** The text is stored under this key as it is typed. The caller clears it once it is sent. */
@@ -35,8 +35,6 @@ export function MessageComposer(props: MessageComposerProps): ReactNode {
   const styles = useStyles();
   const draft = useTextDraft(draftKey);
   const [validationError, setValidationError] = useState<string>();
-  // A multiline input keeps its last height on iOS when its value is cleared by code.
-  const emptyHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * INPUT_PADDING;
 
   function sendDraft(): void {
     if (!draft) return;
@@ -50,17 +48,25 @@ export function MessageComposer(props: MessageComposerProps): ReactNode {
       <ErrorText message={getValidationMessage(validationError) ?? error} />
       <Row style={styles.row}>
         {leading}
-        <Input
-          multiline
-          aria-label={placeholder}
-          placeholder={placeholder}
-          value={draft?.text ?? ''}
-          style={[styles.input, !draft && { height: emptyHeight }]}
-          onChangeText={(text) => {
-            setValidationError(undefined);
-            saveTextDraft(draftKey, text);
-          }}
-        />
+        <View style={styles.field}>
+          {/* A multiline input keeps its height on iOS when code clears it, so this text sizes the empty one. */}
+          {!draft && (
+            <Text aria-hidden style={styles.sizingText}>
+              {placeholder}
+            </Text>
+          )}
+          <Input
+            multiline
+            aria-label={placeholder}
+            placeholder={placeholder}
+            value={draft?.text ?? ''}
+            style={[styles.input, !draft && styles.emptyInput]}
+            onChangeText={(text) => {
+              setValidationError(undefined);
+              saveTextDraft(draftKey, text);
+            }}
+          />
+        </View>
         {isSending ? (
           <View style={styles.spinner}>
             <ActivityIndicator size={20} />
@@ -82,13 +88,13 @@ export function MessageComposer(props: MessageComposerProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'flex-end' },
+  field: { flex: 1 },
+  sizingText: { ...TEXT_PADDING, opacity: 0 },
+  emptyInput: { position: 'absolute', width: '100%', height: '100%' },
   input: {
-    flex: 1,
+    ...TEXT_PADDING,
     minHeight: 44,
     maxHeight: 132,
-    paddingHorizontal: 16,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
     borderRadius: 22,
     fontFamily: FONTS.medium,
     backgroundColor: colors.surfaceMuted,

@@ -21,7 +21,7 @@ export function InstitutionScopeControl({ value, onChange }: InstitutionScopeCon
       value={value}
       onChange={onChange}
       segments={[
-        { value: 'institution', label: institution.shortName, icon: Landmark },
+        { value: 'institution', label: institution.shortName, icon: Landmark, canShrink: true },
         { value: 'all', label: t('common.allInstitutions'), icon: Globe },
       ]}
     />

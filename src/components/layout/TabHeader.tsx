@@ -21,15 +21,24 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/queries/core/connectivity';
 import { createStyles, GUTTER } from '@/theme/theme';
-import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
+import { HEADER_MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/typography';
 import { HeaderActions } from './HeaderActions';
 import { HeaderGradient } from './HeaderGradient';
 
 const ROW_GAP = 12;
 const CARD_OVERLAP = SEARCH_CARD_HEIGHT / 2;
+const TOP_PADDING = 4;
+const TITLE_ROW_HEIGHT = 40;
+const SCOPE_CONTROL_HEIGHT = 36;
+
+/** The height below the status bar, at the default text size and without the offline banner. */
+export const TAB_HEADER_DEFAULT_HEIGHT =
+  TOP_PADDING + TITLE_ROW_HEIGHT + SCOPE_CONTROL_HEIGHT + SEARCH_CARD_HEIGHT + 2 * ROW_GAP;
 
 interface TabHeaderProps {
   title: string;
+  /** Replaces `title` until the header collapses and the search button takes its space. */
+  expandedTitle?: string;
   scopeControl: ReactNode;
   /** The type that the search screen opens on. */
   searchType: SearchType;
@@ -41,7 +50,15 @@ interface TabHeaderProps {
 
 /** Lies over a list. As the list scrolls, the controls fade out; the title row stays and gains a search button. */
 export function TabHeader(props: TabHeaderProps): ReactNode {
-  const { title, scopeControl, searchType, scrollOffset, onHeightChange, floatingAction } = props;
+  const {
+    title,
+    expandedTitle = title,
+    scopeControl,
+    searchType,
+    scrollOffset,
+    onHeightChange,
+    floatingAction,
+  } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -74,10 +91,10 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
           <Animated.View style={[styles.gradient, pinnedStyle]}>
             <HeaderGradient />
           </Animated.View>
-          <Animated.View style={[styles.titleRow, { paddingTop: insets.top + 4 }, pinnedStyle]}>
+          <Animated.View style={[styles.titleRow, { paddingTop: insets.top + TOP_PADDING }, pinnedStyle]}>
             <Logo />
             <Text
-              variant="title1"
+              variant={isCollapsed ? 'title2' : 'title1'}
               color="onHeader"
               role="heading"
               numberOfLines={1}
@@ -86,7 +103,7 @@ export function TabHeader(props: TabHeaderProps): ReactNode {
               maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               style={styles.title}
             >
-              {title}
+              {isCollapsed ? title : expandedTitle}
             </Text>
             {isCollapsed && (
               <Animated.View entering={FadeIn.duration(180)}>
@@ -132,7 +149,8 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     gap: 10,
   },
-  title: { flex: 1 },
+  // Both text variants give the row the same height.
+  title: { flex: 1, lineHeight: TYPOGRAPHY.title1.lineHeight },
   controls: { paddingHorizontal: GUTTER, paddingBottom: ROW_GAP + CARD_OVERLAP },
   searchCard: { marginTop: -CARD_OVERLAP, marginHorizontal: GUTTER },
   floatingAction: { paddingTop: ROW_GAP, alignItems: 'center', pointerEvents: 'box-none' },

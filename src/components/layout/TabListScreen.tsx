@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SearchType } from '@lichthof/domain/search/search';
 import { useListProps } from '@/components/status/useListProps';
 import { Chip } from '@/components/ui/Chip';
@@ -14,7 +15,7 @@ import type { ListState } from '@/queries/core/listState';
 import { createStyles, GUTTER, RADII } from '@/theme/theme';
 import { Screen } from './Screen';
 import { useTabBarClearance } from './TabBar';
-import { TabHeader } from './TabHeader';
+import { TAB_HEADER_DEFAULT_HEIGHT, TabHeader } from './TabHeader';
 
 // createAnimatedComponent drops the item type parameter.
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
@@ -25,6 +26,7 @@ interface TabListScreenProps<Item> extends Pick<
   'renderItem' | 'numColumns' | 'ItemSeparatorComponent' | 'getItemType'
 > {
   title: string;
+  expandedTitle?: string;
   scopeControl: ReactNode;
   searchType: SearchType;
   list: ListState<Item>;
@@ -42,6 +44,7 @@ interface TabListScreenProps<Item> extends Pick<
 export function TabListScreen<Item extends { id: string }>(props: TabListScreenProps<Item>): ReactNode {
   const {
     title,
+    expandedTitle,
     scopeControl,
     searchType,
     list,
@@ -54,7 +57,9 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
   } = props;
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const insets = useSafeAreaInsets();
+  // Cached rows render before the header is measured, and must not move under a finger when it is.
+  const [headerHeight, setHeaderHeight] = useState(insets.top + TAB_HEADER_DEFAULT_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const listProps = useListProps(list, { skeleton, emptyState, refreshOffset: headerHeight });
@@ -72,6 +77,7 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
     <Screen hasHeaderGradient>
       <TabHeader
         title={title}
+        expandedTitle={expandedTitle}
         scopeControl={scopeControl}
         searchType={searchType}
         scrollOffset={scrollOffset}

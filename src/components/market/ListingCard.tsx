@@ -18,6 +18,10 @@ import { FONTS } from '@/theme/typography';
 import { MODE_APPEARANCES, PRICE_MAX_FONT_SCALE, STANDING_APPEARANCES } from './appearance';
 import { ListingCover } from './ListingCover';
 
+function isOnOffer({ state, hidden }: Listing): boolean {
+  return state === 'active' && !hidden;
+}
+
 /** Subscribes to the clock itself, so a tick renders this text and not its card. */
 function RemainingTime({ endsAtMs }: Pick<Auction, 'endsAtMs'>): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +35,7 @@ function RemainingTime({ endsAtMs }: Pick<Auction, 'endsAtMs'>): ReactNode {
 
 function MetaLine({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  if (listing.mode === 'auction' && listing.state === 'active') return <RemainingTime endsAtMs={listing.endsAtMs} />;
+  if (listing.mode === 'auction' && isOnOffer(listing)) return <RemainingTime endsAtMs={listing.endsAtMs} />;
   return (
     <Text variant="caption" color="textTertiary" numberOfLines={1}>
       {listing.mode === 'swap'
@@ -69,9 +73,10 @@ function PhotoBadge({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
   const standing = listing.mode === 'auction' ? getBidStanding(listing, userId) : null;
-  if (standing) return <Badge {...STANDING_APPEARANCES[standing]} label={t(`auctions.standings.${standing}`)} />;
+  if (standing)
+    return <Badge isOnPhoto {...STANDING_APPEARANCES[standing]} label={t(`auctions.standings.${standing}`)} />;
   const stateLabel = getStateLabel(listing);
-  return stateLabel !== null && <Badge label={stateLabel} tone="surface" />;
+  return stateLabel !== null && <Badge isOnPhoto label={stateLabel} tone={listing.hidden ? 'danger' : 'surface'} />;
 }
 
 /** Fills the width of its parent, which is half a row in a grid. */
@@ -83,7 +88,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   return (
     <Touchable onPress={openListing} style={styles.card}>
       <View>
-        <ListingCover listing={listing} style={[styles.photo, listing.state !== 'active' && styles.closedPhoto]} />
+        <ListingCover listing={listing} style={[styles.photo, !isOnOffer(listing) && styles.closedPhoto]} />
         <Row style={styles.badgeArea}>
           <PhotoBadge listing={listing} />
         </Row>

@@ -49,7 +49,7 @@ export function ListingPhotosField({ photos, onChange, error }: ListingPhotosFie
         {photos.map((photo, index) => (
           <FileTile key={getFormFileId(photo)} file={photo} kind="listing" onRemove={() => removePhoto(photo)}>
             {index === 0 ? (
-              <Badge label={t('listingForm.cover')} tone="surface" style={styles.coverBadge} />
+              <Badge isOnPhoto label={t('listingForm.cover')} tone="surface" style={styles.coverBadge} />
             ) : (
               <Touchable
                 aria-label={t('listingForm.makeCover', { position: index + 1 })}

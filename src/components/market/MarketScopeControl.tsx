@@ -13,8 +13,8 @@ export function MarketScopeControl(): ReactNode {
       value={useMarketFiltersStore((state) => state.scope)}
       onChange={(scope) => setMarketFilters({ scope })}
       segments={[
-        { value: 'institution', label: institution.shortName },
-        { value: 'city', label: city },
+        { value: 'institution', label: institution.shortName, canShrink: true },
+        { value: 'city', label: city, maxWidth: '36%' },
         { value: 'all', label: t('market.filters.everywhere') },
       ]}
     />

@@ -8,6 +8,8 @@ import { getTargetStyle } from './touchTarget';
 
 const MAX_SHOWN_COUNT = 99;
 const TAG_HEIGHT = 28;
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.6 };
+const ON_PHOTO_TEXT_PROPS = { maxFontSizeMultiplier: 1.3, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export function formatCount(count: number): string {
   return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
@@ -17,22 +19,24 @@ interface BadgeProps {
   label: string;
   tone?: ToneName;
   icon?: LucideIcon;
+  /** Keeps the label on one line, so that it covers little of a small photo. */
+  isOnPhoto?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'tonal', icon: Glyph, style }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'tonal', icon: Glyph, isOnPhoto, style }: BadgeProps): ReactNode {
   const { fill, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }, style]}>
       {Glyph && <Glyph size={13} color={foreground} />}
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.6} style={{ color: foreground }}>
+      <Text variant="captionStrong" {...(isOnPhoto ? ON_PHOTO_TEXT_PROPS : TEXT_PROPS)} style={{ color: foreground }}>
         {label}
       </Text>
     </View>
   );
 }
 
-export function Tag({ tone = 'neutral', ...props }: Omit<BadgeProps, 'style'>): ReactNode {
+export function Tag({ tone = 'neutral', ...props }: Omit<BadgeProps, 'isOnPhoto' | 'style'>): ReactNode {
   return <Badge {...props} tone={tone} style={styles.tag} />;
 }
 

@@ -14,25 +14,38 @@ interface ListRowProps {
   label: string;
   tone?: ToneName;
   value?: string;
+  /** Limits a label whose one long word would not fit on a line. */
+  maxFontScale?: number;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ icon, label, tone = 'neutral', value, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow(props: ListRowProps): ReactNode {
+  const { icon, label, tone = 'neutral', value, maxFontScale, trailing, onPress } = props;
   const styles = useStyles();
+  // A label of one word has no line break of its own, so what follows it moves to the next line instead.
+  const isSingleWord = !label.includes(' ');
   const content = (
     <Row gap={12} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <Text variant="bodyStrong" color={tone === 'danger' ? 'error' : 'textPrimary'} style={styles.label}>
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="bodySmall" color="textTertiary">
-          {value}
+      <Row fills wraps={isSingleWord} gap={12} rowGap={4}>
+        <Text
+          variant="bodyStrong"
+          color={tone === 'danger' ? 'error' : 'textPrimary'}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.label}
+        >
+          {label}
         </Text>
-      )}
-      {trailing === undefined ? onPress && <Icon icon={ChevronRight} size={18} color="textTertiary" /> : trailing}
+        {value !== undefined && (
+          <Text variant="bodySmall" color="textTertiary">
+            {value}
+          </Text>
+        )}
+        {trailing}
+      </Row>
+      {trailing === undefined && onPress && <Icon icon={ChevronRight} size={18} color="textTertiary" />}
     </Row>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { createStyles, RADII } from '@/theme/theme';
 import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
@@ -13,9 +13,21 @@ import { getTargetStyle } from './touchTarget';
 const SEGMENT_HEIGHT = 38;
 const HEADER_SEGMENT_HEIGHT = 30;
 
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+  /** A badge for what needs attention. */
+  count?: number;
+  /** The plain size of the segment's list. */
+  itemCount?: number;
+  /** For a name of any length. The control then stays on one row, and truncates this label first. */
+  canShrink?: boolean;
+  maxWidth?: DimensionValue;
+}
+
 interface SegmentedControlProps<Value> {
-  /** `count` is a badge for what needs attention; `itemCount` is the plain size of the segment's list. */
-  segments: { value: Value; label: string; icon?: LucideIcon; count?: number; itemCount?: number }[];
+  segments: Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   /** The translucent scope control on the green header. */
@@ -28,6 +40,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   const { segments, value, onChange, isOnHeader, isRaised } = props;
   const styles = useStyles();
   const selectedStyle = isOnHeader ? styles.selectedHeaderSegment : styles.selectedSegment;
+  const isSingleRow = segments.some(({ canShrink }) => canShrink);
 
   function getColor(isSelected: boolean): ColorName {
     if (isOnHeader) return isSelected ? 'onHeader' : 'onHeaderMuted';
@@ -36,7 +49,15 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   }
 
   return (
-    <View role="tablist" style={[styles.track, isOnHeader && styles.headerTrack, isRaised && styles.raisedTrack]}>
+    <View
+      role="tablist"
+      style={[
+        styles.track,
+        !isSingleRow && styles.wrappingTrack,
+        isOnHeader && styles.headerTrack,
+        isRaised && styles.raisedTrack,
+      ]}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -46,7 +67,10 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             aria-selected={isSelected}
             haptic="selection"
             onPress={() => onChange(segment.value)}
-            style={[styles.target, getTargetStyle({ height: isOnHeader ? HEADER_SEGMENT_HEIGHT : SEGMENT_HEIGHT })]}
+            style={[
+              getTargetStyle({ height: isOnHeader ? HEADER_SEGMENT_HEIGHT : SEGMENT_HEIGHT }),
+              { flexGrow: 1, flexShrink: segment.canShrink ? 1 : 0, maxWidth: segment.maxWidth ?? '100%' },
+            ]}
           >
             <View
               style={[
@@ -60,6 +84,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                 variant="label"
                 color={getColor(isSelected)}
                 isCentered
+                numberOfLines={isSingleRow ? 1 : undefined}
                 maxFontSizeMultiplier={isOnHeader ? HEADER_MAX_FONT_SCALE : undefined}
               >
                 {segment.label}
@@ -82,13 +107,12 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   track: {
     padding: 3,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: RADII.field,
     backgroundColor: isDark ? colors.surfaceMuted : colors.border,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   headerTrack: { borderRadius: RADII.bubble, backgroundColor: colors.headerTrack },
   raisedTrack: { padding: 5, backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
-  target: { flexGrow: 1, maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     minHeight: SEGMENT_HEIGHT,

@@ -49,7 +49,8 @@ export function FeedScreen({ route, navigation }: ScreenProps<'Feed'>): ReactNod
 
   return (
     <TabListScreen
-      title={t('feed.greeting', { name: getFirstName(account.displayName) })}
+      title={t('feed.tab')}
+      expandedTitle={t('feed.greeting', { name: getFirstName(account.displayName) })}
       searchType="post"
       scopeControl={<InstitutionScopeControl value={scope} onChange={setScope} />}
       list={feed}

@@ -27,6 +27,7 @@ import type { ScreenProps } from '@/screens/screenProps';
 import { useBlockedUserIds } from '@/stores/blocks';
 
 const LEGAL_ICONS = { imprint: Scale, privacy: ShieldCheck, terms: FileText };
+const LEGAL_MAX_FONT_SCALE = 1.5;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
@@ -60,6 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               key={documentId}
               icon={LEGAL_ICONS[documentId]}
               label={t(`settings.legal.${documentId}`)}
+              maxFontScale={LEGAL_MAX_FONT_SCALE}
               onPress={() => navigation.navigate('Legal', { documentId })}
             />
           ))}
