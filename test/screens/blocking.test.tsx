@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PAGE_SIZE } from '@lichthof/domain/core/querySpec';
 import { pressControl } from '@test/app/actions';
-import { storeBlock } from '@test/app/chatActions';
+import { openChatRoom, sendMessage, storeBlock } from '@test/app/chatActions';
 import { createComment, createPost } from '@test/app/feedActions';
 import { setOnline, startSignedInApp } from '@test/app/phone';
 import { openSettingsScreen } from '@test/app/profileActions';
@@ -58,6 +58,18 @@ it('hides the earlier notifications from a blocked member', async () => {
   await screen.findByText(/commented on your post/);
   await storeBlock(member, other);
   expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
+});
+
+it('unblocks from the chat in which the member was blocked', async () => {
+  const { conversationId } = await other.call('openDirectConversation', { userId: member.id });
+  await sendMessage(other, conversationId, 'Hello Lena');
+  await startSignedInApp(member);
+  await openChatRoom('Elif Yılmaz');
+  await pressControl('Options');
+  await confirmBlock();
+  await screen.findByText('You blocked this member');
+  await pressControl('Unblock');
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
 it('unblocks from the list in Settings', async () => {

@@ -15,7 +15,7 @@ import {
 } from '@lichthof/dev/screenshots/steps/chatSteps';
 import { fillField, pressControl, pressExactControl } from '@lichthof/dev/screenshots/steps/controls';
 import { choosePhoto } from '@lichthof/dev/screenshots/steps/fileSteps';
-import { goOffline } from '@lichthof/dev/screenshots/steps/networkSteps';
+import { goOffline, stallWrites } from '@lichthof/dev/screenshots/steps/networkSteps';
 import { createLongText } from '@lichthof/dev/seed/longestTexts/createLongText';
 
 const LONG_PRESS_MS = 800;
@@ -105,6 +105,20 @@ const ROOM_SCENES: Scene[] = [
       await openInbox(context);
       await pressControl(page, /Lerngruppe Thermo II/);
       await page.getByText(texts.chat.room.goneMessage).waitFor();
+    },
+  },
+  {
+    name: 'chat-blocked',
+    login: 'lena',
+    async open(context) {
+      const { page, texts } = context;
+      await openRoom(context, DIRECT_CHAT_TITLE);
+      await stallWrites(page);
+      await pressControl(page, texts.common.options);
+      await pressExactControl(page, texts.blocking.block);
+      await page.getByText(texts.blocking.confirmation.message).waitFor();
+      await pressExactControl(page, texts.blocking.block);
+      await page.getByText(texts.blocking.chat.title).waitFor();
     },
   },
   {

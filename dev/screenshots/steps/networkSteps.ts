@@ -15,6 +15,11 @@ export async function stallBackend(page: Page): Promise<void> {
   await page.route(DATA_REQUEST_PATTERN, () => undefined);
 }
 
+/** Keeps direct Firestore writes pending, so the app shows their effect and the stored data stays unchanged. */
+export async function stallWrites(page: Page): Promise<void> {
+  await page.route(/Firestore\/Write\//, () => undefined);
+}
+
 export async function failBackend(page: Page): Promise<void> {
   await page.route(DATA_REQUEST_PATTERN, (route) => route.abort());
 }

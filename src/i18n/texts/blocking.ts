@@ -11,6 +11,7 @@ const de = {
     message:
       'Ihr könnt euch nicht mehr schreiben, und du siehst keine Inhalte dieser Person mehr. Wir benachrichtigen sie nicht darüber.',
   },
+  chat: { title: 'Du hast diese Person blockiert', message: 'Gib sie frei, um euren Chat wieder zu sehen.' },
   empty: { title: 'Niemand ist blockiert', message: 'Du kannst eine Person in ihrem Profil oder im Chat blockieren.' },
   unknownMember: 'Unbekanntes Mitglied',
   refusals: { tooManyBlocks: 'Du kannst höchstens {{limit}} Personen blockieren.' },
@@ -27,6 +28,7 @@ const en: typeof de = {
     title: 'Block {{name}}?',
     message: 'You can no longer message each other, and you will not see their content. We do not notify them.',
   },
+  chat: { title: 'You blocked this member', message: 'Unblock them to see your chat again.' },
   empty: { title: 'Nobody is blocked', message: 'You can block a member from their profile or from a chat.' },
   unknownMember: 'Unknown member',
   refusals: { tooManyBlocks: 'You can block at most {{limit}} members.' },
