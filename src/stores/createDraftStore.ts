@@ -28,6 +28,7 @@ export interface DraftStore<Fields> {
   failDraft: (id: string, refusal: Refusal) => void;
   removeDraft: (id: string) => void;
   hasDrafts: () => boolean;
+  useHasQueuedDraft: () => boolean;
 }
 
 /** Creates the persisted drafts of one content type. `useDraftPublisher` sends the queued ones. */
@@ -50,6 +51,7 @@ export function createDraftStore<Fields>(name: string, isBlank: (fields: Fields)
     getDraft,
     removeDraft,
     hasDrafts: () => getDrafts().length > 0,
+    useHasQueuedDraft: () => useStore(({ drafts }) => Object.values(drafts).some((draft) => draft.state === 'queued')),
     findUnfinishedDraft: () =>
       getDrafts()
         .filter((draft) => draft.state === 'editing')

@@ -87,6 +87,14 @@ it('links to the system settings if photo access is denied', async () => {
   expect(openSettings).toHaveBeenCalled();
 });
 
+it('does not ask for a first post while one waits to be published', async () => {
+  await startComposing();
+  await setOnline(false);
+  await pressControl('Publish');
+  await screen.findByText('Draft · will be published when you are online');
+  expect(screen.queryByText(/No posts yet/)).not.toBeOnTheScreen();
+});
+
 it('publishes an offline draft with its photo after a restart', async () => {
   await startComposing();
   await setOnline(false);

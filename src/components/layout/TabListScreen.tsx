@@ -34,6 +34,8 @@ interface TabListScreenProps<Item> extends Pick<
   listHeader?: ReactNode;
   skeleton: ReactElement;
   emptyState: ReactElement;
+  /** Suppresses the empty state, because `listHeader` shows an item that is about to be published. */
+  hasQueuedItem?: boolean;
   /** Hidden while the empty state, which has its own button, shows. */
   createAction: { label: string; icon?: LucideIcon; onPress: () => void };
   /** Shows a button that scrolls to the top and refreshes the list. */
@@ -51,6 +53,7 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
     listHeader,
     skeleton,
     emptyState,
+    hasQueuedItem = false,
     createAction,
     newItemsLabel,
     ...rowProps
@@ -62,9 +65,13 @@ export function TabListScreen<Item extends { id: string }>(props: TabListScreenP
   const [headerHeight, setHeaderHeight] = useState(insets.top + TAB_HEADER_DEFAULT_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const listProps = useListProps(list, { skeleton, emptyState, refreshOffset: headerHeight });
+  const listProps = useListProps(list, {
+    skeleton,
+    emptyState: hasQueuedItem ? <View /> : emptyState,
+    refreshOffset: headerHeight,
+  });
   const tabBarClearance = useTabBarClearance();
-  const isEmpty = list.status === 'ready' && list.items.length === 0;
+  const isEmpty = list.status === 'ready' && list.items.length === 0 && !hasQueuedItem;
   const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 

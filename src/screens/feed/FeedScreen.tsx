@@ -14,6 +14,7 @@ import { StatusMessage } from '@/components/status/StatusMessage';
 import { useAccount } from '@/queries/accounts/session';
 import { useFeedPosts, useHasNewerPost } from '@/queries/feed/posts';
 import type { ScreenProps } from '@/screens/screenProps';
+import { postDrafts } from '@/stores/postDrafts';
 
 const renderPost: ListRenderItem<Post> = ({ item }) => <PostCard post={item} />;
 
@@ -26,6 +27,7 @@ export function FeedScreen({ route, navigation }: ScreenProps<'Feed'>): ReactNod
   const filter = { institutionId: scope === 'institution' ? account.institutionId : undefined, type, tag };
   const feed = useFeedPosts(filter);
   const hasNewerPost = useHasNewerPost(filter, feed);
+  const hasQueuedDraft = postDrafts.useHasQueuedDraft();
   const createAction = { label: t('feed.write'), icon: Plus, onPress: () => navigation.navigate('ComposePost') };
   const clearTag = (): void => navigation.setParams({ tag: undefined });
 
@@ -58,6 +60,7 @@ export function FeedScreen({ route, navigation }: ScreenProps<'Feed'>): ReactNod
       renderItem={renderPost}
       skeleton={<CardListSkeleton />}
       emptyState={renderEmptyState()}
+      hasQueuedItem={hasQueuedDraft}
       createAction={createAction}
       newItemsLabel={hasNewerPost ? t('feed.newPosts') : undefined}
     />

@@ -9,6 +9,7 @@ import { MarketScopeControl } from '@/components/market/MarketScopeControl';
 import { StatusMessage } from '@/components/status/StatusMessage';
 import { useMarketListings } from '@/queries/market/listings';
 import type { ScreenProps } from '@/screens/screenProps';
+import { listingDrafts } from '@/stores/listingDrafts';
 import { selectMarketMode, setMarketFilters, useMarketFiltersStore } from '@/stores/marketFilters';
 
 function clearFilters(): void {
@@ -23,6 +24,7 @@ export function MarketScreen({ navigation }: ScreenProps<'Market'>): ReactNode {
   const isFiltered = useMarketFiltersStore((state) => state.category !== undefined || state.mode !== undefined);
   // With nothing to filter, the filters would only push the status message's button behind the tab bar.
   const hasFilters = isFiltered || listings.items.length > 0 || listings.status === 'loading';
+  const hasQueuedDraft = listingDrafts.useHasQueuedDraft();
   const createAction = { label: t('market.create'), icon: Plus, onPress: () => navigation.navigate('CreateListing') };
 
   function renderEmptyState(): ReactElement {
@@ -48,6 +50,7 @@ export function MarketScreen({ navigation }: ScreenProps<'Market'>): ReactNode {
       listHeader={<MarketListHeader hasFilters={hasFilters} />}
       skeleton={<ListingGridSkeleton />}
       emptyState={renderEmptyState()}
+      hasQueuedItem={hasQueuedDraft}
       createAction={createAction}
     />
   );
