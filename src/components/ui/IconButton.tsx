@@ -44,6 +44,11 @@ function getColors(
   }
 }
 
+function getIconSize(buttonSize: number): number {
+  if (buttonSize < 32) return 14;
+  return buttonSize < 56 ? 20 : 26;
+}
+
 export function IconButton(props: IconButtonProps): ReactNode {
   const {
     icon: Glyph,
@@ -74,7 +79,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
           shapeStyle,
         ]}
       >
-        <Glyph size={size < 32 ? 14 : 20} color={foreground} fill={isFilled ? foreground : 'none'} />
+        <Glyph size={getIconSize(size)} color={foreground} fill={isFilled ? foreground : 'none'} />
         {children}
       </View>
     </Touchable>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII, useTheme, type ToneName } from '@/theme/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -32,8 +32,10 @@ export function ErrorText({ message }: { message: string | null | undefined }): 
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap={6} role="alert" accessible>
-      <Icon icon={CircleAlert} size={18} color="error" />
+    <Row gap={6} role="alert" accessible style={styles.error}>
+      <View style={styles.errorIcon}>
+        <Icon icon={CircleAlert} size={18} color="error" />
+      </View>
       <Text variant="label" color="error">
         {message}
       </Text>
@@ -44,4 +46,6 @@ export function ErrorText({ message }: { message: string | null | undefined }): 
 const styles = StyleSheet.create({
   notice: { padding: 14, alignItems: 'flex-start', borderRadius: RADII.field },
   message: { flex: 1 },
+  error: { alignItems: 'flex-start' },
+  errorIcon: { paddingTop: 1 },
 });
