@@ -14,7 +14,7 @@ it('check 11: refuses a message to a member who has blocked the sender', async (
   await pressControl('Block');
   await screen.findByText('Block Tarek Haddad?');
   await pressControl('Block');
-  await screen.findByText('No longer available');
+  await screen.findByText('You blocked this member');
   await waitFor(async () => expect(await findStoredIds('blocks', 'userId', lena.id)).toHaveLength(1));
   await stopApp();
   await AsyncStorage.clear();
