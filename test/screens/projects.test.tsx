@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '@test/app/actions';
 import { loseNextResponse, startSignedInApp } from '@test/app/phone';
 import { applyToProject, createProject, discoverLocalProjects, openProjectsTab, PITCH } from '@test/app/projectActions';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import {
+  createInstitution,
+  createMember,
+  findStoredIds,
+  writeStoredFields,
+  type TestMember,
+} from '@test/http/httpClient';
 
 let owner: TestMember;
 let applicant: TestMember;
@@ -179,6 +185,20 @@ describe('an applicant', () => {
     await pressControl('Withdraw');
     expect(await screen.findByText('You withdrew your application.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
+  });
+
+  it('can withdraw while the project is hidden', async () => {
+    const projectId = await createProject(owner);
+    await applyToProject(applicant, projectId);
+    await writeStoredFields(`projects/${projectId}`, { hidden: true });
+    await startSignedInApp(applicant);
+    await openProjectsTab('Applied');
+    await pressControl(/Solar bike/);
+    await pressControl('Withdraw');
+    await screen.findByText('Withdraw your application?');
+    await pressControl('Withdraw');
+    await pressControl('Back');
+    expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
   it('opens a chat with the owner that shows the project', async () => {

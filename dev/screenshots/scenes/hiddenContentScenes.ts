@@ -35,4 +35,12 @@ export const HIDDEN_CONTENT_SCENES: Scene[] = [
   { name: 'own-listings-hidden', login: 'noah', open: openOwnMarket },
   { name: 'projects-mine-hidden', login: 'noah', open: (context) => openProjects(context, 'mine') },
   { name: 'projects-applied-hidden', login: 'hannah', open: (context) => openProjects(context, 'applied') },
+  {
+    name: 'project-hidden-applicant',
+    login: 'hannah',
+    async open({ page, texts }) {
+      await openShareLink(page, { type: 'project', id: HIDDEN_PROJECT_ID });
+      await page.getByText(texts.common.gone.title).waitFor();
+    },
+  },
 ];

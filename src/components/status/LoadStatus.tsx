@@ -22,10 +22,11 @@ export function PendingStatus({ skeleton }: { skeleton: ReactElement }): ReactNo
 }
 
 /** The body of a detail screen whose document is unknown (undefined) or gone (null). */
-export function DocumentStatus({ document }: { document: null | undefined }): ReactNode {
+export function DocumentStatus({ document, header }: { document: null | undefined; header?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <ScreenScrollView>
+      {header}
       {document === null ? (
         <StatusMessage icon={SearchX} title={t('common.gone.title')} message={t('common.gone.message')} />
       ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ApplicantProjectView } from '@/components/projects/ApplicantProjectView';
+import { GoneProjectView } from '@/components/projects/GoneProjectView';
 import { OwnerProjectView } from '@/components/projects/OwnerProjectView';
 import { DocumentStatus } from '@/components/status/LoadStatus';
 import { useAccount } from '@/queries/accounts/session';
@@ -27,7 +28,7 @@ export function ProjectDetailScreen({ route, navigation }: ScreenProps<'ProjectD
     return (
       <Screen>
         <TopBar title={t('projects.title')} />
-        <DocumentStatus document={project} />
+        {project === null ? <GoneProjectView projectId={projectId} /> : <DocumentStatus document={project} />}
       </Screen>
     );
   }
