@@ -50,7 +50,7 @@ export function appendMembers(memberIds: string[], addedIds: string[]): string[]
 /** Returns the membership without `userId`, or null if nobody remains. The longest-standing member succeeds the admin. */
 export function removeMember({ memberIds, adminId }: Membership, userId: string): Membership | null {
   const remainingIds = memberIds.filter((memberId) => memberId !== userId);
-  const [longestStandingId] = remainingIds;
-  if (longestStandingId === undefined) return null;
-  return { memberIds: remainingIds, adminId: adminId === userId ? longestStandingId : adminId };
+  const [successorId] = remainingIds;
+  if (successorId === undefined) return null;
+  return { memberIds: remainingIds, adminId: adminId === userId ? successorId : adminId };
 }

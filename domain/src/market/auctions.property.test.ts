@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '@lichthof/domain/core/time';
 import { assertProperty } from '@test/randomness';
-import { evaluateBid, getBidStanding, getQuickBidsCents } from './auctions';
+import { evaluateBid, getBidderStatus, getQuickBidsCents } from './auctions';
 import type { Auction } from './listings';
 
 const PLANNED_END_MS = 10 * MINUTE_MS;
@@ -96,7 +96,7 @@ it('shows only the member with the highest accepted bid as leading', () => {
     fc.property(anyAuction, anyAttempts, (initialAuction, attempts) => {
       const { auction, acceptedBids } = runAuction(initialAuction, attempts);
       const highestBids = acceptedBids.sort((left, right) => right.amountCents - left.amountCents).slice(0, 1);
-      expect(BIDDER_IDS.filter((id) => getBidStanding(auction, id) === 'leading')).toEqual(
+      expect(BIDDER_IDS.filter((id) => getBidderStatus(auction, id) === 'leading')).toEqual(
         highestBids.map(({ bidderId }) => bidderId),
       );
     }),

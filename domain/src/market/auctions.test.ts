@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@lichthof/domain/core/time';
-import { evaluateBid, getBidStanding, getQuickBidsCents, isValidAuctionEnd } from './auctions';
+import { evaluateBid, getBidderStatus, getQuickBidsCents, isValidAuctionEnd } from './auctions';
 import type { Auction } from './listings';
 
 const END_MS = 10 * DAY_MS;
@@ -82,6 +82,6 @@ it.each([
   ['ended', 'elif', 'won'],
   ['ended', 'paul', 'lost'],
   ['withdrawn', 'elif', null],
-] as const)('in state %s, gives %s the standing %s', (state, userId, expectedStanding) => {
-  expect(getBidStanding({ ...AUCTION, state, winnerId: 'elif' }, userId)).toBe(expectedStanding);
+] as const)('in state %s, gives %s the status %s', (state, userId, expectedStatus) => {
+  expect(getBidderStatus({ ...AUCTION, state, winnerId: 'elif' }, userId)).toBe(expectedStatus);
 });

@@ -77,10 +77,10 @@ export function evaluateBid(
   return { status: 'ok', changes };
 }
 
-export type BidStanding = 'leading' | 'outbid' | 'won' | 'lost';
+export type BidderStatus = 'leading' | 'outbid' | 'won' | 'lost';
 
 /** Returns null if `userId` has not bid, or if the auction was withdrawn. */
-export function getBidStanding(auction: Auction, userId: string): BidStanding | null {
+export function getBidderStatus(auction: Auction, userId: string): BidderStatus | null {
   if (!auction.bidderIds.includes(userId) || auction.state === 'withdrawn') return null;
   if (auction.state === 'active') return auction.highBidderId === userId ? 'leading' : 'outbid';
   return auction.winnerId === userId ? 'won' : 'lost';

@@ -52,8 +52,8 @@ async function processImage(bytes: Buffer, kind: UploadKind): Promise<ProcessedU
   try {
     const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (width * height > IMAGE_MAX_PIXEL_COUNT) return { status: 'tooManyPixels' };
-    const encode = (): Promise<ProcessedUpload> => encodeImage(sharp, bytes, kind);
-    return await (width * height > PHOTO_MAX_SIDE_PX ** 2 ? enqueueLargeImage(encode) : encode());
+    const encodeUpload = (): Promise<ProcessedUpload> => encodeImage(sharp, bytes, kind);
+    return await (width * height > PHOTO_MAX_SIDE_PX ** 2 ? enqueueLargeImage(encodeUpload) : encodeUpload());
   } catch {
     return { status: 'damaged' };
   }

@@ -94,7 +94,7 @@ describe('feed events', () => {
 });
 
 it('keeps the read state when createNotification is repeated', async () => {
-  const notify = () =>
+  const notifyMember = () =>
     createNotification(backend.services.firestore, {
       id: 'closed',
       type: 'pollClosed',
@@ -105,20 +105,20 @@ it('keeps the read state when createNotification is repeated', async () => {
       totalVotes: 3,
       createdAtMs: 0,
     });
-  await notify();
+  await notifyMember();
   await writeDocument('notifications/closed', { readAt: new Date() });
-  await notify();
+  await notifyMember();
   expect((await backend.readDocument('notifications/closed'))?.readAt).not.toBeNull();
 });
 
 describe('deliverNotification', () => {
-  const deliver = (pushSender: PushSender = backend.services.pushSender) =>
+  const deliverPush = (pushSender: PushSender = backend.services.pushSender) =>
     deliverNotification({ ...backend.services, pushSender }, notificationId);
 
   beforeEach(() => Promise.all([registerDevice(author, 'phone'), sendComment()]));
 
   it('pushes the text and the target', async () => {
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toEqual([
       {
         platform: 'android',
@@ -132,48 +132,48 @@ describe('deliverNotification', () => {
 
   it('writes in the language of the recipient', async () => {
     await writeDocument(`settings/${author.userId}`, { locale: 'en' });
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toMatchObject([{ body: 'commented on your post “Tragwerk”.' }]);
   });
 
   it('pushes to each device', async () => {
     await registerDevice(author, 'tablet');
-    await deliver();
+    await deliverPush();
     expect((await readPushes()).map((push) => push.token).sort()).toEqual(['phone', 'tablet']);
   });
 
   it('pushes once if the trigger runs twice at the same time', async () => {
-    await Promise.all([deliver(), deliver()]);
+    await Promise.all([deliverPush(), deliverPush()]);
     expect(await readPushes()).toHaveLength(1);
   });
 
   it('keeps the entry but sends no push if its category is off', async () => {
     await writeDocument(`settings/${author.userId}`, { disabledPushCategories: ['comments'] });
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toEqual([]);
     expect(await readInbox()).toHaveLength(1);
   });
 
   it('leaves neither entry nor push for a blocked actor', async () => {
     await writeDocument(`blocks/${getBlockId(author.userId, reader.userId)}`, {});
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toEqual([]);
     expect(await readInbox()).toEqual([]);
   });
 
   it('sends no push to a suspended member', async () => {
     await writeDocument(`users/${author.userId}`, { status: 'suspended' });
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toEqual([]);
   });
 
   it('removes a token that the transport rejects', async () => {
-    await deliver({ send: async () => 'tokenRejected' });
+    await deliverPush({ send: async () => 'tokenRejected' });
     expect(await backend.readCollection('pushTokens')).toEqual([]);
   });
 
   it('keeps the token if the transport is unavailable', async () => {
-    await expect(deliver(UNAVAILABLE_SENDER)).rejects.toThrow('1 of 1 pushes failed');
+    await expect(deliverPush(UNAVAILABLE_SENDER)).rejects.toThrow('1 of 1 pushes failed');
     expect(await backend.readCollection('pushTokens')).toHaveLength(1);
   });
 
@@ -181,19 +181,19 @@ describe('deliverNotification', () => {
     await registerDevice(author, 'tablet');
     const send: PushSender['send'] = (push) =>
       (push.token === 'tablet' ? UNAVAILABLE_SENDER : backend.services.pushSender).send(push);
-    await expect(deliver({ send })).rejects.toThrow('1 of 2 pushes failed');
+    await expect(deliverPush({ send })).rejects.toThrow('1 of 2 pushes failed');
 
-    await deliver();
-    await deliver();
+    await deliverPush();
+    await deliverPush();
 
     expect((await readPushes()).map((push) => push.token).sort()).toEqual(['phone', 'tablet']);
   });
 
   it('drops a push that fails in every retry', async () => {
     for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount += 1) {
-      await expect(deliver(UNAVAILABLE_SENDER)).rejects.toThrow('pushes failed');
+      await expect(deliverPush(UNAVAILABLE_SENDER)).rejects.toThrow('pushes failed');
     }
-    await deliver();
+    await deliverPush();
     expect(await readPushes()).toEqual([]);
   });
 });

@@ -51,7 +51,7 @@ export function ChatComposer({ conversationId, contextRef, onContextClear }: Cha
   }
 
   function discardPhotos(): void {
-    uploader.discard(photos);
+    uploader.discardFiles(photos);
     setPhotos([]);
   }
 

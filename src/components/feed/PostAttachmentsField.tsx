@@ -26,7 +26,7 @@ export function PostAttachmentsField({ files, onChange }: PostAttachmentsFieldPr
 
   function removeFile(removedFile: FormFile): void {
     onChange(files.filter((file) => file !== removedFile));
-    uploader.discard([removedFile]);
+    uploader.discardFiles([removedFile]);
   }
 
   return (

@@ -59,7 +59,7 @@ function DraftCard<Fields extends TitledFields>({
       isDestructive: true,
       onConfirm() {
         store.removeDraft(draft.id);
-        uploader.discard(draft.files);
+        uploader.discardFiles(draft.files);
       },
     });
   }

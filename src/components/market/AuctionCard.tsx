@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { getBidStanding } from '@lichthof/domain/market/auctions';
+import { getBidderStatus } from '@lichthof/domain/market/auctions';
 import type { Auction } from '@lichthof/domain/market/listings';
 import { TextButton } from '@/components/ui/Button';
 import { Card, SectionHeader } from '@/components/ui/Card';
@@ -16,7 +16,7 @@ import { formatAmount, formatBidCount, formatPrice, getAuctionPriceLabel } from 
 import { useAccount } from '@/queries/accounts/session';
 import { useBidHistory, useCloseWhenDue } from '@/queries/market/auctions';
 import { createStyles } from '@/theme/theme';
-import { PRICE_MAX_FONT_SCALE, STANDING_APPEARANCES } from './appearance';
+import { PRICE_MAX_FONT_SCALE, BIDDER_STATUS_APPEARANCES } from './appearance';
 import { BidRow } from './BidRow';
 import { Countdown, VALUE_FADE } from './Countdown';
 
@@ -25,13 +25,18 @@ const PREVIEW_BID_COUNT = 3;
 function Outcome({ auction }: { auction: Auction }): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
-  const standing = getBidStanding(auction, userId);
-  if (standing)
-    return <Notice {...STANDING_APPEARANCES[standing]} message={t(`auctions.standingMessages.${standing}`)} />;
+  const bidderStatus = getBidderStatus(auction, userId);
+  if (bidderStatus)
+    return (
+      <Notice
+        {...BIDDER_STATUS_APPEARANCES[bidderStatus]}
+        message={t(`auctions.bidderStatusMessages.${bidderStatus}`)}
+      />
+    );
   if (auction.hidden && auction.state === 'active') return <Notice message={t('auctions.hidden')} />;
   if (auction.state !== 'ended') return null;
   if (auction.winnerId === null) return <Notice message={t('auctions.noWinner')} />;
-  return auction.sellerId === userId && <Notice {...STANDING_APPEARANCES.won} message={t('auctions.sold')} />;
+  return auction.sellerId === userId && <Notice {...BIDDER_STATUS_APPEARANCES.won} message={t('auctions.sold')} />;
 }
 
 function BidPreview({ auction }: { auction: Auction }): ReactNode {

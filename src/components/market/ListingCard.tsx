@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getBidStanding } from '@lichthof/domain/market/auctions';
+import { getBidderStatus } from '@lichthof/domain/market/auctions';
 import type { Auction, Listing } from '@lichthof/domain/market/listings';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,7 @@ import { useAccount } from '@/queries/accounts/session';
 import { useServerTimeValue } from '@/queries/core/serverClock';
 import { createStyles, RADII } from '@/theme/theme';
 import { FONTS } from '@/theme/typography';
-import { MODE_APPEARANCES, PRICE_MAX_FONT_SCALE, STANDING_APPEARANCES } from './appearance';
+import { MODE_APPEARANCES, PRICE_MAX_FONT_SCALE, BIDDER_STATUS_APPEARANCES } from './appearance';
 import { ListingCover } from './ListingCover';
 
 function isOnOffer({ state, hidden }: Listing): boolean {
@@ -72,9 +72,15 @@ function PriceLine({ listing }: { listing: Listing }): ReactNode {
 function PhotoBadge({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useAccount();
-  const standing = listing.mode === 'auction' ? getBidStanding(listing, userId) : null;
-  if (standing)
-    return <Badge isOnPhoto {...STANDING_APPEARANCES[standing]} label={t(`auctions.standings.${standing}`)} />;
+  const bidderStatus = listing.mode === 'auction' ? getBidderStatus(listing, userId) : null;
+  if (bidderStatus)
+    return (
+      <Badge
+        isOnPhoto
+        {...BIDDER_STATUS_APPEARANCES[bidderStatus]}
+        label={t(`auctions.bidderStatuses.${bidderStatus}`)}
+      />
+    );
   const stateLabel = getStateLabel(listing);
   return stateLabel !== null && <Badge isOnPhoto label={stateLabel} tone={listing.hidden ? 'danger' : 'surface'} />;
 }

@@ -35,7 +35,7 @@ export function ListingPhotosField({ photos, onChange, error }: ListingPhotosFie
 
   function removePhoto(photo: FormFile): void {
     onChange(getOtherPhotos(photo));
-    uploader.discard([photo]);
+    uploader.discardFiles([photo]);
   }
 
   return (

@@ -11,7 +11,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import TagIcon from 'lucide-react-native/icons/tag';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { BidStanding } from '@lichthof/domain/market/auctions';
+import type { BidderStatus } from '@lichthof/domain/market/auctions';
 import type { ListingCategory, ListingMode } from '@lichthof/domain/market/listings';
 import type { ToneName } from '@/theme/theme';
 
@@ -37,7 +37,7 @@ export const MODE_APPEARANCES: Record<ListingMode, Appearance> = {
   swap: { icon: ArrowLeftRight, tone: 'tonal' },
 };
 
-export const STANDING_APPEARANCES: Record<BidStanding, Appearance> = {
+export const BIDDER_STATUS_APPEARANCES: Record<BidderStatus, Appearance> = {
   leading: { icon: CircleCheck, tone: 'tonal' },
   outbid: { icon: TrendingDown, tone: 'danger' },
   won: { icon: Trophy, tone: 'tonal' },

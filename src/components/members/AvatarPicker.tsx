@@ -33,7 +33,7 @@ export function AvatarPicker({ userId, displayName, file, onChange }: AvatarPick
 
   function replaceFile(nextFile: FormFile | null): void {
     onChange(nextFile);
-    if (file) uploader.discard([file]);
+    if (file) uploader.discardFiles([file]);
   }
 
   const picker = useFilePicker(1, ([pickedFile]) => replaceFile(pickedFile ?? file));

@@ -16,8 +16,8 @@ const de = {
   sold: 'Deine Auktion hat einen Zuschlag. Klärt die Übergabe im Chat.',
   noWinner: 'Die Auktion ist ohne Zuschlag zu Ende gegangen.',
   hidden: 'Solange sie ausgeblendet ist, nimmt die Auktion keine Gebote an und endet ohne Zuschlag.',
-  standings: { leading: 'Du führst', outbid: 'Überboten', won: 'Gewonnen', lost: 'Nicht gewonnen' },
-  standingMessages: {
+  bidderStatuses: { leading: 'Du führst', outbid: 'Überboten', won: 'Gewonnen', lost: 'Nicht gewonnen' },
+  bidderStatusMessages: {
     leading: 'Du hast das Höchstgebot.',
     outbid: 'Du wurdest überboten.',
     won: 'Glückwunsch, du hast den Zuschlag!',
@@ -62,8 +62,8 @@ const en: typeof de = {
   sold: 'Your auction has a winner. Arrange the handover in the chat.',
   noWinner: 'The auction ended without a winner.',
   hidden: 'While it is hidden, the auction takes no bids and ends without a winner.',
-  standings: { leading: 'Leading', outbid: 'Outbid', won: 'Won', lost: 'Not won' },
-  standingMessages: {
+  bidderStatuses: { leading: 'Leading', outbid: 'Outbid', won: 'Won', lost: 'Not won' },
+  bidderStatusMessages: {
     leading: 'You are the highest bidder.',
     outbid: 'You have been outbid.',
     won: 'Congratulations, you won the auction!',

@@ -16,8 +16,8 @@ export function useUpdateProfile(): UseMutationResult<void, Error, ProfileChange
     meta: { hasInlineError: true },
     async mutationFn({ fields, avatar }) {
       const files = avatar ? [avatar] : [];
-      await uploader.submit(files, ([avatarKey = null]) => updateProfile(backend, { ...fields, avatarKey }));
-      uploader.release(files);
+      await uploader.submitFiles(files, ([avatarKey = null]) => updateProfile(backend, { ...fields, avatarKey }));
+      uploader.releaseFiles(files);
     },
   });
 }

@@ -26,6 +26,6 @@ export function useDiscardMessages(): (messages: OutboxMessage[]) => void {
   const uploader = useUploader('chat');
   return (messages) => {
     for (const { id } of messages) removeOutboxMessage(id);
-    uploader.discard(messages.flatMap(({ photo }) => photo ?? []));
+    uploader.discardFiles(messages.flatMap(({ photo }) => photo ?? []));
   };
 }

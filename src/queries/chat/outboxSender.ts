@@ -51,13 +51,13 @@ export function useOutboxSender(): void {
     const { id, conversationId, text, photo, contextRef } = message;
     if (!isQueued(message)) return;
     const files = photo ? [photo] : [];
-    const sentMessage = await uploader.submit(files, async ([imageKey]) =>
+    const sentMessage = await uploader.submitFiles(files, async ([imageKey]) =>
       isQueued(message) ? sendMessage(backend, { id, conversationId, text, imageKey, contextRef }) : null,
     );
     if (!isQueued(message)) return;
     if (sentMessage) insertCachedMessage(queryClient, sentMessage);
     removeOutboxMessage(id);
-    uploader.release(files);
+    uploader.releaseFiles(files);
     requestPushPermission();
   }
 

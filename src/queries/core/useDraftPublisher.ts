@@ -28,12 +28,12 @@ export function useDraftPublisher<Fields>(
 
   async function publishDraft(draft: Draft<Fields>): Promise<void> {
     if (!isCurrent(draft)) return;
-    await uploader.submit(draft.files, async (mediaKeys) => {
+    await uploader.submitFiles(draft.files, async (mediaKeys) => {
       if (isCurrent(draft)) await send(draft, mediaKeys);
     });
     if (!isCurrent(draft)) return;
     store.removeDraft(draft.id);
-    uploader.release(draft.files);
+    uploader.releaseFiles(draft.files);
     playHaptic('success');
     onPublished(draft);
   }

@@ -64,8 +64,8 @@ export function useUpdatePost(postId: string): UseMutationResult<void, Error, Po
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn({ fields, files }) {
-      await uploader.submit(files, (attachmentKeys) => updatePost(backend, { ...fields, postId, attachmentKeys }));
-      uploader.release(files);
+      await uploader.submitFiles(files, (attachmentKeys) => updatePost(backend, { ...fields, postId, attachmentKeys }));
+      uploader.releaseFiles(files);
     },
   });
 }

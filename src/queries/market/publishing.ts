@@ -57,10 +57,10 @@ export function useSaveListing({ id, state }: Listing): UseMutationResult<void, 
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn({ fields, files }) {
-      await uploader.submit(files, async (photoKeys) =>
+      await uploader.submitFiles(files, async (photoKeys) =>
         sendRequest(await prepareRequest(backend, id, fields, photoKeys)),
       );
-      uploader.release(files);
+      uploader.releaseFiles(files);
     },
     onSuccess: useRefreshListings(),
   });

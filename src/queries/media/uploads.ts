@@ -59,12 +59,12 @@ export function useUpload(file: LocalFile, kind: UploadKind): UploadState {
 
 export interface Uploader {
   /** Uploads the files that have no key yet and passes all keys to `send`. Expired uploads are repeated. */
-  submit<Result>(files: FormFile[], send: (keys: string[]) => Promise<Result>): Promise<Result>;
+  submitFiles<Result>(files: FormFile[], send: (keys: string[]) => Promise<Result>): Promise<Result>;
   hasRefusedFile(files: FormFile[]): boolean;
   /** Deletes the local copies of files that were submitted. */
-  release(files: FormFile[]): void;
+  releaseFiles(files: FormFile[]): void;
   /** Deletes the local copies and the uploads of files that will not be submitted. */
-  discard(files: FormFile[]): void;
+  discardFiles(files: FormFile[]): void;
 }
 
 export function useUploader(kind: UploadKind): Uploader {
@@ -83,7 +83,7 @@ export function useUploader(kind: UploadKind): Uploader {
       );
     }
 
-    function release(files: FormFile[]): void {
+    function releaseFiles(files: FormFile[]): void {
       for (const file of files.filter(isLocalFile)) {
         deviceFiles.remove(file.id);
         // An upload that a mounted form still observes would start again if it were removed.
@@ -92,7 +92,7 @@ export function useUploader(kind: UploadKind): Uploader {
     }
 
     return {
-      async submit(files, send) {
+      async submitFiles(files, send) {
         try {
           return await send(await uploadAll(files));
         } catch (error) {
@@ -108,12 +108,12 @@ export function useUploader(kind: UploadKind): Uploader {
         files
           .filter(isLocalFile)
           .some((file) => !isTransientError(queryClient.getQueryState(getUploadKey(file))?.error)),
-      release,
-      discard(files) {
+      releaseFiles,
+      discardFiles(files) {
         const keys = files.filter(isLocalFile).flatMap((file) => getUploadedKey(file) ?? []);
         // The server's daily job deletes an upload whose removal fails here.
         void Promise.allSettled(keys.map((key) => mediaStore.remove(key)));
-        release(files);
+        releaseFiles(files);
       },
     };
   }, [mediaStore, deviceFiles, queryClient, kind]);

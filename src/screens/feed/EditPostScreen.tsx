@@ -17,7 +17,9 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const uploader = useUploader('post');
   const { mutate: updatePost, isPending, error } = useUpdatePost(id);
   const [changedContent, setChangedContent] = useState<PostContent | null>(null);
-  const leaveScreen = useDiscardGuard(changedContent !== null, () => uploader.discard(changedContent?.files ?? []));
+  const leaveScreen = useDiscardGuard(changedContent !== null, () =>
+    uploader.discardFiles(changedContent?.files ?? []),
+  );
   return (
     <Screen background="surface">
       <TopBar isModal title={t('feed.form.editTitle')} />

@@ -21,7 +21,9 @@ export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactN
   const uploader = useUploader('listing');
   const saving = useSaveListing(listing);
   const [editedContent, setEditedContent] = useState<ListingContent>();
-  const leaveScreen = useDiscardGuard(editedContent !== undefined, () => uploader.discard(editedContent?.files ?? []));
+  const leaveScreen = useDiscardGuard(editedContent !== undefined, () =>
+    uploader.discardFiles(editedContent?.files ?? []),
+  );
   const isActive = listing.state === 'active';
 
   function finishSaving(): void {

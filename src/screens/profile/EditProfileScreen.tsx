@@ -37,7 +37,7 @@ export function EditProfileScreen(): ReactNode {
   });
   const displayName = useWatch({ control, name: 'displayName' });
   const leaveScreen = useDiscardGuard(formState.isDirty || avatar !== initialAvatar, () =>
-    uploader.discard(avatar ? [avatar] : []),
+    uploader.discardFiles(avatar ? [avatar] : []),
   );
 
   function finishEditing(): void {
