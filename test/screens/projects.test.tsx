@@ -193,7 +193,7 @@ describe('an applicant', () => {
     await writeStoredFields(`projects/${projectId}`, { hidden: true });
     await startSignedInApp(applicant);
     await openProjectsTab('Applied');
-    await pressControl(/Solar bike/);
+    await pressControl(/Pending/);
     await pressControl('Withdraw');
     await screen.findByText('Withdraw your application?');
     await pressControl('Withdraw');
