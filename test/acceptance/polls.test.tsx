@@ -4,15 +4,14 @@ import { createMemoryFiles } from '@lichthof/dev/app/memoryFiles';
 import { pressControl } from '@test/app/actions';
 import { startSignedInApp } from '@test/app/phone';
 import { createPoll, expirePoll, openPoll, startVote } from '@test/app/pollActions';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import { createMemberPair, findStoredIds, type TestMember } from '@test/http/httpClient';
 
 let creator: TestMember;
 let voter: TestMember;
 let pollId: string;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [creator, voter] = await Promise.all([createMember(institution), createMember(institution, 'Elif Yılmaz')]);
+  [creator, voter] = await createMemberPair();
   pollId = await createPoll(creator);
 });
 

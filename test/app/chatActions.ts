@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { createFakeMediaStore, type FakeMediaStore, type FakeMediaStoreMode } from '@lichthof/dev/fakeMediaStore';
-import { createInstitution, createMember, writeStoredFields, type TestMember } from '@test/http/httpClient';
+import { createMemberPair, writeStoredFields, type TestMember } from '@test/http/httpClient';
 import { fillField, PHOTO_BYTES, pressControl, setPickedFiles } from './actions';
 import { startSignedInApp } from './phone';
 
@@ -15,8 +15,7 @@ export type DirectChat = Awaited<ReturnType<typeof createDirectChat>>;
 
 /** Creates two members and a direct chat in which Tarek has written "Hello Lena". */
 export async function createDirectChat() {
-  const institution = await createInstitution();
-  const [lena, tarek] = await Promise.all([createMember(institution), createMember(institution, 'Tarek Haddad')]);
+  const [lena, tarek] = await createMemberPair('Tarek Haddad');
   const conversationId: string = (await tarek.call('openDirectConversation', { userId: lena.id })).conversationId;
   return { lena, tarek, conversationId, messageId: await sendMessage(tarek, conversationId, 'Hello Lena') };
 }

@@ -107,3 +107,9 @@ export async function createMember(institution: TestInstitution, displayName = '
       }),
   };
 }
+
+/** Creates Lena Hoffmann and a second member, at an institution of their own. */
+export async function createMemberPair(secondDisplayName = 'Elif Yılmaz') {
+  const institution = await createInstitution();
+  return Promise.all([createMember(institution), createMember(institution, secondDisplayName)]);
+}

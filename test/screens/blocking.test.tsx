@@ -5,14 +5,13 @@ import { openChatRoom, sendMessage, storeBlock } from '@test/app/chatActions';
 import { createComment, createPost } from '@test/app/feedActions';
 import { setOnline, startSignedInApp } from '@test/app/phone';
 import { openSettingsScreen } from '@test/app/profileActions';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import { createMemberPair, findStoredIds, type TestMember } from '@test/http/httpClient';
 
 let member: TestMember;
 let other: TestMember;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [member, other] = await Promise.all([createMember(institution), createMember(institution, 'Elif Yılmaz')]);
+  [member, other] = await createMemberPair();
 });
 
 async function openOtherProfile() {

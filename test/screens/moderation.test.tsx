@@ -4,14 +4,13 @@ import { fillField, pressControl } from '@test/app/actions';
 import { createPost } from '@test/app/feedActions';
 import { createModerator, createReport, openCase, sendReport } from '@test/app/moderationActions';
 import { loseNextResponse, startSignedInApp } from '@test/app/phone';
-import { createInstitution, createMember, findStoredIds } from '@test/http/httpClient';
+import { createMemberPair, findStoredIds } from '@test/http/httpClient';
 
 const EXPLANATION = 'This insults another member.';
 
 async function createOffendingPost() {
-  const institution = await createInstitution();
-  const [lena, marc] = await Promise.all([createMember(institution), createMember(institution, 'Marc Lindner')]);
-  const title = `Insult ${institution.id}`;
+  const [lena, marc] = await createMemberPair('Marc Lindner');
+  const title = `Insult ${lena.institution.id}`;
   return { lena, marc, title, postId: await createPost(marc, { title }) };
 }
 

@@ -15,13 +15,7 @@ import {
   waitUntilStored,
 } from '@test/app/phone';
 import { openSettingsScreen, signOut } from '@test/app/profileActions';
-import {
-  createInstitution,
-  createMember,
-  findStoredIds,
-  writeStoredFields,
-  type TestMember,
-} from '@test/http/httpClient';
+import { createMemberPair, findStoredIds, writeStoredFields, type TestMember } from '@test/http/httpClient';
 
 const COMMENT_INPUT = 'Write feedback …';
 let author: TestMember;
@@ -30,8 +24,7 @@ let postId: string;
 let postPush: PushData;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [author, reader] = await Promise.all([createMember(institution), createMember(institution, 'Elif Yılmaz')]);
+  [author, reader] = await createMemberPair();
   postId = await createPost(author, { title: 'My question' });
   postPush = { userId: author.id, targetType: 'post', targetId: postId };
 });

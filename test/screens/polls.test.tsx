@@ -5,20 +5,13 @@ import { HOUR_MS, MINUTE_MS } from '@lichthof/domain/core/time';
 import { fillField, pressControl } from '@test/app/actions';
 import { loseNextResponse, restartApp, setOnline, startSignedInApp, waitUntilStored } from '@test/app/phone';
 import { castVote, createPoll, expirePoll, openPoll, POLL_CONTENT, startVote } from '@test/app/pollActions';
-import {
-  createInstitution,
-  createMember,
-  findStoredIds,
-  writeStoredFields,
-  type TestMember,
-} from '@test/http/httpClient';
+import { createMemberPair, findStoredIds, writeStoredFields, type TestMember } from '@test/http/httpClient';
 
 let creator: TestMember;
 let voter: TestMember;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [creator, voter] = await Promise.all([createMember(institution), createMember(institution, 'Elif Yılmaz')]);
+  [creator, voter] = await createMemberPair();
 });
 
 async function showPoll(member: TestMember, fields?: object) {

@@ -3,14 +3,13 @@ import { fillField, pressControl } from '@test/app/actions';
 import { createPost } from '@test/app/feedActions';
 import { createListing } from '@test/app/marketActions';
 import { startSignedInApp } from '@test/app/phone';
-import { createInstitution, createMember, type TestMember } from '@test/http/httpClient';
+import { createMemberPair, type TestMember } from '@test/http/httpClient';
 
 let member: TestMember;
 let other: TestMember;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [member, other] = await Promise.all([createMember(institution), createMember(institution, 'Elif Yılmaz')]);
+  [member, other] = await createMemberPair();
   await createPost(other, { title: 'Post by Elif' });
 });
 

@@ -2,20 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '@test/app/actions';
 import { loseNextResponse, startSignedInApp } from '@test/app/phone';
 import { applyToProject, createProject, discoverLocalProjects, openProjectsTab, PITCH } from '@test/app/projectActions';
-import {
-  createInstitution,
-  createMember,
-  findStoredIds,
-  writeStoredFields,
-  type TestMember,
-} from '@test/http/httpClient';
+import { createMemberPair, findStoredIds, writeStoredFields, type TestMember } from '@test/http/httpClient';
 
 let owner: TestMember;
 let applicant: TestMember;
 
 beforeEach(async () => {
-  const institution = await createInstitution();
-  [owner, applicant] = await Promise.all([createMember(institution), createMember(institution, 'Jonas Weber')]);
+  [owner, applicant] = await createMemberPair('Jonas Weber');
 });
 
 async function openOwnProject() {

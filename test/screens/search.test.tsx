@@ -6,7 +6,13 @@ import { createListing, createTraders, openMarket } from '@test/app/marketAction
 import { restartApp, setOnline, startSignedInApp, waitUntilStored } from '@test/app/phone';
 import { openSettingsScreen } from '@test/app/profileActions';
 import { createUniqueWord, openSearch, typeQuery, waitUntilIndexed } from '@test/app/searchActions';
-import { createInstitution, createMember, findStoredIds, type TestMember } from '@test/http/httpClient';
+import {
+  createInstitution,
+  createMember,
+  createMemberPair,
+  findStoredIds,
+  type TestMember,
+} from '@test/http/httpClient';
 
 /** A member of another institution writes the posts, so only search shows them. */
 async function createIndexedPosts(titles: string[]) {
@@ -146,8 +152,7 @@ it('removes a member from the index when they switch off being found by name', a
 
 it('creates a group with a member who was found by name', async () => {
   const name = `Jonas ${createUniqueWord()}`;
-  const institution = await createInstitution();
-  const [lena, jonas] = await Promise.all([createMember(institution), createMember(institution, name)]);
+  const [lena, jonas] = await createMemberPair(name);
   await waitUntilIndexed(jonas.id);
   await startSignedInApp(lena);
   await pressControl(/Chats/, 'tab');
