@@ -49,9 +49,10 @@ export function useSaveListing({ id, state }: Listing): UseMutationResult<void, 
   const recordAttempt = useEarlierAttempts<ListingRequest>();
 
   async function sendRequest(request: ListingRequest): Promise<void> {
+    if (state === 'active') return updateListing(backend, request);
     const earlierAttempts = recordAttempt(request);
-    if (state !== 'active') await relistListing(backend, request);
-    if (state === 'active' || earlierAttempts.length > 0) await updateListing(backend, request);
+    await relistListing(backend, request);
+    if (earlierAttempts.length > 0) await updateListing(backend, request);
   }
 
   return useMutation({

@@ -52,26 +52,32 @@ export function usePoll(pollId: string): Poll | null | undefined {
   return poll?.creatorId && blockedUserIds.includes(poll.creatorId) ? null : poll;
 }
 
-/**
- * Resolves to the id of the poll. Unchanged content repeats its id, so a retry after a lost response creates one poll.
- * Changed content replaces the earlier attempt, because a stored poll keeps its anonymity and its audience.
- */
+interface PollAttempt {
+  id: string;
+  contentHash: string;
+  /** The ids of earlier attempts with other content, which the server may have stored. */
+  replacedIds: string[];
+}
+
+/** Unchanged content keeps its id. Changed content needs a new one, because a poll's anonymity and audience are final. */
+function getNextAttempt(previous: PollAttempt | null, contentHash: string): PollAttempt {
+  if (!previous) return { id: randomUUID(), contentHash, replacedIds: [] };
+  if (previous.contentHash === contentHash) return previous;
+  return { id: randomUUID(), contentHash, replacedIds: [...previous.replacedIds, previous.id] };
+}
+
+/** Resolves to the id of the poll. A retry after a lost response leaves one poll, with the latest content. */
 export function useCreatePoll(): UseMutationResult<string, Error, { fields: PollFields; deadline: Deadline }> {
   const { backend } = useServices();
-  const lastAttempt = useRef<{ id: string; contentHash: string; replacedIds: string[] }>(null);
+  const lastAttempt = useRef<PollAttempt>(null);
   return useMutation({
     meta: { hasInlineError: true },
-    async mutationFn({ fields, deadline }) {
-      // A preset duration gives each attempt another closesAtMs.
-      const contentHash = hashKey([{ ...fields, closesAtMs: deadline }]);
-      const previous = lastAttempt.current;
-      const attempt =
-        previous?.contentHash === contentHash
-          ? previous
-          : { id: randomUUID(), contentHash, replacedIds: previous ? [...previous.replacedIds, previous.id] : [] };
+    async mutationFn({ fields: { closesAtMs, ...content }, deadline }) {
+      // A preset duration gives each attempt another closesAtMs, so the hash covers the deadline instead.
+      const attempt = getNextAttempt(lastAttempt.current, hashKey([content, deadline]));
       lastAttempt.current = attempt;
       for (const targetId of attempt.replacedIds) await deleteContent(backend, { targetType: 'poll', targetId });
-      await createPoll(backend, { ...fields, id: attempt.id });
+      await createPoll(backend, { ...content, closesAtMs, id: attempt.id });
       return attempt.id;
     },
   });
