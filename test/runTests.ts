@@ -7,7 +7,7 @@ import { runTestRunners } from '@scripts/lib/testRunners';
 // `npm test -- signUp` runs the files whose path contains "signUp".
 const { positionals: filters } = parseArgs({ allowPositionals: true });
 
-// In a run this short, Java's optimizing compiler costs the Firestore emulator more CPU time than it saves.
+// Turns off Java's optimizing compiler and parallel collector, whose threads compete with the tests for the cores.
 process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 runScript(() =>
